@@ -1,0 +1,42 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { handlers } from './controllers';
+import { errorReplies } from './middleware/errorReplies';
+import { requestLog } from './middleware/requestLog';
+import { notFound } from './refusals';
+import { avatarRoutes } from './routes/avatars';
+import { exportRoutes } from './routes/exports';
+import { feedRoutes } from './routes/feeds';
+import { healthRoutes } from './routes/health';
+import { liveRoutes } from './routes/live';
+import { mountEndpoints } from './routes/mountEndpoints';
+import { photoRoutes } from './routes/photos';
+import { unsubscribeRoutes } from './routes/unsubscribe';
+import { webhookRoutes } from './routes/webhooks';
+import type { Runtime } from './runtime';
+import type { LiveUpdates } from './services/liveUpdates';
+
+export function createApp(runtime: Runtime, live: LiveUpdates) {
+  const app = express();
+  app.set('trust proxy', runtime.settings.TRUSTED_PROXIES);
+  app.set('etag', false);
+  app.use(requestLog(runtime.logger), compression());
+  app.use('/api', helmet(), (_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  // Webhooks are verified on their raw bytes, so they come before the JSON parser.
+  app.use(healthRoutes(runtime), webhookRoutes(runtime));
+  app.use('/api', express.json({ limit: '5mb' }));
+  app.use(mountEndpoints(runtime, handlers), liveRoutes(runtime, live));
+  for (const routes of [avatarRoutes, photoRoutes, feedRoutes, exportRoutes, unsubscribeRoutes]) {
+    app.use(routes(runtime));
+  }
+  app.use('/api', () => {
+    throw notFound();
+  });
+  app.use(errorReplies(runtime.logger));
+  return app;
+}

@@ -1,0 +1,3 @@
+import { listCharges } from './listCharges';
+
+export const chargesHandlers = [listCharges];

@@ -1,0 +1,40 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Settings } from '../config/settings';
+import type { Tables } from './tables';
+
+const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, String);
+types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
+
+export function createPool(config: pg.PoolConfig, logger: Logger) {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, ...config });
+  // Without both listeners a dropped connection ends the process.
+  const report = (error: Error) =>
+    logger.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', report);
+  pool.on('connect', client => client.on('error', report));
+  return pool;
+}
+
+export function connect(settings: Settings, logger: Logger) {
+  const pool = createPool(
+    {
+      connectionString: settings.DATABASE_URL,
+      max: settings.DATABASE_POOL_SIZE,
+      options: '-c TimeZone=UTC -c jit=off',
+      types,
+    },
+    logger,
+  );
+  const ownerDb = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return { pool, ownerDb };
+}

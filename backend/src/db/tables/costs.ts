@@ -1,0 +1,1 @@
+export type CostsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FinesTables = Record<never, never>;

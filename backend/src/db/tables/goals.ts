@@ -1,0 +1,1 @@
+export type GoalsTables = Record<never, never>;

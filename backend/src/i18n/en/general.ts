@@ -1,0 +1,4 @@
+export const general = {
+  formerMember: 'Former member',
+  tagline: 'The team kitty that keeps itself.',
+};

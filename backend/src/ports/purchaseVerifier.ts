@@ -1,0 +1,3 @@
+export interface PurchaseVerifier {
+  verify(purchaseToken: string): Promise<{ purchaseId: string; premiumUntil: Date } | null>;
+}

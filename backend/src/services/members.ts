@@ -1,0 +1,65 @@
+import { MAX_MEMBERS } from '@benchpot/domain/contract/fields';
+import { toCreditorReference } from '@benchpot/domain/rules/creditorReference';
+import { sql } from 'kysely';
+import { randomInt } from 'node:crypto';
+import { chargeIsUnpaid, isAnyOf } from '../db/expressions';
+import type { TeamScope } from '../db/scope';
+import type { MemberRow } from '../db/tables/teams';
+import { conflict, found, invalidField } from '../refusals';
+
+type NewMember = Pick<MemberRow, 'name'> &
+  Partial<Pick<MemberRow, 'userId' | 'avatarUrl' | 'role'>>;
+
+// Digits only, so that nobody mistakes an O for a zero in their banking app.
+const newPaymentReference = () => toCreditorReference(String(randomInt(1e11, 1e12)));
+
+const membersOf = ({ db, team }: TeamScope) =>
+  db.selectFrom('members').selectAll().where('teamId', '=', team.id);
+
+export const activeMembers = (scope: TeamScope) =>
+  membersOf(scope).where('status', '=', 'active').orderBy('seq').execute();
+
+/** Active or removed. */
+export const findMember = async (scope: TeamScope, memberId: string) =>
+  found(await membersOf(scope).where('id', '=', memberId).executeTakeFirst());
+
+/** Refuses, under the given field, unless each of them is in the team now. */
+export async function requireActiveMembers(
+  scope: TeamScope,
+  memberIds: readonly string[],
+  field = 'memberIds',
+) {
+  const members = await membersOf(scope)
+    .where(isAnyOf('id', memberIds))
+    .where('status', '=', 'active')
+    .execute();
+  if (members.length !== new Set(memberIds).size) throw invalidField(field, 'memberUnavailable');
+  return members;
+}
+
+export async function addMembers(scope: TeamScope, newcomers: readonly NewMember[]) {
+  if (newcomers.length === 0) return [];
+  if ((await activeMembers(scope)).length + newcomers.length > MAX_MEMBERS) {
+    throw conflict('teamFull', { max: MAX_MEMBERS });
+  }
+  const rows = newcomers.map(newcomer => ({
+    ...newcomer,
+    teamId: scope.team.id,
+    paymentReferences: [newPaymentReference()],
+    joinedAt: scope.now,
+  }));
+  return scope.db.insertInto('members').values(rows).returningAll().execute();
+}
+
+export const addMember = async (scope: TeamScope, newcomer: NewMember) =>
+  found((await addMembers(scope, [newcomer]))[0]);
+
+/** Null for a deleted account, except to admins while money is still to be settled. */
+export const visibleName = ({ actor }: Pick<TeamScope, 'actor'>) => sql<string | null>`
+  case when members.erased_at is null then members.name
+    when ${sql.lit(actor?.role === 'admin')} and (
+      exists (select from charges
+        where charges.team_id = members.team_id and charges.member_id = members.id and ${chargeIsUnpaid})
+      or (select sum(amount_cents) from credit_entries
+        where credit_entries.team_id = members.team_id and credit_entries.member_id = members.id) > 0
+    ) then members.name end`;

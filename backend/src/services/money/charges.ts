@@ -1,0 +1,123 @@
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import { overdueFrom } from '@benchpot/domain/rules/charges';
+import { chargeIsUnpaid, inBatches, isAnyOf } from '../../db/expressions';
+import type { TeamScope } from '../../db/scope';
+import type { ChargeRow } from '../../db/tables/money';
+import { conflict, found, notFound } from '../../refusals';
+import { logActivity } from './activity';
+import { requireWithinLimit, stampOf } from './lines';
+
+export type NewCharge = Pick<ChargeRow, 'memberId' | 'kind' | 'amountCents' | 'reason'> &
+  Partial<
+    Pick<ChargeRow, 'sourceId' | 'payeeId' | 'eventId' | 'times' | 'note' | 'chargedOn' | 'dueOn'>
+  >;
+
+/** Charges members for one thing. The caller has checked that they may be charged. */
+export async function createCharges(scope: TeamScope, charges: readonly NewCharge[]) {
+  const rows = charges.map(charge => {
+    requireWithinLimit(scope, charge.amountCents);
+    const dated = {
+      ...charge,
+      chargedOn: charge.chargedOn ?? scope.today,
+      dueOn: charge.dueOn ?? null,
+    };
+    return { ...dated, ...stampOf(scope), overdueFrom: overdueFrom(dated) };
+  });
+  const created: Pick<ChargeRow, 'id' | 'memberId' | 'amountCents' | 'reason'>[] = [];
+  for (const batch of inBatches(rows)) {
+    created.push(
+      ...(await scope.db
+        .insertInto('charges')
+        .values(batch)
+        .returning(['id', 'memberId', 'amountCents', 'reason'])
+        .execute()),
+    );
+  }
+  const [first] = created;
+  if (first) {
+    await logActivity(scope, {
+      action: 'charged',
+      memberId: first.memberId,
+      memberCount: new Set(created.map(charge => charge.memberId)).size,
+      subjectId: created.length === 1 ? first.id : null,
+      subject: first.reason,
+      amountCents: sumOf(created, charge => charge.amountCents),
+    });
+  }
+  return created;
+}
+
+const oldestFirst = ({ db, team }: TeamScope) =>
+  db
+    .selectFrom('charges')
+    .selectAll()
+    .where('teamId', '=', team.id)
+    .orderBy('chargedOn')
+    .orderBy('seq');
+
+export const findCharge = async (scope: TeamScope, chargeId: string) =>
+  found(await oldestFirst(scope).where('id', '=', chargeId).executeTakeFirst());
+
+/** Oldest first. Refuses unless each one belongs to that member. */
+export async function findChargesOf(
+  scope: TeamScope,
+  memberId: string,
+  chargeIds: readonly string[],
+) {
+  const charges = await oldestFirst(scope).where(isAnyOf('id', chargeIds)).execute();
+  const theirs = charges.filter(charge => charge.memberId === memberId);
+  if (theirs.length !== new Set(chargeIds).size) throw notFound();
+  return theirs;
+}
+
+/** Oldest first: what a member has open that no pending payment holds. */
+export const payableChargesOf = (scope: TeamScope, memberId: string) =>
+  oldestFirst(scope)
+    .where('memberId', '=', memberId)
+    .where(chargeIsUnpaid)
+    .where('heldBy', 'is', null)
+    .execute();
+
+/** The charges of a round, receipt or goal that are not void. */
+export const chargesFrom = (scope: TeamScope, sourceId: string) =>
+  oldestFirst(scope).where('sourceId', '=', sourceId).where('status', '<>', 'void').execute();
+
+/** Refuses if a payment holds one of them, naming that payment. */
+export async function requireNotHeld({ db, team }: TeamScope, charges: readonly ChargeRow[]) {
+  const held = charges.find(charge => charge.heldBy);
+  if (!held) return;
+  const payment = await db
+    .selectFrom('payments')
+    .select(['method', 'amountCents'])
+    .where('id', '=', held.heldBy)
+    .executeTakeFirstOrThrow();
+  throw conflict(payment.method === 'link' ? 'chargeHeldByLink' : 'chargeHeldByTransfer', {
+    reason: held.reason,
+    amount: payment.amountCents,
+    currency: team.currency,
+  });
+}
+
+export async function requireOpen(scope: TeamScope, charges: readonly ChargeRow[]) {
+  await requireNotHeld(scope, charges);
+  const settled = charges.find(charge => charge.status !== 'open');
+  if (settled) throw conflict('chargeNotOpen', { reason: settled.reason });
+}
+
+/** Carries a new title or due date of a round, receipt or goal over to its charges. */
+export async function relabelCharges(
+  scope: TeamScope,
+  sourceId: string,
+  { reason, dueOn }: { reason: string; dueOn?: string },
+) {
+  const due = dueOn && {
+    dueOn,
+    overdueFrom: overdueFrom({ kind: 'round', chargedOn: scope.today, dueOn }),
+  };
+  await scope.db
+    .updateTable('charges')
+    .set({ reason, ...due })
+    .where('teamId', '=', scope.team.id)
+    .where('sourceId', '=', sourceId)
+    .execute();
+}

@@ -1,0 +1,130 @@
+import { authContract } from '@benchpot/domain/contract/auth';
+import {
+  addressOf,
+  type Endpoint,
+  type ErrorReply,
+  type InputOf,
+  type OutputOf,
+} from '@benchpot/domain/contract/endpoint';
+import { invitesContract } from '@benchpot/domain/contract/invites';
+import { teamsContract } from '@benchpot/domain/contract/teams';
+import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
+import { COMMON_ERRORS } from '@benchpot/domain/contract';
+import { randomUUID } from 'node:crypto';
+
+export interface CallOptions {
+  idempotencyKey?: string;
+  file?: { name: string; bytes: Uint8Array | string };
+  language?: string;
+}
+
+export class Refused extends Error {
+  readonly code;
+  readonly fields;
+  constructor(
+    readonly status: number,
+    { error }: ErrorReply,
+  ) {
+    super(error.message);
+    this.code = error.code;
+    this.fields = error.fields;
+  }
+}
+
+function bodyOf(fields: Record<string, unknown>, file: CallOptions['file']) {
+  if (!file) return new Blob([JSON.stringify(fields)], { type: 'application/json' });
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields))
+    form.set(name, typeof value === 'string' ? value : JSON.stringify(value));
+  form.set('file', new Blob([file.bytes]), file.name);
+  return form;
+}
+
+/** Calls the API over HTTP as one person, in one team. */
+export function createClient(url: string, identity: { token?: string; teamId?: string } = {}) {
+  const headers: Record<string, string> = identity.token
+    ? { authorization: `Bearer ${identity.token}` }
+    : {};
+
+  async function call<E extends Endpoint>(
+    endpoint: E,
+    input: InputOf<E>,
+    options: CallOptions = {},
+  ): Promise<OutputOf<E>> {
+    const { path, fields } = addressOf(endpoint, input, identity.teamId);
+    const isGet = endpoint.method === 'GET';
+    const query = isGet
+      ? `?${new URLSearchParams(fields as Record<string, string>).toString()}`
+      : '';
+    const reply = await fetch(url + path + query, {
+      method: endpoint.method,
+      headers: {
+        ...headers,
+        'accept-language': options.language ?? 'en',
+        ...(options.idempotencyKey && { 'idempotency-key': options.idempotencyKey }),
+      },
+      body: isGet ? undefined : bodyOf(fields, options.file),
+    });
+    if (reply.ok) return (await reply.json()) as OutputOf<E>;
+
+    const refused = new Refused(reply.status, (await reply.json()) as ErrorReply);
+    if ([...COMMON_ERRORS, ...(endpoint.errors ?? [])].includes(refused.code)) throw refused;
+    throw new Error(`${endpoint.method} ${endpoint.path} does not declare ${refused.code}`, {
+      cause: refused,
+    });
+  }
+  return { url, headers, call };
+}
+
+export const PASSWORD = 'half-time oranges';
+
+export async function signUp(url: string, name: string, email = `${randomUUID()}@example.org`) {
+  const session = await createClient(url).call(authContract.signUp, {
+    email,
+    password: PASSWORD,
+    displayName: name,
+  });
+  return { ...createClient(url, session), ...session, name, email };
+}
+
+export type Account = Awaited<ReturnType<typeof signUp>>;
+
+/** An account inside one team. */
+export type Player = Account & { teamId: string; memberId: string };
+
+export async function asPlayer(account: Account, teamId: string): Promise<Player> {
+  const client = createClient(account.url, { token: account.token, teamId });
+  const { myMemberId } = await client.call(teamsContract.get, {});
+  return { ...account, ...client, teamId, memberId: myMemberId };
+}
+
+export type TeamDetails = Partial<InputOf<typeof teamSettingsContract.create>>;
+
+export async function createTeam(founder: Account, details: TeamDetails = {}) {
+  const team = await founder.call(teamSettingsContract.create, {
+    name: 'Veterans',
+    sport: 'Football',
+    currency: 'EUR',
+    timeZone: 'Europe/Amsterdam',
+    ...details,
+  });
+  return asPlayer(founder, team.id);
+}
+
+export async function joinTeam(admin: Player, newcomer: Account) {
+  const { token } = await admin.call(invitesContract.create, {});
+  await newcomer.call(invitesContract.join, { token });
+  return asPlayer(newcomer, admin.teamId);
+}
+
+/** A new team of new accounts, in the order named. The first is its admin. */
+export async function createSquad<const Names extends readonly [string, ...string[]]>(
+  url: string,
+  [founder, ...others]: Names,
+  details?: TeamDetails,
+) {
+  const admin = await createTeam(await signUp(url, founder), details);
+  const players = [admin];
+  for (const name of others) players.push(await joinTeam(admin, await signUp(url, name)));
+  return players as { [Index in keyof Names]: Player };
+}

@@ -1,0 +1,3 @@
+import type { Scene } from './story';
+
+export const goalsScenes = (): Scene[] => [];

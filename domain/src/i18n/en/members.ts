@@ -1,0 +1,5 @@
+export const errors = {
+  inviteInvalid: 'This invite is no longer valid',
+};
+
+export const notices = {};

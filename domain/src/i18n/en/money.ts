@@ -1,0 +1,23 @@
+export const errors = {
+  amountMissing: 'Enter an amount.',
+  amountUnreadable: 'Enter the amount in digits, like 2.50.',
+  amountAmbiguous: 'Thousands or decimals? Type {{digits}}, or use two decimals.',
+  amountTooPrecise: 'That has more decimals than this currency does.',
+  amountNotPositive: 'The amount must be more than zero.',
+  amountTooLarge: 'The most is {{limit, money}}.',
+  amountBelowPaid: '{{paid, money}} is already paid, so it cannot go lower than that.',
+  pickACharge: 'Tick at least one charge.',
+  chargeNotOpen: '“{{reason}}” is no longer open.',
+  chargeHasPayments: 'Money was paid on “{{reason}}”. Reverse that payment first.',
+  chargeHeldByLink: '“{{reason}}” is in a payment link of {{amount, money}}. Cancel that first.',
+  chargeHeldByTransfer:
+    '“{{reason}}” is in a transfer of {{amount, money}}. Confirm or cancel that first.',
+  bearerMissing: 'Choose who bears the difference.',
+  shareCannotRise: 'A share can only go down. Edit the receipt to raise it.',
+  notAShare: 'Only a share of a receipt that a member fronted can be paid straight to them.',
+  paymentNotPending: 'This payment is no longer waiting.',
+  notReversible: 'This cannot be reversed, or already was.',
+  noCredit: 'There is no credit to use.',
+  creditTooLow: 'They only get back {{credit, money}}.',
+  nothingOwed: 'There is nothing open to pay.',
+};

@@ -1,0 +1,25 @@
+import { createInstance, type Resource } from 'i18next';
+import { formatDay, formatMoney } from './formats';
+import { chooseLanguage } from './languages';
+
+export type MessageParams = Record<string, string | number>;
+
+/** An i18next whose texts can say `{{amount, money}}` (given a `currency`) and `{{date, day}}`. */
+export function createTranslator(resources: Resource) {
+  const translator = createInstance();
+  void translator.init({
+    resources,
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  const { formatter } = translator.services;
+  formatter?.add('money', (cents: number, locale = 'en', { currency }: { currency: string }) =>
+    formatMoney(cents, currency, chooseLanguage([locale])),
+  );
+  formatter?.add('day', (day: string, locale = 'en') =>
+    formatDay(day, chooseLanguage([locale]), 'withWeekday'),
+  );
+  return translator;
+}

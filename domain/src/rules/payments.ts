@@ -1,0 +1,41 @@
+/** `credit` spends what a member gets back; `direct` went straight to a receipt's payer. */
+export const PAYMENT_METHODS = ['link', 'transfer', 'cash', 'credit', 'direct'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const reachesThePot = (method: PaymentMethod) => method !== 'credit' && method !== 'direct';
+
+export const PAYMENT_STATUSES = [
+  'pending',
+  'succeeded',
+  'failed',
+  'expired',
+  'cancelled',
+  'rejected',
+  'reversed',
+] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+export const LEFTOVER_USES = ['credit', 'donation'] as const;
+export type LeftoverUse = (typeof LEFTOVER_USES)[number];
+
+export const CASH_KINDS = [
+  'opening',
+  'payment',
+  'donation',
+  'income',
+  'spending',
+  'payback',
+] as const;
+export type CashKind = (typeof CASH_KINDS)[number];
+
+export const CREDIT_CAUSES = [
+  'receipt',
+  'overpayment',
+  'excused',
+  'used',
+  'paid_direct',
+  'payback',
+  'reversal',
+  'owed_back',
+] as const;
+export type CreditCause = (typeof CREDIT_CAUSES)[number];

@@ -1,0 +1,25 @@
+import { launchOptions } from '@benchpot/dev/chromium';
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  globalSetup: './support/buildWeb.ts',
+  outputDir: '../test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions,
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IE',
+    timezoneId: 'Europe/Amsterdam',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testDir: 'flows' },
+    { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts' },
+  ],
+});

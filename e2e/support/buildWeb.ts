@@ -1,0 +1,6 @@
+import { devWebConfig } from '@benchpot/dev/webConfig';
+import { build } from 'vite';
+
+export default async function buildWeb() {
+  await build(devWebConfig);
+}

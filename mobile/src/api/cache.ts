@@ -1,0 +1,57 @@
+import type { Endpoint } from '@benchpot/domain/contract/endpoint';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import {
+  removeOldestQuery,
+  type PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { CACHE_KEY, useSession } from '../stores/session';
+
+/** Raise this when a reply changes shape, so that no screen meets one stored by an older app. */
+const CACHE_VERSION = 1;
+const KEPT_MS = 21 * 24 * 60 * 60 * 1000;
+const OUTSIDE_TEAMS = 'account';
+
+/** Without an input, it matches every cached reply of that endpoint. */
+export const keyOf = (endpoint: Endpoint, teamId: string | undefined, input?: unknown) => [
+  endpoint.access === 'team' ? teamId : OUTSIDE_TEAMS,
+  endpoint.path,
+  ...(input === undefined ? [] : [input]),
+];
+
+/** Fetches again what is on screen of a team and of the account, and marks the rest as outdated. */
+export async function refreshAfterChange(client: QueryClient, teamId: string | undefined) {
+  const predicate = ({ queryKey: [owner] }: Query) =>
+    !teamId || owner === teamId || owner === OUTSIDE_TEAMS;
+  // A request already under way may have been answered before the change.
+  await client.cancelQueries({ predicate });
+  await client.invalidateQueries({ predicate });
+}
+
+/** Each user gets a cache of their own, which is stored only while they are signed in. */
+export function createCache(userId: string | undefined): PersistQueryClientProviderProps {
+  const isSignedIn = () => !!userId && useSession.getState().session?.userId === userId;
+  return {
+    client: new QueryClient({
+      defaultOptions: {
+        queries: { networkMode: 'always', retry: false, staleTime: 30_000, gcTime: KEPT_MS },
+        mutations: { networkMode: 'always' },
+      },
+    }),
+    persistOptions: {
+      buster: `${CACHE_VERSION} ${userId}`,
+      maxAge: KEPT_MS,
+      dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined },
+      persister: createAsyncStoragePersister({
+        key: CACHE_KEY,
+        retry: removeOldestQuery,
+        storage: {
+          getItem: key => AsyncStorage.getItem(key),
+          removeItem: key => AsyncStorage.removeItem(key),
+          setItem: (key, value) => isSignedIn() && AsyncStorage.setItem(key, value),
+        },
+      }),
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import type { Endpoint, InputOf, OutputOf } from '@benchpot/domain/contract/endpoint';
+import { checkInput } from '@benchpot/domain/i18n/problems';
+import { useRef, useState } from 'react';
+import {
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { ApiError } from '../../api/client';
+import type { Write } from '../../api/writes';
+import { describeFailure } from '../../feedback/toasts';
+import { wordProblem } from '../../i18n';
+
+// Long enough for a screen to slide away after saving.
+const SECOND_TAP_MS = 800;
+
+export type ValuesOf<E extends Endpoint> = InputOf<E> extends FieldValues ? InputOf<E> : never;
+
+export interface WriteForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit: () => void;
+  /** What went wrong, where no field on screen says so. */
+  failure: string | undefined;
+  /** The fields that are on screen, and so show their own errors. */
+  shownFields: Set<string>;
+  hasUnsavedChanges: () => boolean;
+}
+
+interface Options<E extends Endpoint> {
+  defaultValues: DefaultValues<ValuesOf<E>>;
+  /** Completes or tidies the values before they are checked and sent. */
+  prepare?: (values: ValuesOf<E>) => ValuesOf<E>;
+  onSaved: (output: OutputOf<E>, values: ValuesOf<E>) => unknown;
+  /** Returns true if it has dealt with the refusal. */
+  onRefused?: (error: ApiError) => boolean;
+}
+
+/** A form for one endpoint, checked by the same schema as on the server. */
+export function useWriteForm<E extends Endpoint>(
+  write: Write<E>,
+  { defaultValues, prepare = values => values, onSaved, onRefused }: Options<E>,
+): WriteForm<ValuesOf<E>> {
+  const [failure, setFailure] = useState<string>();
+  const [shownFields] = useState(() => new Set<string>());
+  const saved = useRef({ values: JSON.stringify(defaultValues), at: 0 });
+
+  function reportUnshown(messages: Record<string, string>) {
+    const unshown = Object.entries(messages).find(([name]) => !shownFields.has(name));
+    setFailure(unshown?.[1]);
+  }
+
+  const form = useForm<ValuesOf<E>>({
+    defaultValues,
+    resolver(values) {
+      const checked = checkInput(write.endpoint.input, prepare(values));
+      const problems = 'problems' in checked ? Object.entries(checked.problems) : [];
+      const messages = Object.fromEntries(
+        problems.map(([name, problem]) => [name, wordProblem(problem)]),
+      );
+      reportUnshown(messages);
+      if (problems.length === 0) return { values, errors: {} };
+      const errors: FieldErrors<ValuesOf<E>> = {};
+      for (const [name, message] of Object.entries(messages))
+        set(errors, name || 'form', { type: 'schema', message });
+      return { values: {}, errors };
+    },
+  });
+
+  const hasUnsavedChanges = () => JSON.stringify(form.getValues()) !== saved.current.values;
+
+  function showRefusal(error: unknown) {
+    if (error instanceof ApiError && onRefused?.(error)) return;
+    const fields = error instanceof ApiError ? error.fields : {};
+    if (Object.keys(fields).length === 0) return setFailure(describeFailure(error));
+    reportUnshown(fields);
+    for (const [name, message] of Object.entries(fields)) {
+      if (shownFields.has(name))
+        form.setError(
+          name as FieldPath<ValuesOf<E>>,
+          { type: 'server', message },
+          { shouldFocus: true },
+        );
+    }
+  }
+
+  const submit = form.handleSubmit(async typed => {
+    if (!hasUnsavedChanges() && Date.now() - saved.current.at < SECOND_TAP_MS) return;
+    try {
+      const values = prepare(typed);
+      const output = await write.run(values);
+      saved.current = { values: JSON.stringify(form.getValues()), at: Date.now() };
+      await onSaved(output, values);
+    } catch (error) {
+      showRefusal(error);
+    }
+  });
+
+  return { ...form, submit: () => void submit(), failure, shownFields, hasUnsavedChanges };
+}

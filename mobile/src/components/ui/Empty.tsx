@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { palette, type Colour } from '../../theme';
+import { Button, type Action } from './Button';
+import { IconTile, type Glyph } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  icon: Glyph;
+  colour?: Colour;
+  title: string;
+  message: string;
+  action?: Action | false;
+}
+
+/** Nothing to show: an icon sits on the bench, with one sentence and the next step. */
+export function Empty({ icon, colour = 'yellow', title, message, action }: Props) {
+  return (
+    <Stack align="center" gap={16} style={styles.empty}>
+      <Stack aria-hidden align="center" gap={0}>
+        <View style={styles.seated}>
+          <IconTile icon={icon} colour={colour} size={56} />
+        </View>
+        <Svg width={132} height={34}>
+          <Path
+            d="M20 12h11v21H20zM101 12h11v21h-11zM1 1h130v12H1z"
+            fill={palette.paper}
+            stroke={palette.ink}
+            strokeWidth={2}
+          />
+        </Svg>
+      </Stack>
+      <Stack gap={4} style={styles.words}>
+        <Text variant="title" role="heading" aria-level={2} align="center">
+          {title}
+        </Text>
+        <Text colour="muted" align="center">
+          {message}
+        </Text>
+      </Stack>
+      {action && <Button {...action} look="plain" />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: 36 },
+  seated: { marginBottom: 2, transform: [{ rotate: '-7deg' }] },
+  words: { maxWidth: 320, width: '100%' },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+
+interface Props extends ViewProps {
+  gap?: number;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  grow?: boolean;
+}
+
+/** Children one under another. */
+export function Stack({ gap = 12, align, justify, grow, style, ...props }: Props) {
+  return (
+    <View
+      {...props}
+      style={[{ gap, alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
+    />
+  );
+}
+
+/** Children side by side. */
+export function Inline({
+  gap = 10,
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: Props & { wrap?: boolean }) {
+  return (
+    <Stack {...props} gap={gap} align={align} style={[styles.inline, wrap && styles.wrap, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  inline: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

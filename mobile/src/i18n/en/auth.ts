@@ -1,0 +1,5 @@
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+};

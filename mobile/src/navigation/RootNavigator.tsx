@@ -1,0 +1,88 @@
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { setDestination, useDestination } from '../stores/destination';
+import { useSession } from '../stores/session';
+import { palette } from '../theme';
+import { openPath, useRequestedPath } from './container';
+import { preload, screensOf } from './lazyScreen';
+import { createLinking, stateAt } from './linking';
+import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } from './routes';
+import { TeamNavigator } from './TeamNavigator';
+
+const Stack = createNativeStackNavigator();
+const container = createNavigationContainerRef<ParamListBase>();
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.paper } };
+const documentTitle = {
+  formatter: (options?: { title?: string }) =>
+    [...new Set([options?.title ?? 'Benchpot', 'Benchpot'])].join(' · '),
+};
+
+const openScreens = screensOf(openRoutes);
+const signedOutScreens = [...screensOf(signedOutRoutes), ...openScreens];
+const signedInScreens = [
+  ...screensOf(signedInRoutes),
+  { name: 'Team', component: TeamNavigator },
+  ...openScreens,
+];
+
+const PRELOAD_AFTER_MS = 2500;
+
+/** Once the first screen is up, the others are fetched so that each opens at once. */
+function usePreloadedScreens() {
+  useEffect(() => {
+    const routes = Object.values({
+      ...tabRoutes,
+      ...teamRoutes,
+      ...signedInRoutes,
+      ...signedOutRoutes,
+    });
+    // A screen that cannot be fetched now says so when it is opened.
+    const timer = setTimeout(() => void Promise.allSettled(routes.map(preload)), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
+/** @param startsAfresh After a sign-in or sign-out, the address that opened the app no longer counts. */
+export function RootNavigator({ startsAfresh }: { startsAfresh: boolean }) {
+  const isSignedIn = useSession(state => !!state.session);
+  const destination = useDestination(state => state.path);
+  const requestedPath = useRequestedPath(state => state.path);
+  const [linking] = useState(createLinking);
+  const [isReady, setReady] = useState(false);
+  usePreloadedScreens();
+
+  useEffect(() => {
+    if (!isSignedIn || !destination) return;
+    setDestination(null);
+    openPath(destination);
+  }, [isSignedIn, destination]);
+
+  useEffect(() => {
+    if (!isReady || !requestedPath) return;
+    useRequestedPath.setState({ path: null });
+    container.resetRoot(stateAt(requestedPath));
+  }, [isReady, requestedPath]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+      initialState={startsAfresh ? stateAt('/') : undefined}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {(isSignedIn ? signedInScreens : signedOutScreens).map(screen => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

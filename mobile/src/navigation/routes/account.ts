@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routeTable';
+
+export type AccountParams = {
+  Account: undefined;
+};
+
+export const accountRoutes: RouteTable<AccountParams> = {};

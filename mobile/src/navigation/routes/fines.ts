@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export type FineParams = {
+  GiveFine: { memberId?: string; eventId?: string } | undefined;
+};
+
+export const fineRoutes: RouteTable<FineParams> = {
+  GiveFine: { path: 'fines/new', load: () => import('../../screens/fines/GiveFineScreen') },
+};

@@ -1,0 +1,3 @@
+export interface Notifications {
+  permission(): Promise<'granted' | 'denied' | 'undecided'>;
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '../../components/team/TabScreen';
+
+export default function KittyScreen() {
+  const { t } = useTranslation();
+  return <TabScreen title={t('common.tabs.Kitty')}>{null}</TabScreen>;
+}

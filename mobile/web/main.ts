@@ -1,0 +1,3 @@
+import { startInBrowser } from './start';
+
+startInBrowser({});

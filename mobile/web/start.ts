@@ -1,0 +1,13 @@
+import './withoutEval';
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { createApp } from '../App';
+import type { AppAdapters } from '../src/platform';
+import { browser } from '../src/platform/web';
+import './page.css';
+
+export function startInBrowser(adapters: AppAdapters) {
+  const root = document.body.appendChild(document.createElement('div'));
+  root.id = 'app';
+  createRoot(root).render(createElement(createApp({ ...browser, ...adapters })));
+}
