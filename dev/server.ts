@@ -2,7 +2,7 @@ import { startWorker } from '@benchpot/backend/jobs/worker';
 import { createServer as createViteServer } from 'vite';
 import { PASSWORD } from './src/apiClient';
 import { createDatabaseIfMissing, findDatabaseUrl, runSql } from './src/databases';
-import { demoEmailOf, seedDemo } from './src/demo';
+import { getDemoEmail, seedDemo } from './src/demo';
 import { startStack } from './src/stack';
 import { devWebConfig } from './src/webConfig';
 
@@ -35,7 +35,7 @@ const stack = await startStack({
 });
 
 if ((await runSql(databaseUrl, 'select from users limit 1')).length === 0) {
-  console.log('Playing the demo team’s season…');
+  console.log('Seeding the demo team…');
   await seedDemo(stack);
 }
 
@@ -49,8 +49,8 @@ const worker = await startWorker(stack.runtime);
 console.log(`
 Benchpot   ${stack.url}
 Mailbox    ${stack.url}/dev/mailbox
-Treasurer  ${demoEmailOf('Daan')}
-Player     ${demoEmailOf('Sam')}
+Treasurer  ${getDemoEmail('Daan')}
+Player     ${getDemoEmail('Sam')}
 Password   ${PASSWORD}
 `);
 

@@ -5,15 +5,15 @@ import { handlers } from './controllers';
 import { errorReplies } from './middleware/errorReplies';
 import { requestLog } from './middleware/requestLog';
 import { notFound } from './refusals';
-import { avatarRoutes } from './routes/avatars';
-import { exportRoutes } from './routes/exports';
-import { feedRoutes } from './routes/feeds';
+import { createAvatarRouter } from './routes/avatars';
+import { createExportRouter } from './routes/exports';
+import { createFeedRouter } from './routes/feeds';
 import { healthRoutes } from './routes/health';
 import { liveRoutes } from './routes/live';
 import { mountEndpoints } from './routes/mountEndpoints';
-import { photoRoutes } from './routes/photos';
-import { unsubscribeRoutes } from './routes/unsubscribe';
-import { webhookRoutes } from './routes/webhooks';
+import { createPhotoRouter } from './routes/photos';
+import { createUnsubscribeRouter } from './routes/unsubscribe';
+import { createWebhookRouter } from './routes/webhooks';
 import type { Runtime } from './runtime';
 import type { LiveUpdates } from './services/liveUpdates';
 
@@ -28,10 +28,16 @@ export function createApp(runtime: Runtime, live: LiveUpdates) {
   });
 
   // Webhooks are verified on their raw bytes, so they come before the JSON parser.
-  app.use(healthRoutes(runtime), webhookRoutes(runtime));
+  app.use(healthRoutes(runtime), createWebhookRouter(runtime));
   app.use('/api', express.json({ limit: '5mb' }));
   app.use(mountEndpoints(runtime, handlers), liveRoutes(runtime, live));
-  for (const routes of [avatarRoutes, photoRoutes, feedRoutes, exportRoutes, unsubscribeRoutes]) {
+  for (const routes of [
+    createAvatarRouter,
+    createPhotoRouter,
+    createFeedRouter,
+    createExportRouter,
+    createUnsubscribeRouter,
+  ]) {
     app.use(routes(runtime));
   }
   app.use('/api', () => {

@@ -9,7 +9,7 @@ const server = useServer();
 const late = member => ({ memberIds: [member.memberId], reason: 'Late', amountCents: 250 });
 
 test('ten simultaneous requests with one key give one fine and the same reply', async () => {
-  const [ada, ben] = await server.squad(['Ada', 'Ben']);
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
   const replies = await Promise.all(
     Array.from({ length: 10 }, () =>
       ada.call(finesContract.give, late(ben), { idempotencyKey: 'tap' }),
@@ -22,7 +22,7 @@ test('ten simultaneous requests with one key give one fine and the same reply', 
 });
 
 test('the same fine under a new key, or the same key from someone else, is a second fine', async () => {
-  const [ada, ben, cem] = await server.squad(['Ada', 'Ben', 'Cem']);
+  const [ada, ben, cem] = await server.createTeam(['Ada', 'Ben', 'Cem']);
   await ada.call(finesContract.give, late(ben), { idempotencyKey: 'one' });
   await ada.call(finesContract.give, late(ben), { idempotencyKey: 'two' });
   await cem.call(finesContract.give, late(ben), { idempotencyKey: 'one' });
@@ -30,7 +30,7 @@ test('the same fine under a new key, or the same key from someone else, is a sec
 });
 
 test('a key cannot be reused for another request, but a refused request does not use it up', async () => {
-  const [ada, ben] = await server.squad(['Ada', 'Ben']);
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
   const give = fine => ada.call(finesContract.give, fine, { idempotencyKey: 'key' });
   await expect(give(late({ memberId: randomUUID() }))).rejects.toMatchObject({
     code: 'memberUnavailable',
@@ -45,7 +45,7 @@ test('a key cannot be reused for another request, but a refused request does not
 test('a repeated sign-up gets the same session, and the stored reply does not give its token away', async () => {
   const account = { email: 'twice@example.org', password: 'long enough', displayName: 'Twice' };
   const signUp = () =>
-    server.visitor.call(authContract.signUp, account, { idempotencyKey: 'form' });
+    server.anonymousClient.call(authContract.signUp, account, { idempotencyKey: 'form' });
   const first = await signUp();
   expect(await signUp()).toEqual(first);
   const { rows } = await server.runtime.pool.query('select sealed_reply from idempotency_keys');

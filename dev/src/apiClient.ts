@@ -118,7 +118,7 @@ export async function joinTeam(admin: Player, newcomer: Account) {
 }
 
 /** A new team of new accounts, in the order named. The first is its admin. */
-export async function createSquad<const Names extends readonly [string, ...string[]]>(
+export async function createTeamWithPlayers<const Names extends readonly [string, ...string[]]>(
   url: string,
   [founder, ...others]: Names,
   details?: TeamDetails,

@@ -1,4 +1,4 @@
 import { Router } from 'express';
 import type { Runtime } from '../runtime';
 
-export const avatarRoutes = (_runtime: Runtime) => Router();
+export const createAvatarRouter = (_runtime: Runtime) => Router();

@@ -1,4 +1,4 @@
 import { Router } from 'express';
 import type { Runtime } from '../runtime';
 
-export const exportRoutes = (_runtime: Runtime) => Router();
+export const createExportRouter = (_runtime: Runtime) => Router();

@@ -1,4 +1,4 @@
 import { Router } from 'express';
 import type { Runtime } from '../runtime';
 
-export const feedRoutes = (_runtime: Runtime) => Router();
+export const createFeedRouter = (_runtime: Runtime) => Router();

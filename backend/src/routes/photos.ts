@@ -1,4 +1,4 @@
 import { Router } from 'express';
 import type { Runtime } from '../runtime';
 
-export const photoRoutes = (_runtime: Runtime) => Router();
+export const createPhotoRouter = (_runtime: Runtime) => Router();

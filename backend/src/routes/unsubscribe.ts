@@ -1,4 +1,4 @@
 import { Router } from 'express';
 import type { Runtime } from '../runtime';
 
-export const unsubscribeRoutes = (_runtime: Runtime) => Router();
+export const createUnsubscribeRouter = (_runtime: Runtime) => Router();

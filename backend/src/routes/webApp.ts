@@ -19,7 +19,7 @@ const contentPolicy = helmet({
 });
 
 /** Serves a web build. Every address that is not a file is one of the app's screens. */
-export const webAppRoutes = (directory: string) =>
+export const createWebAppRouter = (directory: string) =>
   Router()
     .use(contentPolicy)
     .use(

@@ -1,4 +1,4 @@
 import { Router } from 'express';
 import type { Runtime } from '../runtime';
 
-export const webhookRoutes = (_runtime: Runtime) => Router();
+export const createWebhookRouter = (_runtime: Runtime) => Router();

@@ -5,16 +5,16 @@ import { foldText } from '@benchpot/domain/rules/names';
 import { asPlayer, createTeam, signUp } from '../apiClient';
 import { createRandom } from '../random';
 import type { Stack } from '../stack';
-import { calendarScenes } from './calendar';
-import { costsScenes } from './costs';
-import { dutiesScenes } from './duties';
-import { finesScenes } from './fines';
-import { goalsScenes } from './goals';
-import { kittyScenes } from './kitty';
-import { membersScenes } from './members';
-import { paymentsScenes } from './payments';
-import { FOUNDED_DAYS_AGO, type Demo } from './story';
-import { teamsScenes } from './teams';
+import { createCalendarSeedSteps } from './calendar';
+import { createCostSeedSteps } from './costs';
+import { createDutySeedSteps } from './duties';
+import { createFineSeedSteps } from './fines';
+import { createGoalSeedSteps } from './goals';
+import { createKittySeedSteps } from './kitty';
+import { createMemberSeedSteps } from './members';
+import { createPaymentSeedSteps } from './payments';
+import { FOUNDED_DAYS_AGO, type Demo } from './seedStep';
+import { createTeamSeedSteps } from './teams';
 
 const TIME_ZONE = 'Europe/Amsterdam';
 const TEAMMATES =
@@ -22,21 +22,21 @@ const TEAMMATES =
   'Ben de Wit, Finn Larsen, Noah Bakker, Otto Lindqvist, Pim Jansen, Kees Mulder, Arno Claes, ' +
   'Gus Whelan, Hugo Marchand, Łukasz Nowak';
 
-const firstNameOf = (name: string) => name.replace(/ .*/, '');
-export const demoEmailOf = (name: string) => `${foldText(firstNameOf(name))}@benchpot.test`;
+const getFirstName = (name: string) => name.replace(/ .*/, '');
+export const getDemoEmail = (name: string) => `${foldText(getFirstName(name))}@benchpot.test`;
 
-/** Plays a season up to today through the real API. */
+/** Creates the demo team and its history up to today through the HTTP API. */
 export async function seedDemo(stack: Stack): Promise<Demo> {
   const { clock, url } = stack;
   const today = dayIn(TIME_ZONE, new Date());
-  const goBack = (days: number) => {
+  const setClockDaysAgo = (days: number) => {
     clock.reset();
     clock.advance({ days: -days });
   };
-  const enrol = (name: string) => signUp(url, name, demoEmailOf(name));
+  const createAccount = (name: string) => signUp(url, name, getDemoEmail(name));
 
-  goBack(FOUNDED_DAYS_AGO);
-  const admin = await createTeam(await enrol('Daan Visser'), {
+  setClockDaysAgo(FOUNDED_DAYS_AGO);
+  const admin = await createTeam(await createAccount('Daan Visser'), {
     timeZone: TIME_ZONE,
     accountHolder: 'Veterans team account',
     iban: 'NL91ABNA0417164300',
@@ -44,7 +44,7 @@ export async function seedDemo(stack: Stack): Promise<Demo> {
   const { token } = await admin.call(invitesContract.create, {});
   const players = [admin];
   for (const name of TEAMMATES.split(', ')) {
-    const account = await enrol(name);
+    const account = await createAccount(name);
     await account.call(invitesContract.join, { token });
     players.push(await asPlayer(account, admin.teamId));
   }
@@ -53,32 +53,33 @@ export async function seedDemo(stack: Stack): Promise<Demo> {
     stack,
     admin,
     players,
-    day: offset => addDays(today, offset),
-    pick: createRandom('demo').pick,
-    player(name) {
-      const player = players.find(candidate => firstNameOf(candidate.name) === name);
-      if (!player) throw new Error(`${name} is not in the demo team.`);
+    getDate: dayOffset => addDays(today, dayOffset),
+    pickRandom: createRandom('demo').pick,
+    getPlayer(name) {
+      const player = players.find(candidate => getFirstName(candidate.name) === name);
+      if (!player) throw new Error(`No demo player has the first name "${name}".`);
       return player;
     },
   };
-  const stories = [
-    teamsScenes,
-    membersScenes,
-    finesScenes,
-    calendarScenes,
-    dutiesScenes,
-    costsScenes,
-    goalsScenes,
-    kittyScenes,
-    paymentsScenes,
+  const stepFactories = [
+    createTeamSeedSteps,
+    createMemberSeedSteps,
+    createFineSeedSteps,
+    createCalendarSeedSteps,
+    createDutySeedSteps,
+    createCostSeedSteps,
+    createGoalSeedSteps,
+    createKittySeedSteps,
+    createPaymentSeedSteps,
   ];
-  const scenes = stories.flatMap(story => {
-    const { pick } = createRandom(story.name);
-    return story().map(scene => ({ ...scene, pick }));
+  // One generator per feature, so that a change to one feature leaves the others' data unchanged.
+  const steps = stepFactories.flatMap(createSteps => {
+    const pickRandom = createRandom(createSteps.name).pick;
+    return createSteps().map(step => ({ ...step, pickRandom }));
   });
-  for (const { daysAgo, play, pick } of scenes.sort((a, b) => b.daysAgo - a.daysAgo)) {
-    goBack(daysAgo);
-    await play({ ...demo, pick });
+  for (const { daysAgo, run, pickRandom } of steps.sort((a, b) => b.daysAgo - a.daysAgo)) {
+    setClockDaysAgo(daysAgo);
+    await run({ ...demo, pickRandom });
   }
   clock.reset();
   return demo;

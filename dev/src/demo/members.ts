@@ -1,3 +1,3 @@
-import type { Scene } from './story';
+import type { SeedStep } from './seedStep';
 
-export const membersScenes = (): Scene[] => [];
+export const createMemberSeedSteps = (): SeedStep[] => [];

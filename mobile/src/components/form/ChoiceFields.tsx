@@ -33,7 +33,13 @@ export function StepperField<Values extends FieldValues>({
   const { value, onChange, error } = useField(props.form, props.name);
   return (
     <Field {...props} error={error}>
-      <Stepper label={props.label} value={Number(value ?? min)} onChange={onChange} min={min} max={max} />
+      <Stepper
+        label={props.label}
+        value={Number(value ?? min)}
+        onChange={onChange}
+        min={min}
+        max={max}
+      />
     </Field>
   );
 }

@@ -5,14 +5,20 @@ interface Props extends ViewProps {
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   grow?: boolean;
+  shrink?: boolean;
 }
 
 /** Children one under another. */
-export function Stack({ gap = 12, align, justify, grow, style, ...props }: Props) {
+export function Stack({ gap = 12, align, justify, grow, shrink, style, ...props }: Props) {
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
+      style={[
+        { gap, alignItems: align, justifyContent: justify },
+        grow && styles.grow,
+        shrink && styles.shrink,
+        style,
+      ]}
     />
   );
 }
@@ -32,6 +38,7 @@ export function Inline({
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
   inline: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });

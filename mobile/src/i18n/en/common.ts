@@ -6,6 +6,8 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  chooseFile: 'Choose a file',
+  copy: 'Copy {{label}}',
   copied: 'Copied',
   done: 'Done',
   edit: 'Edit',

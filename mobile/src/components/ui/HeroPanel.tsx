@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { colourOn, type Colour } from '../../theme';
+import { Panel } from './Panel';
+import { Inline, Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** The main figure, usually a formatted amount. */
+  value: string;
+  detail?: string | null;
+  colour?: Colour;
+  /** A status pill or a button, beside the figure. */
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The leading card of a screen, with its main figure. */
+export function HeroPanel({ label, value, detail, colour = 'blue', trailing, children }: Props) {
+  const textColour = colourOn(colour);
+  return (
+    <Panel colour={colour} raised>
+      <Inline wrap justify="space-between">
+        <Stack gap={0} shrink>
+          <Text variant="label" colour={textColour}>
+            {label}
+          </Text>
+          <Text variant="hero" colour={textColour}>
+            {value}
+          </Text>
+          {!!detail && (
+            <Text variant="detail" colour={textColour}>
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        {trailing}
+      </Inline>
+      {children}
+    </Panel>
+  );
+}
