@@ -1,7 +1,17 @@
 import * as z from 'zod';
-import { CHARGE_KINDS, CHARGE_STATUSES } from '../rules/charges';
+import { BEARERS, CHARGE_KINDS, CHARGE_STATUSES } from '../rules/charges';
 import { teamEndpoint } from './endpoint';
-import { cursor, day, id, pageOf, text } from './fields';
+import {
+  amountCents,
+  created,
+  cursor,
+  day,
+  id,
+  nothing,
+  optionalText,
+  pageOf,
+  text,
+} from './fields';
 
 export const charge = z.object({
   id,
@@ -27,6 +37,20 @@ export const charge = z.object({
 });
 export type Charge = z.infer<typeof charge>;
 
+/** The errors of an action that requires an open charge. */
+export const CHARGE_STATE_ERRORS = [
+  'chargeNotOpen',
+  'chargeHeldByLink',
+  'chargeHeldByTransfer',
+] as const;
+
+const chargeChange = z.object({
+  chargeId: id,
+  note: optionalText(280),
+  /** Required for a share of a receipt that a member paid. */
+  bearer: z.enum(BEARERS).optional(),
+});
+
 export const chargesContract = {
   list: teamEndpoint({
     summary: 'Charges, newest first',
@@ -44,5 +68,39 @@ export const chargesContract = {
       cursor,
     }),
     output: pageOf(charge),
+  }),
+  void: teamEndpoint({
+    summary: 'Void an open charge on which nothing is paid',
+    method: 'POST',
+    path: '/charges/:chargeId/void',
+    permission: 'admin',
+    input: chargeChange,
+    output: nothing,
+    errors: ['chargeHasPayments', 'bearerMissing', ...CHARGE_STATE_ERRORS],
+  }),
+  correct: teamEndpoint({
+    summary: "Change an open charge's amount",
+    method: 'POST',
+    path: '/charges/:chargeId/correct',
+    permission: 'admin',
+    input: chargeChange.extend({ amountCents }),
+    output: nothing,
+    errors: [
+      'amountBelowPaid',
+      'amountTooLarge',
+      'bearerMissing',
+      'shareCannotRise',
+      'owedBackCannotRise',
+      ...CHARGE_STATE_ERRORS,
+    ],
+  }),
+  payDirectly: teamEndpoint({
+    summary: "Mark a receipt share as paid straight to the receipt's payer",
+    method: 'POST',
+    path: '/charges/:chargeId/paid-to-payer',
+    permission: 'admin',
+    input: z.object({ chargeId: id }),
+    output: created,
+    errors: ['notAShare', ...CHARGE_STATE_ERRORS],
   }),
 };

@@ -1,3 +1,3 @@
-import type { Handler } from '../handler';
+import { getKitty } from './getKitty';
 
-export const kittyHandlers: Handler[] = [];
+export const kittyHandlers = [getKitty];

@@ -1,16 +1,21 @@
-import { IN_MY_TEAMS, openTo, sameTeam, TEAM_ID } from '../policies';
+import { IN_MY_TEAMS, openTo, REQUEST_ROLE, sameTeam, TEAM_ID } from '../policies';
+import { chargeTotals } from './chargeTotals';
 
 const NEVER_DELETED = 'select, insert, update';
 
 const LINE = `
   id uuid primary key default gen_random_uuid(),
-  seq bigint generated always as identity,
+  seq bigint not null default nextval('money_seq'),
   ${TEAM_ID},
   created_by uuid,
   created_at timestamptz not null,
   ${sameTeam('created_by', 'members')}`;
 
 export const money = `
+  -- One sequence for all money tables, so that a ledger can merge their rows by date and seq.
+  create sequence money_seq;
+  grant usage on sequence money_seq to ${REQUEST_ROLE};
+
   create table payments (
     ${LINE},
     member_id uuid not null,
@@ -76,12 +81,13 @@ export const money = `
   create index on charges (team_id, member_id, charged_on, seq);
   create index on charges (source_id) where source_id is not null;
   create index on charges (held_by) where held_by is not null;
-  create index charges_unpaid on charges (team_id, member_id)
-    include (kind, status, amount_cents, paid_cents, overdue_from)
+  create index charges_unpaid on charges (team_id, member_id, overdue_from)
+    include (kind, status, amount_cents, paid_cents)
     where status in ('open', 'processing');
-  create index charges_collected on charges (team_id) include (kind, paid_cents)
+  create index charges_collected on charges (team_id, charged_on, seq) include (kind, paid_cents)
     where paid_cents > 0;
   ${openTo('charges', IN_MY_TEAMS, NEVER_DELETED)}
+  ${chargeTotals}
 
   create table allocations (
     ${TEAM_ID},

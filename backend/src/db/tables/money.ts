@@ -100,6 +100,16 @@ interface Activities extends Line {
 
 export interface MoneyTables {
   charges: Charges;
+  /** Read-only: triggers on `charges` maintain it. */
+  chargeTotals: {
+    teamId: string;
+    memberId: string;
+    kind: ChargeKind;
+    unpaidCents: number;
+    paidCents: number;
+    unpaidCount: number;
+    processingCount: number;
+  };
   payments: Payments;
   allocations: {
     teamId: string;

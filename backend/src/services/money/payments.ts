@@ -172,7 +172,7 @@ export async function payStraightToPayer(scope: TeamScope, share: ChargeRow) {
     subject: reason,
   });
   await logActivity(scope, { action: 'paid_direct', subject: reason, ...activityAbout(payment) });
-  return payment;
+  return { ...payment, payeeId };
 }
 
 /** Undoes everything that a payment did. It stays in the history, marked as reversed. */
