@@ -1,6 +1,9 @@
+import type { PushMessage } from '@benchpot/domain/contract/notices';
+
 export interface PushSender {
-  send(
-    deviceToken: string,
-    message: { title: string; body: string; path: string },
-  ): Promise<'sent' | 'dead'>;
+  /**
+   * Resolves with `dead` if the push service no longer knows `deviceToken`, which deletes the
+   * device. Rejects on any other failure, and the queue retries that one delivery.
+   */
+  send(deviceToken: string, message: PushMessage): Promise<'sent' | 'dead'>;
 }

@@ -1,27 +1,17 @@
-import { finesContract } from '@benchpot/domain/contract/fines';
-import { mayFine } from '@benchpot/domain/rules/permissions';
-import { forbidden } from '../../refusals';
-import { requireActiveMembers } from '../../services/members';
-import { createCharges } from '../../services/money/charges';
-import { notify } from '../../services/notices/notify';
-import { handle } from '../handler';
+import { contestFine, upholdFine } from './contests';
+import { getFineCounts } from './getFineCounts';
+import { getStatistics } from './getStatistics';
+import { giveFine } from './giveFine';
+import { addRule, addRules, listRules, updateRule } from './rules';
 
 export const finesHandlers = [
-  handle(finesContract.give, async (scope, { memberIds, ...fine }) => {
-    if (!memberIds.every(memberId => mayFine(scope, memberId)))
-      throw forbidden('cannotFineYourself');
-    await requireActiveMembers(scope, memberIds);
-    const charges = await createCharges(
-      scope,
-      memberIds.map(memberId => ({ ...fine, memberId, kind: 'fine' })),
-    );
-    await notify(scope, {
-      kind: 'fineGiven',
-      category: 'fines',
-      to: memberIds,
-      params: { amount: fine.amountCents, reason: fine.reason },
-      path: 'fines',
-    });
-    return { chargeIds: charges.map(charge => charge.id) };
-  }),
+  giveFine,
+  getFineCounts,
+  getStatistics,
+  contestFine,
+  upholdFine,
+  listRules,
+  addRule,
+  addRules,
+  updateRule,
 ];

@@ -1,3 +1,5 @@
-import type { Handler } from '../handler';
+import { deviceHandlers } from './devices';
+import { inboxHandlers } from './inbox';
+import { preferenceHandlers } from './preferences';
 
-export const noticesHandlers: Handler[] = [];
+export const noticesHandlers = [...inboxHandlers, ...preferenceHandlers, ...deviceHandlers];

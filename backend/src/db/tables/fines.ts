@@ -1,1 +1,12 @@
-export type FinesTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export interface FinesTables {
+  fineRules: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    teamId: string;
+    name: string;
+    defaultAmountCents: number;
+    archived: Generated<boolean>;
+  };
+}

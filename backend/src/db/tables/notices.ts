@@ -1,7 +1,7 @@
 import type { NoticeKind } from '@benchpot/domain/i18n/en/notices';
 import type { MessageParams } from '@benchpot/domain/i18n/translator';
-import type { NoticeCategory } from '@benchpot/domain/rules/notices';
-import type { Generated } from 'kysely';
+import type { NoticeCategory, PreferenceKey } from '@benchpot/domain/rules/notices';
+import type { Generated, Selectable } from 'kysely';
 import type { Timestamp } from './columns';
 
 export interface NoticesTables {
@@ -15,7 +15,27 @@ export interface NoticesTables {
     important: boolean;
     params: MessageParams;
     path: string;
+    /** The charges that a reminder is about. */
+    chargeIds: string[] | null;
     createdAt: Timestamp;
     readAt: Timestamp | null;
+    /** Set once mail is queued in place of a push whose device no longer exists. */
+    fallbackMailQueued: Generated<boolean>;
+    unsubscribeTokenHash: Buffer | null;
   };
+  notificationPreferences: Record<PreferenceKey, Generated<boolean>> & {
+    teamId: string;
+    userId: string;
+  };
+  devices: {
+    id: Generated<string>;
+    userId: string;
+    sessionId: string;
+    token: string;
+    /** Carries the unique constraint, since `token` can exceed the size limit of an index row. */
+    tokenHash: Buffer;
+  };
+  manualReminders: { id: Generated<string>; teamId: string; memberId: string; sentOn: string };
 }
+
+export type NoticeRow = Selectable<NoticesTables['notices']>;

@@ -10,4 +10,25 @@ export const fines = {
   given_other: '{{count}} fines given',
   emptyTitle: 'A clean sheet',
   emptyMessage: 'Nobody has been fined yet. That will not last.',
+  contest: {
+    open: 'Contest this fine',
+    explanation:
+      'An admin will uphold or void it. Until then it still counts as owed, but you get no reminders for it.',
+    message: 'Why is it wrong?',
+    placeholder: 'The bus broke down',
+    submit: 'Send to the admins',
+    sent: 'Sent to the admins',
+    byMe: 'You contest this fine',
+    byMember: '{{name}} contests this fine',
+    quote: '“{{message}}”',
+    adminHint: 'Your call: uphold it or void it. It counts as owed until then.',
+    memberHint: 'An admin will uphold or void it. It counts as owed until then.',
+  },
+  uphold: {
+    open: 'Uphold fine',
+    explanation: '{{name}} still owes {{amount}} and cannot contest this fine again.',
+    note: 'Your answer',
+    submit: 'Uphold · {{amount}}',
+    done: 'The fine stands',
+  },
 };

@@ -1,0 +1,16 @@
+import type { Language } from '@benchpot/domain/i18n/languages';
+import type { NoticeRow } from '../../db/tables/notices';
+import { wordingIn } from '../../i18n/wording';
+
+/** Returns the notice's text in `language`, and the absolute path of the screen that it opens. */
+export function renderNotice(
+  { kind, params, teamId, path }: Pick<NoticeRow, 'kind' | 'params' | 'teamId' | 'path'>,
+  language: Language,
+) {
+  const translate = wordingIn(language);
+  return {
+    title: translate(`notices.${kind}.title`, params),
+    body: translate(`notices.${kind}.body`, params),
+    path: `/teams/${teamId}/${path}`,
+  };
+}

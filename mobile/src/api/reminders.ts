@@ -1,0 +1,4 @@
+import { remindersContract } from '@benchpot/domain/contract/reminders';
+import { useWrite } from './writes';
+
+export const useSendReminders = () => useWrite(remindersContract.send);
