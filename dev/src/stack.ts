@@ -8,7 +8,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createMovableClock } from './standIns/clock';
 import { startMailbox } from './standIns/mailbox';
-import { createPaymentsStandIn } from './standIns/payments';
+import { createPaymentsStandIn, DEFAULT_PROVIDER_ACCOUNT_SQL } from './standIns/payments';
 import { createPushStandIn } from './standIns/push';
 import { createStoreStandIn } from './standIns/store';
 
@@ -54,6 +54,7 @@ export async function startStack({
   };
   const runtime = createRuntime(settings, clock, withoutAdapters ? {} : adapters);
   await migrate(runtime);
+  if (runtime.paymentProvider) await runtime.pool.query(DEFAULT_PROVIDER_ACCOUNT_SQL);
   const live = await listenForChanges(runtime);
   const app = createApp(runtime, live).use(mailbox.pages, payments.pages, store.pages, push.pages);
   httpServer.on('request', (request, response) => void app(request, response));

@@ -1,1 +1,8 @@
-export type PaymentsTables = Record<never, never>;
+import type { PaymentOutcome } from '../../ports/paymentLinkProvider';
+import type { Timestamp } from './columns';
+
+export interface PaymentsTables {
+  paymentReturns: { tokenHash: Buffer; teamId: string; paymentId: string };
+  earlyWebhooks: { providerRef: string; outcome: PaymentOutcome; receivedAt: Timestamp };
+  statementLinks: { teamId: string; memberId: string; token: string; createdAt: Timestamp };
+}

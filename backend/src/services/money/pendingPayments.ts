@@ -5,6 +5,7 @@ import { isAnyOf } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import type { PaymentRow } from '../../db/tables/money';
 import { conflict } from '../../refusals';
+import { cancelLinkQueue } from '../payments/provider';
 import { logActivity } from './activity';
 import { findChargesOf } from './charges';
 import { dayUpToToday } from './lines';
@@ -45,27 +46,45 @@ export async function holdCharges(scope: TeamScope, { memberId, chargeIds, metho
   return payment;
 }
 
-const releaseCharges = ({ db }: TeamScope, payment: PaymentRow) =>
+const releaseCharges = ({ db }: TeamScope, paymentId: string) =>
   db
     .updateTable('charges')
     .set({ heldBy: null, status: 'open' })
-    .where('heldBy', '=', payment.id)
+    .where('heldBy', '=', paymentId)
     .execute();
 
-/** Ends a waiting payment without money. Only the charges that it still holds reopen. */
+/** Deletes the payment and releases its charges. Has no effect unless its status is `reserved`. */
+export async function deleteReservation(scope: TeamScope, paymentId: string) {
+  const reservation = await scope.db
+    .selectFrom('payments')
+    .select('id')
+    .where('id', '=', paymentId)
+    .where('status', '=', 'reserved')
+    .executeTakeFirst();
+  if (!reservation) return;
+  await releaseCharges(scope, paymentId);
+  await scope.db.deleteFrom('payments').where('id', '=', paymentId).execute();
+}
+
+/**
+ * Closes a pending payment without money, and reopens only the charges that it still holds. A link
+ * is also cancelled at the provider. A reservation is deleted, because no user has seen it.
+ */
 export async function abandonPayment(
   scope: TeamScope,
   payment: PaymentRow,
   status: 'failed' | 'expired' | 'cancelled' | 'rejected',
   reason: string | null = null,
 ) {
-  if (!isWaiting(payment)) throw conflict('paymentNotPending');
-  await releaseCharges(scope, payment);
+  if (payment.status === 'reserved') return deleteReservation(scope, payment.id);
+  if (payment.status !== 'pending') throw conflict('paymentNotPending');
+  await releaseCharges(scope, payment.id);
   await scope.db
     .updateTable('payments')
     .set({ status, reason, ...closingOf(scope) })
     .where('id', '=', payment.id)
     .execute();
+  if (payment.providerRef) await cancelLinkQueue.add(scope, { providerRef: payment.providerRef });
   if (status === 'rejected') {
     await logActivity(scope, {
       action: 'payment_rejected',
@@ -75,27 +94,32 @@ export async function abandonPayment(
   }
 }
 
-interface Arrival {
-  /** What really arrived, where that differs from what was announced. */
+export interface Settlement {
+  /** The amount received, if it differs from the payment's `amountCents`. */
   amountCents?: number;
   paidOn?: string;
   leftover?: LeftoverUse;
 }
 
 /**
- * A payment's money has arrived, possibly after it was given up. It pays those of its charges that
- * are still unpaid, and cancels any other payment that holds them; those come back as `displaced`.
+ * Marks a payment as succeeded, even if it was closed without money before. It pays those of its
+ * charges that are still unpaid. Other pending payments that hold them are cancelled and returned
+ * as `displaced`.
  */
-export async function settlePayment(scope: TeamScope, payment: PaymentRow, arrival: Arrival = {}) {
+export async function settlePayment(
+  scope: TeamScope,
+  payment: PaymentRow,
+  settlement: Settlement = {},
+) {
   if (payment.status === 'succeeded' || payment.status === 'reversed')
     throw conflict('paymentNotPending');
-  await releaseCharges(scope, payment);
+  await releaseCharges(scope, payment.id);
   const settled = await scope.db
     .updateTable('payments')
     .set({
       status: 'succeeded',
-      amountCents: arrival.amountCents,
-      paidOn: dayUpToToday(scope, arrival.paidOn, 'paidOn'),
+      amountCents: settlement.amountCents,
+      paidOn: dayUpToToday(scope, settlement.paidOn, 'paidOn'),
       ...closingOf(scope),
     })
     .where('id', '=', payment.id)
@@ -108,7 +132,7 @@ export async function settlePayment(scope: TeamScope, payment: PaymentRow, arriv
   for (const holderId of new Set(parts.flatMap(part => part.charge.heldBy ?? []))) {
     const holder = await findPayment(scope, holderId);
     await abandonPayment(scope, holder, 'cancelled');
-    displaced.push(holder);
+    if (holder.status === 'pending') displaced.push(holder);
   }
-  return { ...(await receiveMoney(scope, settled, charges, arrival.leftover)), displaced };
+  return { ...(await receiveMoney(scope, settled, charges, settlement.leftover)), displaced };
 }
