@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { sumOrZero } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import { conflict, found, invalidField } from '../../refusals';
+import { selectCountedFines } from '../../services/fineStatistics';
 import { requireWithinLimit } from '../../services/money/lines';
 import { handle } from '../handler';
-import { selectCountedFines } from './countedFines';
 
 type RuleFields = Pick<FineRule, 'name' | 'defaultAmountCents'>;
 
