@@ -1,3 +1,31 @@
-import type { Handler } from '../handler';
+import { premiumContract } from '@benchpot/domain/contract/premium';
+import { withSystemRights } from '../../db/asSystem';
+import type { MemberScope } from '../../db/scope';
+import { conflict, invalid, Refusal } from '../../refusals';
+import { applyPurchase } from '../../services/premium';
+import { AfterCommit, handle, type InTransaction } from '../handler';
+import type { World } from '../../runtime';
 
-export const premiumHandlers: Handler[] = [];
+async function verifyPurchase({ purchaseVerifier, logger, clock }: World, purchaseToken: string) {
+  if (!purchaseVerifier) throw conflict('billingNotConnected');
+  const purchase = await purchaseVerifier.verify(purchaseToken).catch((error: unknown) => {
+    logger.warn({ err: error }, 'purchase verification failed');
+    throw new Refusal(502, { code: 'storeUnreachable' });
+  });
+  if (!purchase) throw invalid('purchaseInvalid');
+  if (purchase.premiumUntil <= clock.now()) throw invalid('purchaseExpired');
+  return purchase;
+}
+
+export const premiumHandlers = [
+  handle(premiumContract.submitPurchase, ({ world }, { purchaseToken }) =>
+    Promise.resolve(
+      new AfterCommit(async (inTransaction: InTransaction<MemberScope>) => {
+        const purchase = await verifyPurchase(world, purchaseToken);
+        return inTransaction(scope =>
+          withSystemRights(scope, () => applyPurchase(scope, purchaseToken, purchase)),
+        );
+      }),
+    ),
+  ),
+];

@@ -1,0 +1,54 @@
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import { mayChangeReceipt } from '@benchpot/domain/rules/receipts';
+import type { SplitMode, SplitPart } from '@benchpot/domain/rules/splits';
+import { sumOrZero } from '../../db/expressions';
+import type { MemberScope, TeamScope } from '../../db/scope';
+import type { ChargeRow } from '../../db/tables/money';
+import { forbidden, found } from '../../refusals';
+
+export const selectReceipts = ({ db, team }: TeamScope) =>
+  db.selectFrom('receipts').selectAll('receipts').where('receipts.teamId', '=', team.id);
+
+export async function findChangeableReceipt(scope: MemberScope, receiptId: string) {
+  const receipt = found(await selectReceipts(scope).where('id', '=', receiptId).executeTakeFirst());
+  if (!mayChangeReceipt(scope, receipt)) throw forbidden();
+  return receipt;
+}
+
+export const listParts = ({ db, team }: TeamScope, receiptId: string) =>
+  db
+    .selectFrom('receiptParts')
+    .selectAll()
+    .where('teamId', '=', team.id)
+    .where('receiptId', '=', receiptId)
+    .execute();
+
+/** The payer's net credit from the receipt. The entries of any previous payer sum to zero. */
+export async function getCreditedCents({ db, team }: TeamScope, receiptId: string) {
+  const { creditedCents } = await db
+    .selectFrom('creditEntries')
+    .select(sumOrZero('amountCents').as('creditedCents'))
+    .where('teamId', '=', team.id)
+    .where('sourceId', '=', receiptId)
+    .where('cause', '=', 'receipt')
+    .executeTakeFirstOrThrow();
+  return creditedCents;
+}
+
+export const hasPayment = (share: Pick<ChargeRow, 'paidCents' | 'heldBy'>) =>
+  share.paidCents > 0 || share.heldBy !== null;
+
+/** Rebuilds the `split` input from its parts, in a canonical form that can be compared. */
+export function buildSplit(mode: SplitMode, parts: readonly SplitPart[]) {
+  const memberIds = [...new Set(parts.map(part => part.memberId))].sort();
+  const sumByMember = (field: 'amountCents' | 'weight') =>
+    memberIds
+      .map(id => [id, sumOf(parts, part => (part.memberId === id ? part[field] : 0))] as const)
+      .filter(([, sum]) => sum > 0);
+  return {
+    mode,
+    memberIds,
+    amounts: Object.fromEntries(mode === 'custom' ? sumByMember('amountCents') : []),
+    weights: Object.fromEntries(mode === 'shares' ? sumByMember('weight') : []),
+  };
+}

@@ -1,0 +1,53 @@
+import { receiptsContract } from '@benchpot/domain/contract/receipts';
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import { mayChangeReceipt } from '@benchpot/domain/rules/receipts';
+import { getOwnShareCents } from '@benchpot/domain/rules/splits';
+import { sql } from 'kysely';
+import { afterCursor, PAGE_LIMIT, toPage } from '../../db/expressions';
+import type { TeamScope } from '../../db/scope';
+import { found } from '../../refusals';
+import { collapseFormerMembers, getShareProgress, listShares } from '../../services/shares';
+import { handle } from '../handler';
+import { buildSplit, getCreditedCents, hasPayment, listParts, selectReceipts } from './queries';
+
+const selectSummaries = (scope: TeamScope) =>
+  selectReceipts(scope).select([
+    sql<number>`(select count(*) from receipt_parts
+      where team_id = receipts.team_id and receipt_id = receipts.id)`.as('participantCount'),
+    sql<string | null>`(select id from receipt_photos
+      where team_id = receipts.team_id and receipt_id = receipts.id)`.as('photoId'),
+  ]);
+
+export const listReceipts = handle(receiptsContract.list, async (scope, { cursor }) => {
+  const rows = await selectSummaries(scope)
+    .where(afterCursor(cursor, 'paidOn', 'seq'))
+    .orderBy('paidOn', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(PAGE_LIMIT)
+    .execute();
+  return toPage(rows, row => [row.paidOn, row.seq]);
+});
+
+export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId }) => {
+  const receipt = found(
+    await selectSummaries(scope).where('id', '=', receiptId).executeTakeFirst(),
+  );
+  const parts = await listParts(scope, receiptId);
+  const chargedParts = parts.filter(part => part.chargeId);
+  // Charges that an edit replaced belong to no part.
+  const chargeIds = new Set(chargedParts.map(part => part.chargeId));
+  const shares = (await listShares(scope, [receiptId])).filter(share => chargeIds.has(share.id));
+  const progress = getShareProgress(shares);
+  const { rows, formerMembers } = collapseFormerMembers(scope, shares);
+  return {
+    ...receipt,
+    shares: rows,
+    formerMembers,
+    progress,
+    split: mayChangeReceipt(scope, receipt) ? buildSplit(receipt.splitMode, parts) : null,
+    ownShareCents: getOwnShareCents(receipt.paidBy, parts),
+    creditedCents: await getCreditedCents(scope, receiptId),
+    isLocked: shares.some(hasPayment),
+    hasAdjustedShares: progress.chargedCents !== sumOf(chargedParts, part => part.amountCents),
+  };
+});

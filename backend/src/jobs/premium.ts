@@ -1,0 +1,62 @@
+import { addDays } from 'date-fns/addDays';
+import { asSystem, asSystemInTeam } from '../db/asSystem';
+import type { Runtime } from '../runtime';
+import { applyPurchase, processPremiumLapse } from '../services/premium';
+import { forEachDespiteFailures, onSchedule } from './job';
+
+// The stores retry a failed renewal payment for up to 60 days.
+const RENEWAL_RETRY_DAYS = 60;
+
+/** Every run within a day of the expiry, then daily until `RENEWAL_RETRY_DAYS` after it. */
+const listPurchasesToVerify = (runtime: Runtime) =>
+  asSystem(runtime, ({ db, now }) => {
+    const getTimestamp = (dayOffset: number) => addDays(now, dayOffset).toISOString();
+    return db
+      .selectFrom('purchases')
+      .select(['purchaseId', 'teamId', 'purchaseToken'])
+      .where('expiresAt', '<=', getTimestamp(1))
+      .where(builder =>
+        builder('expiresAt', '>', getTimestamp(-RENEWAL_RETRY_DAYS)).or(
+          'verifiedAt',
+          '<',
+          builder.ref('expiresAt'),
+        ),
+      )
+      .where(builder =>
+        builder('expiresAt', '>', getTimestamp(-1)).or('verifiedAt', '<=', getTimestamp(-1)),
+      )
+      .execute();
+  });
+
+async function verifyRenewals(runtime: Runtime) {
+  const { purchaseVerifier } = runtime;
+  if (!purchaseVerifier) return;
+  const purchases = await listPurchasesToVerify(runtime);
+  await forEachDespiteFailures(purchases, async ({ purchaseId, teamId, purchaseToken }) => {
+    const purchase = await purchaseVerifier.verify(purchaseToken);
+    await asSystemInTeam(runtime, teamId, async scope => {
+      if (purchase) await applyPurchase(scope, purchaseToken, purchase);
+      else await scope.db.deleteFrom('purchases').where('purchaseId', '=', purchaseId).execute();
+    });
+  });
+}
+
+async function processLapses(runtime: Runtime) {
+  const teams = await asSystem(runtime, ({ db, now }) =>
+    db
+      .selectFrom('teams')
+      .leftJoin('premiumLapses', join =>
+        join.onRef('teamId', '=', 'teams.id').onRef('processedAt', '>=', 'premiumUntil'),
+      )
+      .select('teams.id')
+      .where('premiumUntil', '<=', now.toISOString())
+      .where('processedAt', 'is', null)
+      .where('deletedAt', 'is', null)
+      .execute(),
+  );
+  await forEachDespiteFailures(teams, ({ id }) => asSystemInTeam(runtime, id, processPremiumLapse));
+}
+
+export const premiumJob = onSchedule('premium', '20 * * * *', runtime =>
+  forEachDespiteFailures([verifyRenewals, processLapses], runStep => runStep(runtime)),
+);

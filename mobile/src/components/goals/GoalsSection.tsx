@@ -1,0 +1,57 @@
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { useGoals } from '../../api/goals';
+import { useNavigator } from '../../navigation/hooks';
+import { useTeam } from '../../stores/team';
+import { LinkButton } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { IconTile } from '../ui/Icon';
+import { ListRow, RowGroup } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { Skeleton } from '../ui/Skeleton';
+import { GoalCard } from './GoalCard';
+
+/** The active savings goals, for the Kitty tab. Renders nothing for a member of a team with none. */
+export function GoalsSection() {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { isAdmin } = useTeam();
+  const { data, error, refetch } = useGoals();
+  const openNewGoal = () => navigator.navigate('NewGoal');
+
+  if (!data && error) {
+    const retry = { label: t('goals.reload'), onPress: () => void refetch() };
+    return <Callout message={t('goals.loadFailed')} action={retry} />;
+  }
+  if (!data) return <Skeleton cards={[90]} rows={0} />;
+  if (data.items.length === 0 && !isAdmin) return null;
+
+  const activeGoals = data.items.filter(goal => goal.status === 'active');
+  return (
+    <Section
+      title={t('goals.title')}
+      action={isAdmin && { label: t('goals.add'), onPress: openNewGoal }}
+    >
+      {activeGoals.map(goal => (
+        <GoalCard key={goal.id} goal={goal} />
+      ))}
+      {data.items.length === 0 && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={Target} colour="lime" />}
+            title={t('goals.emptyTitle')}
+            detail={t('goals.emptyDetail')}
+            chevron
+            onPress={openNewGoal}
+          />
+        </RowGroup>
+      )}
+      {data.items.length > activeGoals.length && (
+        <LinkButton
+          label={t('goals.seeAll', { count: data.items.length })}
+          onPress={() => navigator.navigate('Goals')}
+        />
+      )}
+    </Section>
+  );
+}
