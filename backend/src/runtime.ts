@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import type pg from 'pg';
 import { pino, type Logger } from 'pino';
 import type { Settings } from './config/settings';
@@ -7,6 +6,7 @@ import type { Db } from './db/tables';
 import type { Adapters } from './ports/adapters';
 import type { Clock } from './ports/clock';
 import type { Mailer } from './ports/mailer';
+import { createSmtpMailer } from './services/mail/smtpMailer';
 
 /** Everything outside the database that a use case may reach. */
 export interface World extends Adapters {
@@ -25,11 +25,6 @@ export interface Runtime extends World {
 export function createRuntime(settings: Settings, clock: Clock, adapters: Adapters): Runtime {
   // PostgreSQL quotes the offending row in `detail` and `where`, and a row may hold a token.
   const logger = pino({ level: settings.LOG_LEVEL, redact: ['err.detail', 'err.where'] });
-  const transport = createTransport(settings.SMTP_URL, { from: settings.MAIL_FROM });
-  const mailer: Mailer = {
-    async send(mail) {
-      await transport.sendMail(mail);
-    },
-  };
+  const mailer = createSmtpMailer(settings);
   return { ...adapters, ...connect(settings, logger), settings, clock, logger, mailer };
 }

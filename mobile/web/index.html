@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#024BAB" />
     <meta name="description" content="The team kitty that keeps itself." />
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Benchpot</title>
     <script type="module" src="./main.ts"></script>
   </head>

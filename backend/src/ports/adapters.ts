@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import type { PaymentLinkProvider } from './paymentLinkProvider';
 import type { PurchaseVerifier } from './purchaseVerifier';
 import type { PushSender } from './pushSender';
@@ -8,3 +9,11 @@ export interface Adapters {
   purchaseVerifier?: PurchaseVerifier;
   pushSender?: PushSender;
 }
+
+export interface AdapterContext {
+  publicUrl: string;
+  logger: Logger;
+}
+
+/** The default export of the module that `ADAPTERS_MODULE` names. */
+export type CreateAdapters = (context: AdapterContext) => Adapters | Promise<Adapters>;

@@ -1,8 +1,9 @@
-import express, { Router } from 'express';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
 import { join } from 'node:path';
 
-const contentPolicy = helmet({
+const securityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -18,18 +19,19 @@ const contentPolicy = helmet({
   },
 });
 
-/** Serves a web build. Every address that is not a file is one of the app's screens. */
-export const createWebAppRouter = (directory: string) =>
-  Router()
-    .use(contentPolicy)
-    .use(
-      '/assets',
-      express.static(join(directory, 'assets'), { immutable: true, maxAge: '1y' }),
-      (_request, response) => {
-        response.sendStatus(404);
-      },
-    )
-    .use(express.static(directory, { index: false }))
-    .get('/{*screen}', (_request, response) =>
-      response.sendFile('index.html', { root: directory }),
-    );
+/** Serves the web build in `directory`. A path that is not a file gets the app's `index.html`. */
+export function createWebAppRouter(directory: string) {
+  const serveHashedAssets = serveCompressed(join(directory, 'assets'), {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    index: false,
+    serveStatic: { immutable: true, maxAge: '1y' },
+  });
+  return Router()
+    .use(securityHeaders)
+    .use('/assets', serveHashedAssets, (_request, response) => {
+      response.sendStatus(404);
+    })
+    .use(serveCompressed(directory, { index: false }))
+    .get(/.*/, (_request, response) => response.sendFile('index.html', { root: directory }));
+}

@@ -4,6 +4,7 @@ import type { Camera, Files } from './files';
 import type { Notifications } from './notifications';
 import type { PremiumBilling } from './premiumBilling';
 import type { PushGateway } from './pushGateway';
+import type { SheetDragHandleProps } from './sheetDragHandle';
 
 export interface SecureStore {
   read(): Promise<string | null>;
@@ -30,6 +31,8 @@ export interface Device {
   camera: Camera;
   notifications: Notifications;
   DateInput: ComponentType<DateInputProps>;
+  /** Absent in a browser, where dragging down reloads the page. */
+  SheetDragHandle?: ComponentType<SheetDragHandleProps>;
 }
 
 /** What whoever publishes the app plugs in. It works without them. */

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { platform } from '../../platform';
 import { hardShadow, outline, palette, sizes } from '../../theme';
 import { useIsWide } from '../../theme/layout';
 import { IconButton } from './Button';
@@ -21,6 +22,17 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const [dragOffset, setDragOffset] = useState(0);
+  const { SheetDragHandle } = platform();
+  const position = { paddingBottom: insets.bottom, transform: [{ translateY: dragOffset }] };
+  const titleRow = (
+    <Inline style={styles.titleRow}>
+      <Text variant="title" role="heading" aria-level={2} grow>
+        {title}
+      </Text>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </Inline>
+  );
   return (
     <Modal
       transparent
@@ -33,13 +45,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
         behavior="padding"
         style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + 24 }]}
       >
-        <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
-          <Inline style={styles.titleRow}>
-            <Text variant="title" role="heading" aria-level={2} grow>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Inline>
+        <View style={[styles.sheet, isWide && styles.dialog, position]}>
+          {SheetDragHandle ? (
+            <SheetDragHandle onDrag={setDragOffset} onDismiss={onClose}>{titleRow}</SheetDragHandle>
+          ) : titleRow}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>

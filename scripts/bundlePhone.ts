@@ -1,0 +1,72 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import mobilePackage from '../mobile/package.json' with { type: 'json' };
+import { assertNoDevModules } from './assertNoDevModules';
+
+const PLATFORMS = ['android', 'ios'] as const;
+type Platform = (typeof PLATFORMS)[number];
+
+const OUTPUT_DIRECTORY = resolve('mobile/build');
+const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+interface AutolinkingConfig {
+  dependencies: Partial<Record<string, { platforms: Record<Platform, object | null> }>>;
+}
+
+function runReactNativeCli(...args: string[]) {
+  const cliPath = resolve('node_modules/react-native/cli.js');
+  return execFileSync(process.execPath, [cliPath, ...args], { cwd: 'mobile', encoding: 'utf8' });
+}
+
+const hasNativeCode = (packageName: string) =>
+  readdirSync(`node_modules/${packageName}`).includes('android');
+
+function assertNativeModulesAreLinked() {
+  const { dependencies } = JSON.parse(runReactNativeCli('config')) as AutolinkingConfig;
+  const nativeModules = Object.keys(mobilePackage.dependencies).filter(hasNativeCode);
+  for (const platform of PLATFORMS) {
+    const unlinked = nativeModules.filter(name => !dependencies[name]?.platforms[platform]);
+    if (unlinked.length > 0) {
+      throw new Error(`Autolinking for ${platform} misses ${unlinked.join(', ')}.`);
+    }
+  }
+  console.log(`Autolinking finds all ${nativeModules.length} native modules.`);
+}
+
+function createReleaseBundle(platform: Platform) {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle.js`;
+  runReactNativeCli(
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    // As in Gradle and Xcode builds: Hermes compiles unminified source.
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  );
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  assertNoDevModules(platform, sources);
+  return bundlePath;
+}
+
+function compileWithHermes(bundlePath: string) {
+  const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`;
+  const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
+  execFileSync(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  console.log(`${bytecodePath}: ${Math.round(statSync(bytecodePath).size / 1000)} kB`);
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+assertNativeModulesAreLinked();
+const bundlePaths = PLATFORMS.map(createReleaseBundle);
+if (process.platform === 'linux' && process.arch !== 'x64') {
+  console.warn(`Skipped Hermes: its Linux compiler is published for x64, not ${process.arch}.`);
+} else {
+  bundlePaths.forEach(compileWithHermes);
+}
