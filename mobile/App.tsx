@@ -1,6 +1,7 @@
 import { chooseLanguage } from '@benchpot/domain/i18n/languages';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createCache } from './src/api/cache';
@@ -10,9 +11,9 @@ import { showFailure } from './src/feedback/toasts';
 import { translator } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { installPlatform, type Platform } from './src/platform';
+import { listenForPushes } from './src/push/listenForPushes';
 import { useConnection } from './src/stores/connection';
 import { restoreSession, useSession } from './src/stores/session';
-import { I18nextProvider } from 'react-i18next';
 
 /** Everything that belongs to one user, or to nobody. It is rebuilt when that changes. */
 function Visit({ userId, isFirst }: { userId: string | undefined; isFirst: boolean }) {
@@ -55,6 +56,7 @@ function App() {
 /** Each entry point builds the app from the platform that it hands in. */
 export function createApp(platform: Platform) {
   installPlatform(platform);
+  listenForPushes();
   platform.watchConnection(hasNetwork => useConnection.setState({ hasNetwork }));
   void translator.changeLanguage(chooseLanguage(platform.locales()));
   return App;

@@ -43,6 +43,7 @@ export async function startStack({
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
+    TRUSTED_PROXIES: process.env.TRUSTED_PROXIES,
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Benchpot <hello@benchpot.test>',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
