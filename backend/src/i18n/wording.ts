@@ -6,9 +6,10 @@ import { accountMail } from './en/accountMail';
 import { documents } from './en/documents';
 import { feed } from './en/feed';
 import { general } from './en/general';
+import { inviteMail } from './en/inviteMail';
 import { teamMail } from './en/teamMail';
 
-const en = { errors, notices, general, accountMail, teamMail, feed, documents };
+const en = { errors, notices, general, accountMail, inviteMail, teamMail, feed, documents };
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 type KeysOf<Texts> = {

@@ -11,7 +11,7 @@ type NewMember = Pick<MemberRow, 'name'> &
   Partial<Pick<MemberRow, 'userId' | 'avatarUrl' | 'role'>>;
 
 // Digits only, so that nobody mistakes an O for a zero in their banking app.
-const newPaymentReference = () => toCreditorReference(String(randomInt(1e11, 1e12)));
+const createPaymentReference = () => toCreditorReference(String(randomInt(1e11, 1e12)));
 
 const membersOf = ({ db, team }: TeamScope) =>
   db.selectFrom('members').selectAll().where('teamId', '=', team.id);
@@ -37,22 +37,26 @@ export async function requireActiveMembers(
   return members;
 }
 
-export async function addMembers(scope: TeamScope, newcomers: readonly NewMember[]) {
-  if (newcomers.length === 0) return [];
-  if ((await activeMembers(scope)).length + newcomers.length > MAX_MEMBERS) {
-    throw conflict('teamFull', { max: MAX_MEMBERS });
-  }
-  const rows = newcomers.map(newcomer => ({
-    ...newcomer,
+/** Throws if `addedCount` more active members would exceed `MAX_MEMBERS`. */
+export async function requireCapacity(scope: TeamScope, addedCount: number) {
+  const memberCount = (await activeMembers(scope)).length;
+  if (memberCount + addedCount > MAX_MEMBERS) throw conflict('teamFull', { max: MAX_MEMBERS });
+}
+
+export async function addMembers(scope: TeamScope, newMembers: readonly NewMember[]) {
+  if (newMembers.length === 0) return [];
+  await requireCapacity(scope, newMembers.length);
+  const rows = newMembers.map(newMember => ({
+    ...newMember,
     teamId: scope.team.id,
-    paymentReferences: [newPaymentReference()],
+    paymentReferences: [createPaymentReference()],
     joinedAt: scope.now,
   }));
   return scope.db.insertInto('members').values(rows).returningAll().execute();
 }
 
-export const addMember = async (scope: TeamScope, newcomer: NewMember) =>
-  found((await addMembers(scope, [newcomer]))[0]);
+export const addMember = async (scope: TeamScope, newMember: NewMember) =>
+  found((await addMembers(scope, [newMember]))[0]);
 
 /** Null for a deleted account, except to admins while money is still to be settled. */
 export const visibleName = ({ actor }: Pick<TeamScope, 'actor'>) => sql<string | null>`

@@ -1,3 +1,11 @@
-import type { Handler } from '../handler';
+import { assignmentHandlers } from './assignments';
+import { dutyTypeHandlers } from './dutyTypes';
+import { rosterHandlers } from './roster';
+import { suggestionHandlers } from './suggestions';
 
-export const dutiesHandlers: Handler[] = [];
+export const dutiesHandlers = [
+  ...dutyTypeHandlers,
+  ...rosterHandlers,
+  ...suggestionHandlers,
+  ...assignmentHandlers,
+];

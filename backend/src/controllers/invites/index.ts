@@ -1,48 +1,40 @@
 import { invitesContract } from '@benchpot/domain/contract/invites';
-import { addHours } from 'date-fns/addHours';
-import { lockTeam, withSystemRights } from '../../db/asSystem';
-import { notFound } from '../../refusals';
-import { activeMembers, addMember } from '../../services/members';
-import { newToken } from '../../support/tokens';
+import { found } from '../../refusals';
+import { createInvites, getInviteUrl } from '../../services/invites';
+import { findActiveMember, requireNoAccount } from '../../services/membership';
 import { handle } from '../handler';
-
-const VALID_HOURS = 14 * 24;
+import { joinHandlers } from './join';
 
 export const invitesHandlers = [
-  handle(invitesContract.create, async ({ db, team, now, world }) => {
-    const invite = await db
-      .insertInto('invites')
-      .values({
-        teamId: team.id,
-        token: newToken(),
-        createdAt: now,
-        expiresAt: addHours(now, VALID_HOURS),
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return { ...invite, url: `${world.settings.PUBLIC_URL}/join/${invite.token}` };
+  handle(invitesContract.list, async scope => {
+    const invites = await scope.db
+      .selectFrom('invites')
+      .selectAll()
+      .where('teamId', '=', scope.team.id)
+      .where('revoked', '=', false)
+      .where('expiresAt', '>', scope.now.toISOString())
+      .orderBy('expiresAt', 'desc')
+      .execute();
+    return { items: invites.map(invite => ({ ...invite, url: getInviteUrl(scope, invite) })) };
   }),
 
-  handle(invitesContract.join, (scope, { token }) =>
-    withSystemRights(scope, async () => {
-      const { db, user, now } = scope;
-      const invite = await db
-        .selectFrom('invites')
-        .select('teamId')
-        .where('token', '=', token)
-        .where('revoked', '=', false)
-        .where('expiresAt', '>', now.toISOString())
-        .executeTakeFirst();
-      if (!invite) throw notFound('inviteInvalid');
-      const inTeam = await lockTeam(scope, invite.teamId);
-      const member =
-        (await activeMembers(inTeam)).find(({ userId }) => userId === user.id) ??
-        (await addMember(inTeam, {
-          userId: user.id,
-          name: user.displayName,
-          avatarUrl: user.avatarUrl,
-        }));
-      return { teamId: invite.teamId, memberId: member.id };
-    }),
-  ),
+  handle(invitesContract.create, async (scope, { memberId }) => {
+    if (memberId) requireNoAccount(await findActiveMember(scope, memberId));
+    const invite = found((await createInvites(scope, [memberId ?? null]))[0]);
+    return { ...invite, url: getInviteUrl(scope, invite) };
+  }),
+
+  handle(invitesContract.revoke, async ({ db, team }, { inviteId }) => {
+    const invite = await db
+      .updateTable('invites')
+      .set({ revoked: true })
+      .where('teamId', '=', team.id)
+      .where('id', '=', inviteId)
+      .returning('id')
+      .executeTakeFirst();
+    found(invite);
+    return {};
+  }),
+
+  ...joinHandlers,
 ];

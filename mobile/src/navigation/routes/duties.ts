@@ -1,7 +1,12 @@
 import type { RouteTable } from '../routeTable';
 
 export type DutyParams = {
-  Duties: undefined;
+  Duties: { view?: 'upcoming' | 'past' | 'tally' } | undefined;
+  DutyTypes: undefined;
+  /** With `suggest`, the screen opens with the fair suggestion selected. */
+  AssignDuty:
+    { dutyTypeId?: string; eventId?: string; date?: string; suggest?: 'true' } | undefined;
+  PlanDuties: undefined;
 };
 
 export const dutyRoutes: RouteTable<DutyParams> = {};

@@ -1,0 +1,24 @@
+import type { Role } from './permissions';
+
+interface RoleHolder {
+  id: string;
+  role: Role;
+}
+
+export const isLastAdmin = (member: RoleHolder, activeMembers: readonly RoleHolder[]) =>
+  member.role === 'admin' &&
+  !activeMembers.some(other => other.role === 'admin' && other.id !== member.id);
+
+const LIST_MARKER = /^(?:[-*•–]|\d+[.)])\s*/;
+
+/**
+ * Reads one name per line, without bullets or numbering. Only a single line is split at commas and
+ * semicolons, so that "Visser, Daan" in a longer list stays one name.
+ */
+export function parseNameList(text: string): string[] {
+  const lines = text.trim().split(/[\r\n]+/);
+  const entries = lines.length > 1 ? lines : text.split(/[,;]/);
+  return entries
+    .map(entry => entry.trim().replace(LIST_MARKER, '').replace(/\s+/g, ' '))
+    .filter(name => name !== '');
+}
