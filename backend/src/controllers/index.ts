@@ -2,6 +2,7 @@ import { accountHandlers } from './account';
 import { attendanceHandlers } from './attendance';
 import { authHandlers } from './auth';
 import { bookkeepingHandlers } from './bookkeeping';
+import { cashBookHandlers } from './cashBook';
 import { chargesHandlers } from './charges';
 import { dutiesHandlers } from './duties';
 import { eventsHandlers } from './events';
@@ -11,6 +12,7 @@ import { goalsHandlers } from './goals';
 import { importsHandlers } from './imports';
 import { invitesHandlers } from './invites';
 import { kittyHandlers } from './kitty';
+import { ledgerHandlers } from './ledger';
 import { membersHandlers } from './members';
 import { noticesHandlers } from './notices';
 import { paymentsHandlers } from './payments';
@@ -29,6 +31,8 @@ export const handlers = [
   ...invitesHandlers,
   ...kittyHandlers,
   ...chargesHandlers,
+  ...ledgerHandlers,
+  ...cashBookHandlers,
   ...bookkeepingHandlers,
   ...paymentsHandlers,
   ...statementsHandlers,

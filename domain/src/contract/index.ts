@@ -4,6 +4,7 @@ import { accountContract } from './account';
 import { attendanceContract } from './attendance';
 import { authContract } from './auth';
 import { bookkeepingContract } from './bookkeeping';
+import { cashBookContract } from './cashBook';
 import { chargesContract } from './charges';
 import { dutiesContract } from './duties';
 import { eventsContract } from './events';
@@ -13,6 +14,7 @@ import { goalsContract } from './goals';
 import { importsContract } from './imports';
 import { invitesContract } from './invites';
 import { kittyContract } from './kitty';
+import { ledgerContract } from './ledger';
 import { membersContract } from './members';
 import { noticesContract } from './notices';
 import { paymentsContract } from './payments';
@@ -34,6 +36,8 @@ export const contract: Record<string, Record<string, Endpoint>> = {
   invites: invitesContract,
   kitty: kittyContract,
   charges: chargesContract,
+  ledger: ledgerContract,
+  cashBook: cashBookContract,
   bookkeeping: bookkeepingContract,
   payments: paymentsContract,
   statements: statementsContract,

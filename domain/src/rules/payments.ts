@@ -1,3 +1,5 @@
+import { amountLimit } from './currencies';
+
 /** `credit` spends what a member gets back; `direct` went straight to a receipt's payer. */
 export const PAYMENT_METHODS = ['link', 'transfer', 'cash', 'credit', 'direct'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -14,6 +16,10 @@ export const PAYMENT_STATUSES = [
   'reversed',
 ] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+/** A recorded payment may exceed the limit of a single amount only up to what it pays. */
+export const getPaymentLimit = (currency: string, unpaidCents: number) =>
+  Math.max(amountLimit(currency), unpaidCents);
 
 export const LEFTOVER_USES = ['credit', 'donation'] as const;
 export type LeftoverUse = (typeof LEFTOVER_USES)[number];

@@ -5,7 +5,7 @@ import type { ChargeRow } from '../../db/tables/money';
 import { conflict, invalidField } from '../../refusals';
 import { logActivity } from './activity';
 import { requireNotHeld, requireOpen } from './charges';
-import { changeCredit } from './credit';
+import { changeCredit, insertCreditEntries } from './credit';
 import { requireWithinLimit } from './lines';
 
 interface Change {
@@ -14,20 +14,20 @@ interface Change {
   bearer?: Bearer;
 }
 
-/** Where a share shrinks, either its payer gets back less or the kitty makes up for it. */
-async function bearDifference(
+/** A lower share reduces the payer's credit, unless `bearer` is the kitty. */
+async function adjustPayerCredit(
   scope: TeamScope,
   charge: ChargeRow,
-  amountCents: number,
+  differenceCents: number,
   bearer?: Bearer,
 ) {
   if (!charge.payeeId || !charge.sourceId) return;
-  if (amountCents > 0) throw invalidField('amountCents', 'shareCannotRise');
+  if (differenceCents > 0) throw invalidField('amountCents', 'shareCannotRise');
   if (!bearer) throw invalidField('bearer', 'bearerMissing');
   if (bearer === 'kitty') return;
   await changeCredit(scope, {
     memberId: charge.payeeId,
-    amountCents,
+    amountCents: differenceCents,
     cause: 'receipt',
     sourceId: charge.sourceId,
     subject: charge.reason,
@@ -35,14 +35,15 @@ async function bearDifference(
 }
 
 /**
- * Voids charges whether paid or not; what was paid on them becomes credit. A receipt's payer is
- * left as they are.
+ * Voids charges whether paid or not, and turns their `paidCents` into credit. It skips void
+ * charges, and does not change the credit of a receipt's payer.
  */
 export async function excuseCharges(
   scope: TeamScope,
-  charges: readonly ChargeRow[],
+  candidates: readonly ChargeRow[],
   note?: string | null,
 ) {
+  const charges = candidates.filter(charge => charge.status !== 'void');
   await requireNotHeld(scope, charges);
   const ids = charges.map(charge => charge.id);
   await scope.db
@@ -56,15 +57,16 @@ export async function excuseCharges(
     .where('teamId', '=', scope.team.id)
     .where(isAnyOf('chargeId', ids))
     .execute();
-  for (const { id, memberId, paidCents, reason } of charges) {
-    await changeCredit(scope, {
+  await insertCreditEntries(
+    scope,
+    charges.map(({ id, memberId, paidCents, reason }) => ({
       memberId,
       amountCents: paidCents,
       cause: 'excused',
       sourceId: id,
       subject: reason,
-    });
-  }
+    })),
+  );
   await logActivity(
     scope,
     charges.map(({ id, memberId, reason, amountCents }) => ({
@@ -84,10 +86,11 @@ export async function voidCharge(
   charge: ChargeRow,
   { note, bearer }: Change = {},
 ) {
+  await requireNotHeld(scope, [charge]);
   if (charge.paidCents > 0) throw conflict('chargeHasPayments', { reason: charge.reason });
   await requireOpen(scope, [charge]);
   await excuseCharges(scope, [charge], note);
-  await bearDifference(scope, charge, -charge.amountCents, bearer);
+  await adjustPayerCredit(scope, charge, -charge.amountCents, bearer);
 }
 
 /** Gives an open charge another amount, no lower than what is paid on it. */
@@ -105,17 +108,18 @@ export async function correctCharge(
       currency: scope.team.currency,
     });
   }
+  if (charge.kind === 'owed_back' && amountCents > charge.amountCents) {
+    throw invalidField('amountCents', 'owedBackCannotRise');
+  }
   if (amountCents === charge.amountCents) return;
 
-  const nowPaid =
-    amountCents === charge.paidCents &&
-    ({ status: 'paid', paidAt: scope.now, contest: null } as const);
+  const isFullyPaid = amountCents === charge.paidCents;
   await scope.db
     .updateTable('charges')
-    .set({ amountCents, ...nowPaid })
+    .set({ amountCents, ...(isFullyPaid && { status: 'paid', paidAt: scope.now, contest: null }) })
     .where('id', '=', charge.id)
     .execute();
-  await bearDifference(scope, charge, amountCents - charge.amountCents, bearer);
+  await adjustPayerCredit(scope, charge, amountCents - charge.amountCents, bearer);
   await logActivity(scope, {
     action: 'charge_corrected',
     memberId: charge.memberId,

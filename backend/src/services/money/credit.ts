@@ -1,12 +1,11 @@
-import type { CreditCause } from '@benchpot/domain/rules/payments';
-import { addDays } from '@benchpot/domain/rules/days';
 import { DAYS_TO_PAY_A_SHARE } from '@benchpot/domain/rules/charges';
-import { sumOrZero } from '../../db/expressions';
-import type { TeamScope } from '../../db/scope';
-import { found } from '../../refusals';
-import { createCharges } from './charges';
-import { stampOf } from './lines';
 import { amountLimit } from '@benchpot/domain/rules/currencies';
+import { addDays } from '@benchpot/domain/rules/days';
+import type { CreditCause } from '@benchpot/domain/rules/payments';
+import { inBatches, sumOrZero } from '../../db/expressions';
+import type { TeamScope } from '../../db/scope';
+import { createCharges, type NewCharge } from './charges';
+import { stampOf } from './lines';
 
 interface CreditChange {
   memberId: string;
@@ -29,33 +28,54 @@ export async function creditOf({ db, team }: TeamScope, memberId: string) {
   return cents;
 }
 
-const book = (scope: TeamScope, { subject = '', ...change }: CreditChange) =>
-  scope.db
-    .insertInto('creditEntries')
-    .values({ ...change, ...stampOf(scope), subject, bookedOn: scope.today })
-    .execute();
+/** Does not check the resulting credit. Use `changeCredit` for a negative `amountCents`. */
+export async function insertCreditEntries(scope: TeamScope, changes: readonly CreditChange[]) {
+  const rows = changes
+    .filter(change => change.amountCents !== 0)
+    .map(({ subject = '', ...change }) => ({
+      ...change,
+      ...stampOf(scope),
+      subject,
+      bookedOn: scope.today,
+    }));
+  for (const batch of inBatches(rows)) {
+    await scope.db.insertInto('creditEntries').values(batch).execute();
+  }
+}
 
-/** Credit never goes below zero: a shortfall becomes an open "owed back" charge. */
-export async function changeCredit(scope: TeamScope, change: CreditChange) {
-  if (change.amountCents === 0) return;
-  await book(scope, change);
-  if (change.amountCents > 0) return;
-
+/** Replaces a negative credit with `owed_back` charges, each within the amount limit. */
+async function chargeShortfall(scope: TeamScope, change: CreditChange, shortfallCents: number) {
   const { memberId, subject = '' } = change;
-  const dueOn = addDays(scope.today, DAYS_TO_PAY_A_SHARE);
-  let shortfall = -(await creditOf(scope, memberId));
-  while (shortfall > 0) {
-    const amountCents = Math.min(shortfall, amountLimit(scope.team.currency));
-    const [charge] = await createCharges(scope, [
-      { memberId, kind: 'owed_back', amountCents, reason: subject, dueOn },
-    ]);
-    await book(scope, {
+  const limit = amountLimit(scope.team.currency);
+  const newCharges: NewCharge[] = [];
+  for (let remainingCents = shortfallCents; remainingCents > 0; remainingCents -= limit) {
+    newCharges.push({
+      memberId,
+      kind: 'owed_back',
+      amountCents: Math.min(remainingCents, limit),
+      reason: subject,
+      dueOn: addDays(scope.today, DAYS_TO_PAY_A_SHARE),
+      // `reversePayment` finds the charge by this id.
+      sourceId: change.cause === 'paid_direct' ? change.sourceId : null,
+    });
+  }
+  const charges = await createCharges(scope, newCharges);
+  await insertCreditEntries(
+    scope,
+    charges.map(({ id, amountCents }) => ({
       memberId,
       amountCents,
       cause: 'owed_back',
-      sourceId: found(charge).id,
+      sourceId: id,
       subject,
-    });
-    shortfall -= amountCents;
-  }
+    })),
+  );
+}
+
+/** Credit never goes below zero: a shortfall becomes an open `owed_back` charge. */
+export async function changeCredit(scope: TeamScope, change: CreditChange) {
+  await insertCreditEntries(scope, [change]);
+  if (change.amountCents >= 0) return;
+  const creditCents = await creditOf(scope, change.memberId);
+  if (creditCents < 0) await chargeShortfall(scope, change, -creditCents);
 }

@@ -1,13 +1,14 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { unpaidCents } from '@benchpot/domain/rules/charges';
-import type { LeftoverUse } from '@benchpot/domain/rules/payments';
+import { getPaymentLimit, type LeftoverUse } from '@benchpot/domain/rules/payments';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow, PaymentRow } from '../../db/tables/money';
-import { conflict, found } from '../../refusals';
+import { conflict, found, invalidField } from '../../refusals';
 import { logActivity } from './activity';
 import { allocatePayment, undoAllocations } from './allocations';
 import { movePot, reverseCashFrom } from './cashBook';
-import { findChargesOf, payableChargesOf, requireOpen } from './charges';
+import { excuseCharges } from './chargeChanges';
+import { chargesFrom, findChargesOf, payableChargesOf, requireOpen } from './charges';
 import { changeCredit, creditOf } from './credit';
 import { dayUpToToday, stampOf } from './lines';
 
@@ -111,11 +112,14 @@ interface ReceivedMoney {
   note?: string | null;
 }
 
-/** Cash or a transfer that an admin has seen arrive. */
+/** Records cash or a transfer that an admin has received. */
 export async function recordPayment(scope: TeamScope, received: ReceivedMoney) {
   const { memberId, amountCents, method, note, chargeIds, leftover } = received;
   const paidOn = dayUpToToday(scope, received.paidOn, 'paidOn');
   const charges = await chargesToPay(scope, memberId, chargeIds);
+  const { currency } = scope.team;
+  const limit = getPaymentLimit(currency, sumOf(charges, unpaidCents));
+  if (amountCents > limit) throw invalidField('amountCents', 'amountTooLarge', { limit, currency });
   const payment = await insertPayment(
     scope,
     { memberId, amountCents, method, note, paidOn, status: 'succeeded' },
@@ -175,7 +179,19 @@ export async function payStraightToPayer(scope: TeamScope, share: ChargeRow) {
   return { ...payment, payeeId };
 }
 
-/** Undoes everything that a payment did. It stays in the history, marked as reversed. */
+/**
+ * Voids the `owed_back` charges that a direct payment created for its payee, unless they are held
+ * or paid in part or in full. Returns their sum.
+ */
+async function voidOwedBackCharges(scope: TeamScope, paymentId: string, reason: string) {
+  const charges = (await chargesFrom(scope, paymentId)).filter(
+    charge => charge.paidCents === 0 && !charge.heldBy,
+  );
+  await excuseCharges(scope, charges, reason);
+  return sumOf(charges, charge => charge.amountCents);
+}
+
+/** Undoes the effects of a succeeded payment. Its row stays, with the status `reversed`. */
 export async function reversePayment(scope: TeamScope, payment: PaymentRow, reason: string) {
   if (payment.status !== 'succeeded') throw conflict('notReversible');
   const { id, memberId, payeeId, amountCents } = payment;
@@ -187,11 +203,22 @@ export async function reversePayment(scope: TeamScope, payment: PaymentRow, reas
   const reopenedCents = await undoAllocations(scope, payment);
   await reverseCashFrom(scope, id, reason);
 
-  // What no longer pays a charge and was no donation had become credit, at once or by an excuse.
-  const becameCredit = amountCents - reopenedCents - payment.donatedCents;
-  const cameFromCredit = payment.method === 'credit' ? amountCents : 0;
+  // The part that is neither allocated nor donated became credit, as an overpayment or an excuse.
+  const creditGainedCents = amountCents - reopenedCents - payment.donatedCents;
+  const creditSpentCents = payment.method === 'credit' ? amountCents : 0;
   const reversal = { cause: 'reversal', sourceId: id, subject: reason } as const;
-  await changeCredit(scope, { ...reversal, memberId, amountCents: cameFromCredit - becameCredit });
-  if (payeeId) await changeCredit(scope, { ...reversal, memberId: payeeId, amountCents });
+  await changeCredit(scope, {
+    ...reversal,
+    memberId,
+    amountCents: creditSpentCents - creditGainedCents,
+  });
+  if (payeeId) {
+    const voidedCents = await voidOwedBackCharges(scope, id, reason);
+    await changeCredit(scope, {
+      ...reversal,
+      memberId: payeeId,
+      amountCents: amountCents - voidedCents,
+    });
+  }
   await logActivity(scope, { action: 'payment_reversed', note: reason, ...activityAbout(payment) });
 }
