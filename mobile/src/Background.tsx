@@ -1,7 +1,9 @@
 import { useLiveUpdates } from './api/live';
+import { useDeviceRegistration } from './push/deviceRegistration';
 
-/** What runs beside the screens while someone is signed in. */
+/** Runs the effects that last as long as a user is signed in. */
 export function Background() {
   useLiveUpdates();
+  useDeviceRegistration();
   return null;
 }

@@ -1,3 +1,25 @@
-import type { Job } from './job';
+import { subDays } from 'date-fns/subDays';
+import { asSystem } from '../db/asSystem';
+import type { Scope } from '../db/scope';
+import {
+  deliverByMail,
+  deliverByPush,
+  noticeMailQueue,
+  noticePushQueue,
+} from '../services/notices/delivery';
+import { onQueue, onSchedule } from './job';
 
-export const noticesJobs: Job[] = [];
+const NOTICE_RETENTION_DAYS = 365;
+
+async function deleteExpiredNotices({ db, now }: Scope) {
+  const cutoff = subDays(now, NOTICE_RETENTION_DAYS).toISOString();
+  await db.deleteFrom('notices').where('createdAt', '<', cutoff).execute();
+}
+
+export const noticesJobs = [
+  onQueue(noticePushQueue, deliverByPush),
+  onQueue(noticeMailQueue, deliverByMail),
+  onSchedule('delete_expired_notices', '40 3 * * *', runtime =>
+    asSystem(runtime, deleteExpiredNotices),
+  ),
+];

@@ -5,4 +5,10 @@ export type NoticeParams = {
   NotificationSettings: undefined;
 };
 
-export const noticeRoutes: RouteTable<NoticeParams> = {};
+export const noticeRoutes: RouteTable<NoticeParams> = {
+  Inbox: { path: 'inbox', load: () => import('../../screens/notices/InboxScreen') },
+  NotificationSettings: {
+    path: 'notifications',
+    load: () => import('../../screens/notices/NotificationSettingsScreen'),
+  },
+};
