@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { SystemBrowser } from './browser';
 import type { DateInputProps } from './dateInput';
 import type { Camera, Files } from './files';
 import type { Notifications } from './notifications';
@@ -27,6 +28,7 @@ export interface Device {
   watchConnection(onChange: (connected: boolean) => void): void;
   secureStore: SecureStore;
   sharing: Sharing;
+  systemBrowser: SystemBrowser;
   files: Files;
   camera: Camera;
   notifications: Notifications;

@@ -2,16 +2,52 @@ import type { RouteTable } from '../routeTable';
 
 export type StatementParams = {
   Statement: { token: string };
+  /** `chargeIds` is comma-separated. Without it, every open charge is selected. */
+  StatementTransfer: { token: string; chargeIds?: string };
+  StatementPayment: { token: string; paymentId: string };
+  PaymentReturn: { token: string };
 };
 
-export const statementRoutes: RouteTable<StatementParams> = {};
+export const statementRoutes: RouteTable<StatementParams> = {
+  Statement: {
+    path: 'statement/:token',
+    load: () => import('../../screens/statement/StatementScreen'),
+  },
+  StatementTransfer: {
+    path: 'statement/:token/transfer',
+    load: () => import('../../screens/statement/StatementTransferScreen'),
+  },
+  StatementPayment: {
+    path: 'statement/:token/payments/:paymentId',
+    load: () => import('../../screens/statement/StatementPaymentScreen'),
+  },
+  PaymentReturn: {
+    path: 'payment-return/:token',
+    load: () => import('../../screens/payments/PaymentReturnScreen'),
+  },
+};
 
 export type PaymentParams = {
   Pay: { chargeId?: string } | undefined;
+  /** `chargeIds` is comma-separated. Without it, every open charge is selected. */
+  Transfer: { chargeIds?: string } | undefined;
   Payments: undefined;
   Payment: { paymentId: string };
   ToConfirm: undefined;
   ProviderAccount: undefined;
 };
 
-export const paymentRoutes: RouteTable<PaymentParams> = {};
+export const paymentRoutes: RouteTable<PaymentParams> = {
+  Pay: { path: 'pay', load: () => import('../../screens/payments/PayScreen') },
+  Transfer: { path: 'pay/transfer', load: () => import('../../screens/payments/TransferScreen') },
+  Payments: { path: 'payments', load: () => import('../../screens/payments/PaymentsScreen') },
+  Payment: {
+    path: 'payments/:paymentId',
+    load: () => import('../../screens/payments/PaymentScreen'),
+  },
+  ToConfirm: { path: 'to-confirm', load: () => import('../../screens/payments/ToConfirmScreen') },
+  ProviderAccount: {
+    path: 'settings/online-payments',
+    load: () => import('../../screens/payments/ProviderAccountScreen'),
+  },
+};

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform, Settings } from 'react-native';
 import type { Device } from '..';
+import { systemBrowser } from './browser';
 import { camera } from './camera';
 import { DateInput } from './DateInput';
 import { files } from './files';
@@ -27,6 +28,7 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   watchConnection,
   secureStore,
   sharing,
+  systemBrowser,
   files,
   camera,
   notifications,

@@ -1,4 +1,5 @@
 import type { Device } from '..';
+import { systemBrowser } from './browser';
 import { camera } from './camera';
 import { DateInput } from './DateInput';
 import { files } from './files';
@@ -17,6 +18,7 @@ export const browser: Device = {
   },
   secureStore,
   sharing,
+  systemBrowser,
   files,
   camera,
   notifications,

@@ -1,0 +1,58 @@
+import type { PaymentSummary } from '@benchpot/domain/contract/payments';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showFailure, showProblem } from '../../feedback/toasts';
+import { platform } from '../../platform';
+import { useConnection } from '../../stores/connection';
+import { Button } from '../ui/Button';
+import { Inline } from '../ui/Stack';
+import { CancelConfirmationSheet } from './CancelPaymentSheet';
+import { getPendingMethod } from './PendingPaymentRow';
+
+interface Props {
+  payment: PaymentSummary;
+  onCancel: () => Promise<unknown>;
+}
+
+/** The payer's actions on a pending payment: Continue and Cancel, or Withdraw. */
+export function PendingPaymentButtons({ payment, onCancel }: Props) {
+  const { t } = useTranslation();
+  const hasNetwork = useConnection(state => state.hasNetwork);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { url } = payment;
+
+  function openCheckout(checkoutUrl: string) {
+    if (!hasNetwork) return showProblem(t('errors.noConnection'));
+    platform().systemBrowser.openUrl(checkoutUrl).catch(showFailure);
+  }
+
+  return (
+    <>
+      <Inline wrap>
+        <Button
+          grow
+          look="plain"
+          label={t(`pay.cancel.${getPendingMethod(payment)}.action`)}
+          onPress={() => setIsConfirming(true)}
+        />
+        {url !== null && (
+          <Button
+            grow
+            look="pay"
+            iconAfter={ArrowRight}
+            label={t('pay.pending.continue')}
+            onPress={() => openCheckout(url)}
+          />
+        )}
+      </Inline>
+      {isConfirming && (
+        <CancelConfirmationSheet
+          payment={payment}
+          onConfirm={onCancel}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

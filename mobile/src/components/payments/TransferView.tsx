@@ -1,0 +1,161 @@
+import type { PayOverview } from '@benchpot/domain/contract/payments';
+import { toDecimalText } from '@benchpot/domain/rules/amounts';
+import { decimalSeparator } from '@benchpot/domain/i18n/formats';
+import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
+import { createEpcPayload } from '@benchpot/domain/rules/epcQr';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { useLanguage, useMoney } from '../../i18n/formats';
+import { useIsCramped } from '../../theme/layout';
+import { Button, type Action } from '../ui/Button';
+import { Callout, Hint } from '../ui/Callout';
+import { DetailRow } from '../ui/DetailRow';
+import { Empty } from '../ui/Empty';
+import { RowGroup } from '../ui/ListRow';
+import { Loaded, type Read } from '../ui/Loaded';
+import { Panel } from '../ui/Panel';
+import { QrCode } from '../ui/QrCode';
+import { Screen, type ScreenProps } from '../ui/Screen';
+import { Inline, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { selectOpenCharges } from './chargeSelection';
+
+const MAX_AMOUNT_LENGTH_BESIDE_QR = 7;
+
+interface InstructionProps {
+  overview: PayOverview;
+  amountCents: number;
+}
+
+function TransferQrPanel({ overview, amountCents }: InstructionProps) {
+  const { t } = useTranslation();
+  const { accountHolder, iban, currency, reference } = overview;
+  const formatMoney = useMoney(currency);
+  const amount = formatMoney(amountCents);
+  const isStacked = useIsCramped() || amount.length > MAX_AMOUNT_LENGTH_BESIDE_QR;
+  const Layout = isStacked ? Stack : Inline;
+  const align = isStacked ? 'center' : undefined;
+  const qrPayload =
+    accountHolder && iban
+      ? createEpcPayload({ accountHolder, iban, amountCents, currency, reference })
+      : null;
+  return (
+    <Panel raised colour="yellow">
+      <Layout gap={14}>
+        {qrPayload !== null && (
+          <QrCode value={qrPayload} size={140} label={t('pay.transfer.qrLabel', { amount })} />
+        )}
+        <Stack gap={0} grow={!isStacked}>
+          <Text variant="label" colour="ink" align={align}>
+            {t('pay.transfer.label')}
+          </Text>
+          <Text variant="total" align={align}>
+            {amount}
+          </Text>
+          {iban !== null && (
+            <Text variant="detail" colour="ink" align={align}>
+              {t(qrPayload ? 'pay.transfer.scanOrCopy' : 'pay.transfer.copyOnly')}
+            </Text>
+          )}
+        </Stack>
+      </Layout>
+    </Panel>
+  );
+}
+
+function TransferDetails({ overview, amountCents }: InstructionProps) {
+  const { t } = useTranslation();
+  const { accountHolder, iban, currency, reference } = overview;
+  const separator = decimalSeparator(useLanguage());
+  const formatMoney = useMoney(currency);
+  return (
+    <RowGroup>
+      {accountHolder !== null && (
+        <DetailRow
+          label={t('pay.transfer.accountHolder')}
+          value={accountHolder}
+          copyValue={accountHolder}
+        />
+      )}
+      {iban !== null && (
+        <DetailRow label={t('pay.transfer.iban')} value={inGroupsOfFour(iban)} copyValue={iban} />
+      )}
+      <DetailRow
+        label={t('pay.transfer.amount')}
+        value={formatMoney(amountCents)}
+        copyValue={toDecimalText(amountCents, currency, separator)}
+      />
+      <DetailRow
+        label={t('pay.transfer.reference')}
+        value={inGroupsOfFour(reference)}
+        copyValue={reference}
+      />
+    </RowGroup>
+  );
+}
+
+interface Props extends Pick<ScreenProps, 'header'> {
+  read: Read<PayOverview>;
+  /** Defaults to every open charge. */
+  requestedIds: string[] | undefined;
+  /** Offered when the team has no IBAN. */
+  addDetailsAction?: Action | false;
+  isClaiming: boolean;
+  onClaim: (chargeIds: string[]) => void;
+  onBack: () => void;
+}
+
+/** The Bank transfer screen, shared by signed-in members and statement links. */
+export function TransferView({
+  header,
+  read,
+  requestedIds,
+  addDetailsAction,
+  isClaiming,
+  onClaim,
+  onBack,
+}: Props) {
+  const { t } = useTranslation();
+  const { chargeIds, totalCents } = read.data
+    ? selectOpenCharges(read.data, requestedIds)
+    : { chargeIds: [], totalCents: 0 };
+  const footer = chargeIds.length > 0 && (
+    <Button label={t('pay.transfer.submit')} busy={isClaiming} onPress={() => onClaim(chargeIds)} />
+  );
+
+  function renderContent(overview: PayOverview) {
+    if (chargeIds.length === 0) {
+      return (
+        <Empty
+          icon={Check}
+          colour="green"
+          title={t('pay.transfer.nothingOpenTitle')}
+          message={t('pay.transfer.nothingOpenMessage')}
+          action={{ label: t('common.done'), onPress: onBack }}
+        />
+      );
+    }
+    return (
+      <>
+        <TransferQrPanel overview={overview} amountCents={totalCents} />
+        {overview.iban === null && (
+          <Callout
+            title={t('pay.transfer.noDetailsTitle')}
+            message={t('pay.transfer.noDetailsMessage')}
+            action={addDetailsAction}
+          />
+        )}
+        <TransferDetails overview={overview} amountCents={totalCents} />
+        <Hint>{t('pay.transfer.hint')}</Hint>
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('pay.transfer.title')} header={header} footer={footer}>
+      <Loaded read={read} skeleton={{ cards: [200], rows: 4 }}>
+        {renderContent}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Statement } from '@benchpot/domain/contract/statements';
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import { unpaidCents } from '@benchpot/domain/rules/charges';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api/client';
+import {
+  useCancelStatementPayment,
+  useCreateStatementPaymentLink,
+  usePayStatementWithCredit,
+  useStatement,
+} from '../../api/statements';
+import { PayView } from '../../components/payments/PayView';
+import { HeroPanel } from '../../components/ui/HeroPanel';
+import { Loaded } from '../../components/ui/Loaded';
+import { Logo } from '../../components/ui/Logo';
+import { Screen } from '../../components/ui/Screen';
+import { TitleBar } from '../../components/ui/TopBar';
+import { useMoney } from '../../i18n/formats';
+import { useNavigator, useParams } from '../../navigation/hooks';
+import { platform } from '../../platform';
+import { InvalidStatement } from './InvalidStatement';
+
+function BalancePanel({ statement }: { statement: Statement }) {
+  const { t } = useTranslation();
+  const formatMoney = useMoney(statement.currency);
+  const { charges, creditCents } = statement;
+  const hasOnlyCredit = charges.length === 0 && creditCents > 0;
+  return (
+    <HeroPanel
+      label={t('pay.statement.owes', { name: statement.memberName })}
+      value={formatMoney(sumOf(charges, unpaidCents))}
+      detail={
+        hasOnlyCredit
+          ? t('pay.credit.title', { amount: formatMoney(creditCents) })
+          : t('pay.statement.privacy')
+      }
+    />
+  );
+}
+
+export default function StatementScreen() {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { token } = useParams<'Statement'>();
+  const statement = useStatement(token);
+  const createLink = useCreateStatementPaymentLink();
+  const payWithCredit = usePayStatementWithCredit();
+  const cancelPayment = useCancelStatementPayment();
+  if (isRefusal(statement.error, 'statementLinkInvalid')) return <InvalidStatement />;
+
+  const openPayment = (paymentId: string) =>
+    navigator.navigate('StatementPayment', { token, paymentId });
+  const payByLink = (chargeIds: string[]) =>
+    createLink.send({ token, chargeIds }, async link => {
+      await platform().systemBrowser.openUrl(link.url);
+      openPayment(link.id);
+    });
+
+  const screenProps = {
+    title: t('pay.statement.title'),
+    header: (
+      <TitleBar
+        title={statement.data?.teamName ?? t('common.appName')}
+        leading={<Logo size={34} />}
+      />
+    ),
+  };
+  if (!statement.data) {
+    return (
+      <Screen {...screenProps}>
+        <Loaded read={statement} skeleton={{ cards: [112], rows: 3 }}>
+          {() => null}
+        </Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <PayView
+      screenProps={screenProps}
+      overview={statement.data}
+      intro={<BalancePanel statement={statement.data} />}
+      isCreatingLink={createLink.isPending}
+      onRefetch={statement.refetch}
+      onPayByLink={payByLink}
+      onPayByTransfer={chargeIds =>
+        navigator.navigate('StatementTransfer', { token, chargeIds: chargeIds.join(',') })
+      }
+      onPayWithCredit={chargeIds => payWithCredit.run({ token, chargeIds })}
+      onCancelPayment={paymentId => cancelPayment.run({ token, paymentId })}
+      onOpenPayment={openPayment}
+    />
+  );
+}
