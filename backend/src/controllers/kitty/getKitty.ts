@@ -18,6 +18,16 @@ function isListed(scope: MemberScope, member: BalanceRow) {
   return isAdmin(scope) && (member.balanceCents > 0 || member.creditCents > 0);
 }
 
+async function hasFineRules({ db, team }: MemberScope) {
+  const rule = await db
+    .selectFrom('fineRules')
+    .select('id')
+    .where('teamId', '=', team.id)
+    .limit(1)
+    .executeTakeFirst();
+  return rule !== undefined;
+}
+
 export const getKitty = handle(kittyContract.get, async scope => {
   const { rows } = await sql<KittyRow>`
     with cash as materialized (
@@ -45,6 +55,6 @@ export const getKitty = handle(kittyContract.get, async scope => {
     myUnpaidCounts: actorRow.unpaidCounts ?? [],
     setup: rows.some(row => row.hasCharges)
       ? null
-      : { hasOpeningBalance: actorRow.openingCents > 0, hasFineRules: false },
+      : { hasOpeningBalance: actorRow.openingCents > 0, hasFineRules: await hasFineRules(scope) },
   };
 });

@@ -3,17 +3,19 @@ import { allocate } from '@benchpot/domain/rules/charges';
 import { sql } from 'kysely';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow, PaymentRow } from '../../db/tables/money';
+import { notifyReachedTargets } from '../goals/targets';
 
-/** Pays the charges in the order given, and returns what is left of the payment. */
+/** Allocates `payment` to `charges` in their order, and returns the unallocated amount. */
 export async function allocatePayment(
-  { db, team, now }: TeamScope,
+  scope: TeamScope,
   payment: PaymentRow,
   charges: readonly ChargeRow[],
 ) {
+  const { db, team, now } = scope;
   const { parts, leftoverCents } = allocate(payment.amountCents, charges);
   const chargeIds = parts.map(part => part.charge.id);
   const amounts = parts.map(part => part.amountCents);
-  const inFull = sql`paid_cents + part.amount_cents = charges.amount_cents`;
+  const isFullyPaid = sql`paid_cents + part.amount_cents = charges.amount_cents`;
   await sql`
     with part as (
       insert into allocations (team_id, payment_id, charge_id, amount_cents)
@@ -22,10 +24,11 @@ export async function allocatePayment(
     )
     update charges set
       paid_cents = paid_cents + part.amount_cents,
-      status = case when ${inFull} then 'paid' else 'open' end,
-      paid_at = case when ${inFull} then ${now}::timestamptz end,
-      contest = case when not ${inFull} then contest end
+      status = case when ${isFullyPaid} then 'paid' else 'open' end,
+      paid_at = case when ${isFullyPaid} then ${now}::timestamptz end,
+      contest = case when not ${isFullyPaid} then contest end
     from part where charges.id = part.charge_id`.execute(db);
+  if (parts.some(part => part.charge.kind === 'contribution')) await notifyReachedTargets(scope);
   return leftoverCents;
 }
 

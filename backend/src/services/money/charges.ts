@@ -1,10 +1,10 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { overdueFrom } from '@benchpot/domain/rules/charges';
+import { randomUUID } from 'node:crypto';
 import { chargeIsUnpaid, inBatches, isAnyOf } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow } from '../../db/tables/money';
 import { conflict, found, notFound } from '../../refusals';
-import { logActivity } from './activity';
 import { requireWithinLimit, stampOf } from './lines';
 
 export type NewCharge = Pick<ChargeRow, 'memberId' | 'kind' | 'amountCents' | 'reason'> &
@@ -12,39 +12,47 @@ export type NewCharge = Pick<ChargeRow, 'memberId' | 'kind' | 'amountCents' | 'r
     Pick<ChargeRow, 'sourceId' | 'payeeId' | 'eventId' | 'times' | 'note' | 'chargedOn' | 'dueOn'>
   >;
 
-/** Charges members for one thing. The caller has checked that they may be charged. */
-export async function createCharges(scope: TeamScope, charges: readonly NewCharge[]) {
-  const rows = charges.map(charge => {
-    requireWithinLimit(scope, charge.amountCents);
-    const dated = {
-      ...charge,
-      chargedOn: charge.chargedOn ?? scope.today,
-      dueOn: charge.dueOn ?? null,
-    };
-    return { ...dated, ...stampOf(scope), overdueFrom: overdueFrom(dated) };
-  });
-  const created: Pick<ChargeRow, 'id' | 'memberId' | 'amountCents' | 'reason'>[] = [];
+function toChargeRow(scope: TeamScope, charge: NewCharge) {
+  const dates = { chargedOn: charge.chargedOn ?? scope.today, dueOn: charge.dueOn ?? null };
+  return {
+    ...charge,
+    ...dates,
+    ...stampOf(scope),
+    id: randomUUID(),
+    overdueFrom: overdueFrom({ kind: charge.kind, ...dates }),
+  };
+}
+
+type CreatedCharge = Pick<ChargeRow, 'id' | 'memberId' | 'amountCents' | 'reason'>;
+
+function toChargedActivity(scope: TeamScope, charges: readonly CreatedCharge[]) {
+  const firstCharge = found(charges[0]);
+  return {
+    ...stampOf(scope),
+    action: 'charged' as const,
+    memberId: firstCharge.memberId,
+    memberCount: new Set(charges.map(charge => charge.memberId)).size,
+    subjectId: charges.length === 1 ? firstCharge.id : null,
+    subject: firstCharge.reason,
+    amountCents: sumOf(charges, charge => charge.amountCents),
+  };
+}
+
+/** Inserts charges that share one reason. The caller has checked that the members are active. */
+export async function createCharges(
+  scope: TeamScope,
+  charges: readonly NewCharge[],
+): Promise<CreatedCharge[]> {
+  for (const charge of charges) requireWithinLimit(scope, charge.amountCents);
+  const rows = charges.map(charge => toChargeRow(scope, charge));
   for (const batch of inBatches(rows)) {
-    created.push(
-      ...(await scope.db
-        .insertInto('charges')
-        .values(batch)
-        .returning(['id', 'memberId', 'amountCents', 'reason'])
-        .execute()),
-    );
+    await scope.db
+      .with('activity', db => db.insertInto('activities').values(toChargedActivity(scope, batch)))
+      .insertInto('charges')
+      .values(batch)
+      .execute();
   }
-  const [first] = created;
-  if (first) {
-    await logActivity(scope, {
-      action: 'charged',
-      memberId: first.memberId,
-      memberCount: new Set(created.map(charge => charge.memberId)).size,
-      subjectId: created.length === 1 ? first.id : null,
-      subject: first.reason,
-      amountCents: sumOf(created, charge => charge.amountCents),
-    });
-  }
-  return created;
+  return rows;
 }
 
 const oldestFirst = ({ db, team }: TeamScope) =>
