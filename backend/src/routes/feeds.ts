@@ -1,4 +1,13 @@
+import { secretToken } from '@benchpot/domain/contract/fields';
 import { Router } from 'express';
+import { renderFeed } from '../controllers/events/renderFeed';
+import { asSystem } from '../db/asSystem';
+import { found } from '../refusals';
 import type { Runtime } from '../runtime';
 
-export const createFeedRouter = (_runtime: Runtime) => Router();
+export const createFeedRouter = (runtime: Runtime) =>
+  Router().get('/api/calendar-feeds/:token.ics', async (request, response) => {
+    const token = found(secretToken.safeParse(request.params.token).data);
+    const calendar = await asSystem(runtime, scope => renderFeed(scope, token));
+    response.type('text/calendar').set('X-Robots-Tag', 'noindex').send(calendar);
+  });

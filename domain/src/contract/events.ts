@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ANSWERS, PRESENCES } from '../rules/attendance';
 import { EVENT_TEXT_LIMITS, EVENT_TYPES } from '../rules/events';
+import { memberDuty } from './duties';
 import { teamEndpoint } from './endpoint';
 import {
   created,
@@ -88,9 +89,6 @@ export type EventSummary = z.infer<typeof eventSummary>;
 const listedEvent = eventSummary.extend({ myDuties: z.array(z.string()) });
 export type ListedEvent = z.infer<typeof listedEvent>;
 
-const dayDuty = z.object({ id, name: z.string(), day: z.string() });
-export type DayDuty = z.infer<typeof dayDuty>;
-
 const participant = z.object({
   memberId: id,
   answer: z.enum(ANSWERS).nullable(),
@@ -138,7 +136,7 @@ export const eventsContract = {
     output: listOf(listedEvent).extend({
       next: listedEvent.nullable(),
       /** My duties that belong to a date and not to an event. */
-      dayDuties: z.array(dayDuty),
+      dayDuties: z.array(memberDuty),
     }),
   }),
   listOptions: teamEndpoint({

@@ -2,9 +2,11 @@ import type { Problem } from '../i18n/problems';
 import { daysBetween } from './days';
 import {
   addWallDays,
+  addWallMinutes,
   countWallMinutes,
   getDayPart,
   getTimePart,
+  joinWallTime,
   MINUTES_PER_DAY,
 } from './wallTime';
 
@@ -55,3 +57,19 @@ export const shiftSchedule = (schedule: Schedule, dayCount: number): Schedule =>
 /** The number of events from `firstDay` up to and including `lastDay`. */
 export const countOccurrences = (firstDay: string, lastDay: string, intervalWeeks: number) =>
   Math.floor(daysBetween(firstDay, lastDay) / (7 * intervalWeeks)) + 1;
+
+/** Returns `target` with the meeting and answer-by times of `source`, as far ahead of the start. */
+export function carryOverLeadTimes(source: Schedule, target: Schedule): Schedule {
+  const sourceDay = getDayPart(source.start);
+  const targetDay = getDayPart(target.start);
+  const shift = (wallTime: string) =>
+    source.allDay || target.allDay
+      ? addWallDays(wallTime, daysBetween(sourceDay, targetDay))
+      : addWallMinutes(wallTime, countWallMinutes(source.start, target.start));
+  const meeting = source.meetTime && shift(joinWallTime(sourceDay, source.meetTime));
+  return {
+    ...target,
+    meetTime: meeting && getDayPart(meeting) === targetDay ? getTimePart(meeting) : null,
+    answerBy: source.answerBy && shift(source.answerBy),
+  };
+}

@@ -86,7 +86,7 @@ export const calendar = `
   create table roll_call_rules (
     ${TEAM_ID},
     ${OFFENCE},
-    rule_id uuid not null,
+    rule_id uuid,
     primary key (team_id, offence),
     ${sameTeam('rule_id', 'fine_rules')}
   );

@@ -58,7 +58,8 @@ export interface CalendarTables {
   };
   rollCallEntries: EventMemberColumns & { presence: Presence };
   rollCallFines: EventMemberColumns & { offence: Offence };
-  rollCallRules: { teamId: string; offence: Offence; ruleId: string };
+  /** A null `ruleId` means that the offence is not fined. */
+  rollCallRules: { teamId: string; offence: Offence; ruleId: string | null };
   calendarFeeds: { teamId: string; userId: string; token: string };
 }
 

@@ -36,6 +36,16 @@ export const selectEvents = ({ db, team }: TeamScope) =>
     .orderBy('events.startsAt')
     .orderBy('events.id');
 
+export const selectEventsWithAnswer = (scope: TeamScope, memberId: string) =>
+  selectEvents(scope).select(eb =>
+    eb
+      .selectFrom('rsvps')
+      .select('answer')
+      .whereRef('eventId', '=', 'events.id')
+      .where('memberId', '=', memberId)
+      .as('myAnswer'),
+  );
+
 export const findEvent = async (scope: TeamScope, eventId: string) =>
   found(await selectEvents(scope).where('id', '=', eventId).executeTakeFirst());
 

@@ -25,7 +25,7 @@ export function toWallTime(timeZone: string, dateTime: string) {
   return addWallMinutes(utcWallTime, tzOffset(timeZone, instant));
 }
 
-const toInstant = (timeZone: string, wallTime: string) =>
+export const toInstant = (timeZone: string, wallTime: string) =>
   new Date(parseISO(wallTime, { in: tz(timeZone) })).toISOString();
 
 const toMidnight = (day: string) => joinWallTime(day, '00:00');

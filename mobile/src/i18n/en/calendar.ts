@@ -1,1 +1,20 @@
-export const calendar = {};
+export const calendar = {
+  types: { match: 'Match', training: 'Training', social: 'Social', other: 'Other' },
+  answers: { yes: 'Yes', no: 'No', maybe: 'Maybe' },
+  counts: 'Yes {{yes}} / No {{no}} / Maybe {{maybe}}',
+  answersSoFar: 'Answers so far',
+  answerPrompt: 'Answer',
+  myAnswerFor: 'Your answer for {{title}}, {{day, day}}',
+  cancelled: 'Cancelled',
+  allDay: 'All day',
+  until: 'Until {{day}}',
+  meetAt: 'meet {{time}}',
+  going_one: '{{count}} going',
+  going_other: '{{count}} going',
+  saidYes_one: '{{count}} said yes',
+  saidYes_other: '{{count}} said yes',
+  shortBy: '{{count}} short',
+  myDuty: 'You: {{name}}',
+  nextUp: 'Next up',
+  noEvent: 'No event',
+};

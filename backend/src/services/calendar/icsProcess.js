@@ -1,0 +1,67 @@
+// The entry point of the child process that `runIcsProcess.ts` starts. It is plain JavaScript so that
+// Node runs it without a loader. TZ is the team's time zone, in which node-ical then interprets
+// dates and floating times.
+import ical from 'node-ical';
+
+const isValidDate = value => value instanceof Date && !Number.isNaN(value.getTime());
+
+// A property is a string, an object with parameters, or an array of those when it is repeated.
+function getText(property) {
+  const [first] = [property].flat();
+  return String(first?.val ?? first ?? '');
+}
+
+/** Lists every VEVENT once. node-ical nests those with a RECURRENCE-ID inside their series. */
+function listEvents(calendar) {
+  return Object.values(calendar)
+    .filter(component => component.type === 'VEVENT')
+    .flatMap(event => {
+      const overrides = [...new Set(Object.values(event.recurrences ?? {}))].map(override => ({
+        summary: event.summary,
+        ...override,
+        rrule: undefined,
+      }));
+      return event.recurrenceid && overrides.length > 0 ? overrides : [event, ...overrides];
+    });
+}
+
+function listOccurrences(event, range) {
+  return ical
+    .expandRecurringEvent(event, range)
+    .filter(instance => !instance.isOverride)
+    .map(({ start, end, isFullDay, isRecurring }) => ({
+      uid: getText(event.uid),
+      recurrenceMs: Number(isRecurring ? start : event.recurrenceid) || null,
+      summary: getText(event.summary),
+      location: getText(event.location),
+      description: getText(event.description),
+      status: getText(event.status),
+      startMs: start.getTime(),
+      endMs: (isValidDate(end) ? end : start).getTime(),
+      allDay: isFullDay,
+    }));
+}
+
+function expandCalendar({ text, from, to, maxOccurrences }) {
+  const range = { from: new Date(`${from}T00:00:00`), to: new Date(`${to}T23:59:59`) };
+  const events = listEvents(ical.sync.parseICS(text));
+  const datedEvents = events.filter(event => isValidDate(event.start));
+  const occurrences = [];
+  for (const event of datedEvents) {
+    if (['SECONDLY', 'MINUTELY'].includes(event.rrule?.options.freq)) return { failure: 'tooMany' };
+    const eventOccurrences = listOccurrences(event, range);
+    if (occurrences.length + eventOccurrences.length > maxOccurrences)
+      return { failure: 'tooMany' };
+    occurrences.push(...eventOccurrences);
+  }
+  return { occurrences, undatedCount: events.length - datedEvents.length };
+}
+
+process.once('message', request => {
+  try {
+    process.send(expandCalendar(request));
+  } catch (error) {
+    const isIterationLimit = error.message.startsWith('Maximum iterations');
+    process.send({ failure: isIterationLimit ? 'tooMany' : 'unreadable' });
+  }
+});

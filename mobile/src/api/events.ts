@@ -1,0 +1,22 @@
+import { eventsContract } from '@benchpot/domain/contract/events';
+import type { DayRange } from '@benchpot/domain/rules/days';
+import { useRead } from './reads';
+import { useWrite } from './writes';
+
+export const useEvents = (range: DayRange) => useRead(eventsContract.list, range);
+
+export const useEvent = (eventId: string) => useRead(eventsContract.get, { eventId });
+
+/** Recent and coming events with their attendees. `includeId` adds one outside that range. */
+export const useEventOptions = (includeId?: string) =>
+  useRead(eventsContract.listOptions, { includeId });
+
+export const useCreateEvent = () => useWrite(eventsContract.create);
+export const useUpdateEvent = () => useWrite(eventsContract.update);
+export const useCancelEvent = () => useWrite(eventsContract.cancel);
+export const useRestoreEvent = () => useWrite(eventsContract.restore);
+export const useDeleteEvent = () => useWrite(eventsContract.delete);
+
+export const useCalendarFeed = () => useRead(eventsContract.getFeed, {});
+export const useCreateCalendarFeed = () => useWrite(eventsContract.createFeed);
+export const useRevokeCalendarFeed = () => useWrite(eventsContract.revokeFeed);

@@ -1,0 +1,53 @@
+import type { EventOption } from '@benchpot/domain/contract/events';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useEventOptions } from '../../api/events';
+import { describeFailure } from '../../feedback/toasts';
+import { useTeam } from '../../stores/team';
+import { Field, useField, type FieldProps } from '../form/Field';
+import { Select } from '../form/SelectField';
+import { useScheduleFormat } from './useScheduleFormat';
+
+interface Props<Values extends FieldValues> extends FieldProps<Values> {
+  /** Called after the user picks an event, or with undefined for "No event". */
+  onPick?: (event: EventOption | undefined) => void;
+}
+
+/** Picks a recent or coming event. The form holds its id, or null. */
+export function EventField<Values extends FieldValues>({ onPick, ...props }: Props<Values>) {
+  const { t } = useTranslation();
+  const { today } = useTeam();
+  const { formatDay } = useScheduleFormat();
+  const field = useField(props.form, props.name);
+  const eventId = typeof field.value === 'string' ? field.value : undefined;
+  const [initialEventId] = useState(eventId);
+  const { data, error } = useEventOptions(initialEventId);
+  const events = data?.items ?? [];
+  const recentEvents = events.filter(event => event.startsOn <= today);
+  const comingEvents = events.filter(event => event.startsOn > today).reverse();
+  return (
+    <Field
+      {...props}
+      error={field.error}
+      hint={error && !data ? describeFailure(error) : props.hint}
+    >
+      <Select
+        label={props.label}
+        invalid={!!field.error}
+        value={eventId ?? null}
+        options={[
+          { value: null, label: t('calendar.noEvent') },
+          ...[...recentEvents, ...comingEvents].map(event => ({
+            value: event.id,
+            label: `${formatDay(event.startsOn)} · ${event.title}`,
+          })),
+        ]}
+        onChange={selectedId => {
+          field.onChange(selectedId);
+          onPick?.(events.find(event => event.id === selectedId));
+        }}
+      />
+    </Field>
+  );
+}
