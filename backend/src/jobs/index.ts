@@ -4,6 +4,7 @@ import { mailJobs } from './mail';
 import { noticesJobs } from './notices';
 import { paymentsJobs } from './payments';
 import { remindersJobs } from './reminders';
+import { teamsJobs } from './teams';
 
 export const jobs = [
   ...mailJobs,
@@ -11,5 +12,6 @@ export const jobs = [
   ...remindersJobs,
   ...paymentsJobs,
   ...goalsJobs,
+  ...teamsJobs,
   ...housekeepingJobs,
 ];

@@ -41,6 +41,9 @@ const teamCard = team.pick({ id: true, name: true, sport: true, currency: true }
 });
 export type TeamCard = z.infer<typeof teamCard>;
 
+const deletedTeam = team.pick({ id: true, name: true }).extend({ restorableUntil: timestamp });
+export type DeletedTeam = z.infer<typeof deletedTeam>;
+
 export const teamsContract = {
   list: accountEndpoint({
     summary: 'My teams, with what I owe in each',
@@ -56,5 +59,19 @@ export const teamsContract = {
     permission: 'member',
     input: nothing,
     output: team,
+  }),
+  listDeleted: accountEndpoint({
+    summary: 'The deleted teams that I can still restore as their admin',
+    method: 'GET',
+    path: '/deleted-teams',
+    input: nothing,
+    output: listOf(deletedTeam),
+  }),
+  restore: accountEndpoint({
+    summary: 'Restore a team that was deleted less than 30 days ago',
+    method: 'POST',
+    path: '/deleted-teams/:teamId/restore',
+    input: z.object({ teamId: id }),
+    output: nothing,
   }),
 };

@@ -42,6 +42,13 @@ export const accounts = `
   );
   ${openTo('passwords', IS_MINE)}
 
+  create table avatars (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null unique references users on delete cascade,
+    jpeg bytea not null
+  );
+  ${openTo('avatars', IS_MINE, 'select, insert, delete')}
+
   create table sessions (
     id uuid primary key default gen_random_uuid(),
     user_id uuid not null references users on delete cascade,

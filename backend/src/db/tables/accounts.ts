@@ -13,6 +13,7 @@ export interface AccountsTables {
     createdAt: Timestamp;
   };
   passwords: { userId: string; hash: string };
+  avatars: { id: Generated<string>; userId: string; jpeg: Buffer };
   sessions: { id: Generated<string>; userId: string; tokenHash: Buffer; renewedAt: Timestamp };
   idempotencyKeys: {
     keyHash: Buffer;
@@ -20,6 +21,8 @@ export interface AccountsTables {
     sealedReply: Buffer | null;
     createdAt: Timestamp;
   };
+  /** Written by rate-limiter-flexible. `expire` is in milliseconds since the Unix epoch. */
+  rateLimits: { key: string; points: number; expire: number | null };
   productionUse: { firstStartedAt: Timestamp };
 }
 
