@@ -38,6 +38,9 @@ const teamCard = team.pick({ id: true, name: true, sport: true, currency: true }
   role: z.enum(ROLES),
   memberCount: z.int(),
   balanceCents: z.int(),
+  creditCents: z.int(),
+  today: day,
+  nextEvent: z.object({ title: z.string(), startsOn: day }).nullable(),
 });
 export type TeamCard = z.infer<typeof teamCard>;
 

@@ -1,8 +1,9 @@
+import { isAppPath } from '@benchpot/domain/rules/signIn';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** Where someone was headed when they had to sign in first. It outlasts a restart. */
+/** The path to open after sign-in. It is persisted across restarts. */
 export const useDestination = create<{ path: string | null }>()(
   persist((): { path: string | null } => ({ path: null }), {
     name: 'benchpot.destination',
@@ -10,6 +11,7 @@ export const useDestination = create<{ path: string | null }>()(
   }),
 );
 
+/** A `path` that is not inside the app clears the destination, like null. */
 export function setDestination(path: string | null) {
-  useDestination.setState({ path });
+  useDestination.setState({ path: path && isAppPath(path) ? path : null });
 }

@@ -2,6 +2,15 @@ import { isAnyOf } from '../../db/expressions';
 import type { AccountScope } from '../../db/scope';
 import { getAccount } from './profile';
 
+const MEMBER_TABLES = [
+  'charges',
+  'payments',
+  'creditEntries',
+  'rsvps',
+  'absences',
+  'rollCallEntries',
+] as const;
+
 /** Runs under row-level security, so it covers the teams that the user is in now. */
 export async function exportData(scope: AccountScope) {
   const { db, user, now, world } = scope;
@@ -15,33 +24,32 @@ export async function exportData(scope: AccountScope) {
   const teamIds = memberships.map(membership => membership.teamId);
   const memberIds = memberships.map(membership => membership.id);
 
-  const listMemberRows = (table: 'charges' | 'payments' | 'creditEntries') =>
-    db
+  const records: Record<string, Record<string, unknown>[]> = { memberships };
+  for (const table of MEMBER_TABLES) {
+    records[table] = await db
       .selectFrom(table)
       .selectAll()
       .where(isAnyOf('teamId', teamIds))
       .where(isAnyOf('memberId', memberIds))
       .execute();
-  const listUserRows = (table: 'notices') =>
-    db.selectFrom(table).selectAll().where('userId', '=', user.id).execute();
+  }
+  records.notices = await db
+    .selectFrom('notices')
+    .select(['teamId', 'kind', 'params', 'createdAt', 'readAt'])
+    .where('userId', '=', user.id)
+    .execute();
+  records.notificationPreferences = await db
+    .selectFrom('notificationPreferences')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .execute();
+  records.sessions = await db
+    .selectFrom('sessions')
+    .select('renewedAt')
+    .where('userId', '=', user.id)
+    .execute();
 
-  return {
-    exportedAt: now.toISOString(),
-    account: {
-      ...(await getAccount(scope)),
-      avatarUrl: user.avatarUrl && world.settings.PUBLIC_URL + user.avatarUrl,
-    },
-    records: {
-      memberships,
-      charges: await listMemberRows('charges'),
-      payments: await listMemberRows('payments'),
-      credits: await listMemberRows('creditEntries'),
-      notices: await listUserRows('notices'),
-      sessions: await db
-        .selectFrom('sessions')
-        .select('renewedAt')
-        .where('userId', '=', user.id)
-        .execute(),
-    },
-  };
+  const avatarUrl = user.avatarUrl && world.settings.PUBLIC_URL + user.avatarUrl;
+  const account = { ...(await getAccount(scope)), avatarUrl };
+  return { exportedAt: now.toISOString(), account, records };
 }

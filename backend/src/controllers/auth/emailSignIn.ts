@@ -31,7 +31,11 @@ async function findOrCreateUser(scope: VisitorScope, email: string, displayName:
 async function resetCredentials(scope: Scope, user: UserRow) {
   const isPasswordRemoved = await removePassword(scope, user.id);
   await revokeSessions(scope, user);
-  await setConfirmedEmail(scope, user.id, user.email);
+  if (!user.emailConfirmedAt) {
+    // A feed address needs no session, so whoever signed up could otherwise go on reading it.
+    await scope.db.deleteFrom('calendarFeeds').where('userId', '=', user.id).execute();
+    await setConfirmedEmail(scope, user.id, user.email);
+  }
   return isPasswordRemoved;
 }
 

@@ -6,6 +6,7 @@ import { friendlyFormatIBAN } from 'ibantools';
 import { lockTeam, withSystemRights } from '../../db/asSystem';
 import type { AccountScope, MemberScope } from '../../db/scope';
 import { invalidField } from '../../refusals';
+import { moveEventsToTimeZone } from '../../services/calendar/events';
 import { addMember } from '../../services/members';
 import { logActivity } from '../../services/money/activity';
 import { notify } from '../../services/notices/notify';
@@ -47,11 +48,12 @@ export async function updateSettings(
   changes: ParsedInputOf<Contract['update']>,
 ) {
   const { db, team } = scope;
-  const { currency = team.currency, timeZone } = changes;
-  if (timeZone) requireTimeZone(timeZone);
+  const { currency = team.currency, timeZone = team.timeZone } = changes;
+  requireTimeZone(timeZone);
   if (currency !== team.currency && (await getRestrictions(scope)).isCurrencyFixed) {
     throw invalidField('currency', 'currencyFixed');
   }
+  await moveEventsToTimeZone(scope, timeZone);
   await db
     .updateTable('teams')
     .set({ ...changes, currency })

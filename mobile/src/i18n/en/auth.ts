@@ -1,5 +1,47 @@
 export const auth = {
   email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
   password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{min}} characters.',
+  name: 'Your name',
+  nameHint: 'As your teammates know you.',
   signIn: 'Sign in',
+  signUp: 'Create account',
+  forgotPassword: 'Forgot it?',
+  requestMagicLink: 'E-mail me a magic link',
+  newHere: 'New here?',
+  goToSignUp: 'Create an account',
+  haveAccount: 'Been here before?',
+  goToSignIn: 'Sign in instead',
+  pendingInvite: 'Your invite is saved. We take you back to it as soon as you are in.',
+  pendingConfirmation: 'Sign in with your password to confirm your address.',
+  passwordRemoved:
+    'Your address was not confirmed yet, so we removed the old password. You can set a new one under Account.',
+  signedOutLocally: 'This device is signed out, but we could not reach Benchpot to tell it.',
+  code: {
+    title: 'Check your e-mail',
+    message:
+      'We sent you a link and a code. Open the link, or type the code here. They work for {{minutes}} minutes.',
+    label: 'Code',
+    nothingArrived: 'Nothing there, not even in spam?',
+    resend: 'Send it again',
+    resent: 'We sent another e-mail',
+  },
+  magicLink: {
+    title: 'Magic link',
+    signInMessage: 'Your link works. Confirm that you want to sign in on this device.',
+    signUpMessage: 'Welcome to Benchpot! Add your name and you are in.',
+  },
+  reset: {
+    title: 'Forgot your password?',
+    message: 'It happens. We e-mail you a link and a code to choose a new one.',
+    request: 'E-mail me a reset link',
+    linkMessage: 'Choose a new password. Your other devices will be signed out.',
+    submit: 'Save password and sign in',
+  },
+  invalidLink: {
+    title: 'This link no longer works',
+    message: 'A link works once, for {{minutes}} minutes. Ask for a new one when you sign in.',
+  },
 };

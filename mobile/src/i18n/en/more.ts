@@ -1,1 +1,24 @@
-export const more = {};
+export const more = {
+  groups: { team: 'Team', money: 'Money', files: 'Import and export', settings: 'Settings' },
+  items: {
+    Duties: { title: 'Duties', detail: 'Who drives, who washes the kit' },
+    Members: { title: 'Members', detail: 'The squad and their roles' },
+    Invite: { title: 'Invite', detail: 'Share a link or a QR code' },
+    Attendance: { title: 'Attendance', detail: 'Who turns up, and how often' },
+    CalendarFeed: { title: 'Calendar feed', detail: 'Events in your own calendar app' },
+    ToConfirm: { title: 'To confirm', detail: 'Transfers that wait for your check' },
+    Payments: { title: 'Payments', detail: 'What was paid, and how' },
+    Goals: { title: 'Savings goals', detail: 'What the team is saving for' },
+    CashBook: { title: 'Cash book', detail: 'Money in and out of the pot' },
+    Activity: { title: 'Activity', detail: 'Who changed what, and when' },
+    ImportStatement: { title: 'Import bank statement', detail: 'Match transfers to teammates' },
+    ImportRoster: { title: 'Import members', detail: 'From a spreadsheet, with what they owe' },
+    ImportFixtures: { title: 'Import fixtures', detail: 'From your league’s calendar file' },
+    Exports: { title: 'Exports', detail: 'Spreadsheets and reports' },
+    NotificationSettings: { title: 'Notifications', detail: 'Choose what you hear about' },
+    TeamSettings: { title: 'Team settings', detail: 'Name, bank details, who may fine' },
+    Premium: { title: 'Premium', detail: 'More savings goals and receipt photos' },
+    Account: { title: 'Account', detail: 'Name, picture, language and password' },
+  },
+  leaveTeam: 'Leave this team',
+};

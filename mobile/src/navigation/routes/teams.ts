@@ -7,11 +7,28 @@ export type TeamListParams = {
 
 export const teamListRoutes: RouteTable<TeamListParams> = {
   Teams: { path: '', load: () => import('../../screens/teams/TeamsScreen') },
+  CreateTeam: { path: 'new-team', load: () => import('../../screens/teams/CreateTeamScreen') },
 };
 
 export type TeamSettingsParams = {
   TeamSettings: undefined;
+  TeamDetails: undefined;
   BankDetails: undefined;
+  DeleteTeam: undefined;
 };
 
-export const teamSettingsRoutes: RouteTable<TeamSettingsParams> = {};
+export const teamSettingsRoutes: RouteTable<TeamSettingsParams> = {
+  TeamSettings: { path: 'settings', load: () => import('../../screens/teams/TeamSettingsScreen') },
+  TeamDetails: {
+    path: 'settings/details',
+    load: () => import('../../screens/teams/TeamDetailsScreen'),
+  },
+  BankDetails: {
+    path: 'settings/bank',
+    load: () => import('../../screens/teams/BankDetailsScreen'),
+  },
+  DeleteTeam: {
+    path: 'settings/delete',
+    load: () => import('../../screens/teams/DeleteTeamScreen'),
+  },
+};
