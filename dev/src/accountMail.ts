@@ -13,13 +13,13 @@ export async function takeLinkMail({ runtime, mailbox }: Stack, email: string, p
   // A worker that runs beside `drainQueue` may hold the job, so one pass is not always enough.
   const deadline = Date.now() + MAIL_TIMEOUT_MS;
   while (Date.now() < deadline) {
-    await drainQueue(runtime);
     for (const mail of mailbox.mailsTo(email)) {
       const [url, token] = linkPattern.exec(mail.text) ?? [];
       if (!url || !token) continue;
       mailbox.mails.splice(mailbox.mails.indexOf(mail), 1);
       return { ...mail, url, token, code: /^\d+$/m.exec(mail.text)?.[0] ?? '' };
     }
+    await drainQueue(runtime);
   }
   throw new Error(`No mail with a /${path}/ link reached ${email} within ${MAIL_TIMEOUT_MS} ms.`);
 }

@@ -1,10 +1,12 @@
 import type { accountContract } from '@benchpot/domain/contract/account';
 import type { ParsedInputOf } from '@benchpot/domain/contract/endpoint';
+import { isLastAdmin } from '@benchpot/domain/rules/members';
 import { withSystemRights } from '../../db/asSystem';
 import type { AccountScope } from '../../db/scope';
 import { conflict } from '../../refusals';
 import { requireCurrentPassword } from '../../services/accounts/passwords';
-import { isLastAdmin, removeMember } from '../../services/membership';
+import { activeMembers } from '../../services/members';
+import { removeMember } from '../../services/membership';
 import { lockMemberships } from './memberships';
 
 /** Ends each membership but keeps its row, which the team's money lines reference. */
@@ -13,10 +15,10 @@ async function eraseMemberships(scope: AccountScope) {
     const { team, actor } = membership;
     // A deleted team needs no admin, so the last-admin rule does not apply to it.
     const member = team.deletedAt ? { ...actor, role: 'member' as const } : actor;
-    if (await isLastAdmin(membership, member)) {
+    if (isLastAdmin(member, await activeMembers(membership))) {
       throw conflict('accountIsLastAdmin', { team: team.name });
     }
-    if (member.status === 'active') await removeMember(membership, member);
+    await removeMember(membership, member);
   }
   await scope.db
     .updateTable('members')

@@ -9,6 +9,7 @@ const MEMBER_TABLES = [
   'rsvps',
   'absences',
   'rollCallEntries',
+  'dutyAssignments',
 ] as const;
 
 /** Runs under row-level security, so it covers the teams that the user is in now. */

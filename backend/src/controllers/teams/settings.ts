@@ -1,8 +1,8 @@
 import type { ParsedInputOf } from '@benchpot/domain/contract/endpoint';
 import type { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import type { Language } from '@benchpot/domain/i18n/languages';
+import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import { CURRENCIES } from '@benchpot/domain/rules/currencies';
-import { friendlyFormatIBAN } from 'ibantools';
 import { lockTeam, withSystemRights } from '../../db/asSystem';
 import type { AccountScope, MemberScope } from '../../db/scope';
 import { invalidField } from '../../refusals';
@@ -70,7 +70,7 @@ export async function setBankDetails(
   if (details.iban === team.iban && details.accountHolder === team.accountHolder) return {};
   await db.updateTable('teams').set(details).where('id', '=', team.id).execute();
 
-  const iban = friendlyFormatIBAN(details.iban ?? undefined);
+  const iban = details.iban && inGroupsOfFour(details.iban);
   await logActivity(scope, {
     action: 'bank_details_changed',
     subject: iban,

@@ -1,3 +1,4 @@
+import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useSetBankDetails } from '../../api/teamSettings';
@@ -17,7 +18,7 @@ function BankDetailsForm() {
   const goBack = useGoBack();
   const { accountHolder, iban } = useTeam();
   const form = useWriteForm(useSetBankDetails(), {
-    defaultValues: { accountHolder: accountHolder ?? '', iban: formatIban(iban ?? '') },
+    defaultValues: { accountHolder: accountHolder ?? '', iban: inGroupsOfFour(iban ?? '') },
     onSaved() {
       showSuccess(t('common.saved'));
       goBack();

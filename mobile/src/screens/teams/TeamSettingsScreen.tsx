@@ -1,3 +1,4 @@
+import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import { toSeasonStartDate, TEAM_RESTORE_DAYS } from '@benchpot/domain/rules/teams';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -60,7 +61,7 @@ function PaymentSection() {
           icon={Landmark}
           colour="green"
           title={t('teams.bank.title')}
-          detail={iban ? formatIban(iban) : t('teams.bank.none')}
+          detail={iban ? inGroupsOfFour(iban) : t('teams.bank.none')}
           onPress={() => navigator.navigate('BankDetails')}
         />
         <MenuRow
