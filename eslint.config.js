@@ -77,6 +77,7 @@ export default defineConfig(
   forbid(['backend/src/{controllers,jobs}/**'], DEV, MOBILE, HTTP),
   forbid(['backend/src/{services,db,support,ports}/**'], DEV, MOBILE, HTTP, UPWARD),
   forbid(['mobile/**'], DEV, BACKEND),
+  forbid(['mobile/debugEntry.js'], BACKEND),
   forbid(['mobile/App.tsx', 'mobile/src/**'], DEV, BACKEND, DEVICE, WHOLE),
   forbid(['mobile/src/{screens,components}/**'], DEV, BACKEND, DEVICE, WHOLE, AXIOS),
 );

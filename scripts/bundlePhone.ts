@@ -48,9 +48,12 @@ function createReleaseBundle(platform: Platform) {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
   assertNoDevModules(platform, sources);
   return bundlePath;
 }
