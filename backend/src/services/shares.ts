@@ -23,6 +23,7 @@ export const listShares = ({ db, team }: TeamScope, sourceIds: readonly string[]
       'overdueFrom',
       'contest',
       'heldBy',
+      'eventId',
       'members.status as memberStatus',
     ])
     .where('charges.teamId', '=', team.id)

@@ -40,6 +40,8 @@ const receiptInput = z
     /** Null when the kitty paid. */
     paidBy: id.nullable(),
     paidOn: day.optional(),
+    /** Links the shares to an event. */
+    eventId: id.nullable().default(null),
     split: splitInput,
   })
   .refine(
@@ -67,6 +69,7 @@ export type ReceiptSummary = z.infer<typeof receiptSummary>;
 const receipt = receiptSummary.extend({
   ...shareList,
   progress: shareProgress,
+  eventId: id.nullable(),
   /** As entered. Null unless the caller may change the receipt. */
   split: z
     .object({

@@ -9,6 +9,12 @@ import { changeCredit } from '../../services/money/credit';
 import { notify, type Notice } from '../../services/notices/notify';
 import { getCreditedCents } from './queries';
 
+export interface ReceiptState {
+  receipt: ReceiptRow;
+  parts: SplitPart[];
+  eventId: string | null;
+}
+
 export const buildReceiptNotice = (
   { id, title }: ReceiptRow,
   { kind, to, params }: Pick<Notice, 'kind' | 'to' | 'params'>,
@@ -48,7 +54,7 @@ export async function postSpending(scope: TeamScope, receipt: ReceiptRow) {
 }
 
 /** Stores `parts`, charges everyone but the payer, credits the payer and notifies them all. */
-export async function postParts(scope: TeamScope, receipt: ReceiptRow, parts: SplitPart[]) {
+export async function postParts(scope: TeamScope, { receipt, parts, eventId }: ReceiptState) {
   const { id: receiptId, teamId, paidBy } = receipt;
   const dueOn = addDays(scope.today, DAYS_TO_PAY_A_SHARE);
   const charges = await createCharges(
@@ -64,6 +70,7 @@ export async function postParts(scope: TeamScope, receipt: ReceiptRow, parts: Sp
         sourceId: receiptId,
         reason: receipt.title,
         dueOn,
+        eventId,
       })),
   );
   const chargeIds = new Map(charges.map(charge => [charge.memberId, charge.id]));

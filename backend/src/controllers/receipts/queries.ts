@@ -38,6 +38,10 @@ export async function getCreditedCents({ db, team }: TeamScope, receiptId: strin
 export const hasPayment = (share: Pick<ChargeRow, 'paidCents' | 'heldBy'>) =>
   share.paidCents > 0 || share.heldBy !== null;
 
+/** The event is stored on the shares, not on the receipt. */
+export const getLinkedEventId = (shares: readonly Pick<ChargeRow, 'status' | 'eventId'>[]) =>
+  shares.find(share => share.status !== 'void')?.eventId ?? null;
+
 /** Rebuilds the `split` input from its parts, in a canonical form that can be compared. */
 export function buildSplit(mode: SplitMode, parts: readonly SplitPart[]) {
   const memberIds = [...new Set(parts.map(part => part.memberId))].sort();

@@ -8,7 +8,14 @@ import type { TeamScope } from '../../db/scope';
 import { found } from '../../refusals';
 import { collapseFormerMembers, getShareProgress, listShares } from '../../services/shares';
 import { handle } from '../handler';
-import { buildSplit, getCreditedCents, hasPayment, listParts, selectReceipts } from './queries';
+import {
+  buildSplit,
+  getCreditedCents,
+  getLinkedEventId,
+  hasPayment,
+  listParts,
+  selectReceipts,
+} from './queries';
 
 const selectSummaries = (scope: TeamScope) =>
   selectReceipts(scope).select([
@@ -44,6 +51,7 @@ export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId
     shares: rows,
     formerMembers,
     progress,
+    eventId: getLinkedEventId(shares),
     split: mayChangeReceipt(scope, receipt) ? buildSplit(receipt.splitMode, parts) : null,
     ownShareCents: getOwnShareCents(receipt.paidBy, parts),
     creditedCents: await getCreditedCents(scope, receiptId),

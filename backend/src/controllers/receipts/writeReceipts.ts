@@ -1,11 +1,12 @@
 import { receiptsContract, type ReceiptInput } from '@benchpot/domain/contract/receipts';
 import type { ActivityAction } from '@benchpot/domain/rules/activity';
 import { mayEnterReceipt } from '@benchpot/domain/rules/receipts';
-import { splitReceipt, type SplitPart } from '@benchpot/domain/rules/splits';
+import { splitReceipt } from '@benchpot/domain/rules/splits';
 import { isDeepStrictEqual } from 'node:util';
 import type { MemberScope } from '../../db/scope';
 import type { ReceiptRow } from '../../db/tables/costs';
 import { conflict, forbidden, invalidField } from '../../refusals';
+import { findEvent } from '../../services/calendar/events';
 import { logActivity } from '../../services/money/activity';
 import { reverseCashFrom } from '../../services/money/cashBook';
 import { excuseCharges } from '../../services/money/chargeChanges';
@@ -13,13 +14,20 @@ import { chargesFrom, relabelCharges } from '../../services/money/charges';
 import { dayUpToToday, requireWithinLimit, stampOf } from '../../services/money/lines';
 import { notify } from '../../services/notices/notify';
 import { handle } from '../handler';
-import { buildReceiptNotice, postParts, postSpending, setPayerCredit } from './postings';
-import { buildSplit, findChangeableReceipt, hasPayment, listParts } from './queries';
-
-interface ReceiptState {
-  receipt: ReceiptRow;
-  parts: SplitPart[];
-}
+import {
+  buildReceiptNotice,
+  postParts,
+  postSpending,
+  setPayerCredit,
+  type ReceiptState,
+} from './postings';
+import {
+  buildSplit,
+  findChangeableReceipt,
+  getLinkedEventId,
+  hasPayment,
+  listParts,
+} from './queries';
 
 const listInvolvedMemberIds = ({ receipt, parts }: ReceiptState) => [
   ...(receipt.paidBy ? [receipt.paidBy] : []),
@@ -28,11 +36,12 @@ const listInvolvedMemberIds = ({ receipt, parts }: ReceiptState) => [
 
 /** A removed member is accepted only in the role that they have in `previous`. */
 async function validateReceipt(scope: MemberScope, input: ReceiptInput, previous?: ReceiptState) {
-  const { title, totalCents, paidBy, split } = input;
+  const { title, totalCents, paidBy, eventId, split } = input;
   const splitMode = split.mode;
   if (!mayEnterReceipt(scope, { paidBy, splitMode })) throw forbidden('onlyOwnReceipts');
   requireWithinLimit(scope, totalCents, 'totalCents');
   const paidOn = dayUpToToday(scope, input.paidOn ?? previous?.receipt.paidOn, 'paidOn');
+  if (eventId) await findEvent(scope, eventId);
 
   const members = await scope.db
     .selectFrom('members')
@@ -59,7 +68,8 @@ async function loadUnlockedReceipt(scope: MemberScope, receiptId: string) {
   if (receipt.isVoid) throw conflict('receiptVoided');
   const charges = await chargesFrom(scope, receiptId);
   if (charges.some(hasPayment)) throw conflict('receiptLocked');
-  return { receipt, charges, parts: await listParts(scope, receiptId) };
+  const parts = await listParts(scope, receiptId);
+  return { receipt, charges, parts, eventId: getLinkedEventId(charges) };
 }
 
 const logReceiptActivity = (scope: MemberScope, action: ActivityAction, receipt: ReceiptRow) =>
@@ -71,7 +81,8 @@ const logReceiptActivity = (scope: MemberScope, action: ActivityAction, receipt:
     amountCents: receipt.totalCents,
   });
 
-const getSplitTerms = ({ receipt, parts }: ReceiptState) => [
+const getSplitTerms = ({ receipt, parts, eventId }: ReceiptState) => [
+  eventId,
   receipt.totalCents,
   receipt.paidBy,
   buildSplit(receipt.splitMode, parts),
@@ -92,7 +103,7 @@ export const createReceipt = handle(receiptsContract.create, async (scope, input
     .returningAll()
     .executeTakeFirstOrThrow();
   await logReceiptActivity(scope, 'receipt_added', receipt);
-  await postParts(scope, receipt, parts);
+  await postParts(scope, { receipt, parts, eventId: input.eventId });
   await postSpending(scope, receipt);
   return receipt;
 });
@@ -107,7 +118,7 @@ export const updateReceipt = handle(receiptsContract.update, async (scope, input
     .where('id', '=', input.receiptId)
     .returningAll()
     .executeTakeFirstOrThrow();
-  const updated = { receipt, parts };
+  const updated = { receipt, parts, eventId: input.eventId };
   await logReceiptActivity(scope, 'receipt_edited', receipt);
   await relabelCharges(scope, receipt.id, { reason: receipt.title });
 
@@ -120,7 +131,7 @@ export const updateReceipt = handle(receiptsContract.update, async (scope, input
       .execute();
     if (previous.receipt.paidBy !== receipt.paidBy)
       await setPayerCredit(scope, previous.receipt, 0);
-    await postParts(scope, receipt, parts);
+    await postParts(scope, updated);
     const remainingIds = listInvolvedMemberIds(updated);
     const droppedIds = listInvolvedMemberIds(previous).filter(id => !remainingIds.includes(id));
     await notify(scope, buildReceiptNotice(receipt, { kind: 'receiptWithdrawn', to: droppedIds }));
@@ -133,7 +144,8 @@ export const updateReceipt = handle(receiptsContract.update, async (scope, input
 });
 
 export const voidReceipt = handle(receiptsContract.void, async (scope, { receiptId }) => {
-  const { receipt, charges, parts } = await loadUnlockedReceipt(scope, receiptId);
+  const state = await loadUnlockedReceipt(scope, receiptId);
+  const { receipt, charges } = state;
   await scope.db
     .updateTable('receipts')
     .set({ isVoid: true })
@@ -143,7 +155,7 @@ export const voidReceipt = handle(receiptsContract.void, async (scope, { receipt
   await setPayerCredit(scope, receipt, 0);
   await reverseCashFrom(scope, receiptId, null);
   await logReceiptActivity(scope, 'receipt_voided', receipt);
-  const memberIds = listInvolvedMemberIds({ receipt, parts });
+  const memberIds = listInvolvedMemberIds(state);
   await notify(scope, buildReceiptNotice(receipt, { kind: 'receiptWithdrawn', to: memberIds }));
   return {};
 });

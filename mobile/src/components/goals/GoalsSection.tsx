@@ -5,8 +5,8 @@ import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { LinkButton } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { IconTile } from '../ui/Icon';
-import { ListRow, RowGroup } from '../ui/ListRow';
+import { RowGroup } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { GoalCard } from './GoalCard';
@@ -37,11 +37,11 @@ export function GoalsSection() {
       ))}
       {data.items.length === 0 && (
         <RowGroup>
-          <ListRow
-            leading={<IconTile icon={Target} colour="lime" />}
+          <MenuRow
+            icon={Target}
+            colour="lime"
             title={t('goals.emptyTitle')}
             detail={t('goals.emptyDetail')}
-            chevron
             onPress={openNewGoal}
           />
         </RowGroup>

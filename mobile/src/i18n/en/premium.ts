@@ -1,1 +1,37 @@
-export const premium = {};
+export const premium = {
+  title: 'Premium',
+  free: 'Free plan',
+  active: 'Active',
+  activeUntil: 'Active until {{date}}',
+  endedOn: 'Premium ended on {{date}}',
+  pitch: 'One goal, no photos',
+  reasons: {
+    goals: 'A second active savings goal comes with Premium. What you entered is kept for you.',
+    photos: 'Receipt photos come with Premium. What you entered is kept for you.',
+  },
+  included: 'With Premium',
+  goalsTitle: 'As many savings goals as you like',
+  goalsDetail: 'Free teams run one at a time',
+  photosTitle: 'A photo with every receipt',
+  photosDetail: 'Only your team can see them',
+  alwaysFree: 'Always free',
+  freeTitle: 'Everything else',
+  freeDetail: 'The kitty, fines, receipts, rounds, payment links, the calendar and duties',
+  lapseHint:
+    'If Premium ends, everything stays readable, photos too. Your oldest goal keeps running and the others are deactivated.',
+  priceHint: 'One subscription covers the whole team. The store shows the price before you pay.',
+  cancelHint: 'A subscription renews by itself until you cancel it in the store.',
+  notConnectedTitle: 'Premium cannot be bought here',
+  notConnected:
+    'No billing is connected to this app, so your team stays as it is. Whoever runs your Benchpot server can switch Premium on.',
+  adminsOnly: 'Only an admin can get Premium for the team.',
+  unapplied: 'The store has a subscription for this team. Use Restore purchase to switch it on.',
+  purchase: 'Get Premium',
+  restore: 'Restore purchase',
+  activated: 'Premium is on',
+  nothingToRestore: 'The store has no subscription for this team.',
+  results: {
+    cancelled: 'Cancelled. Your team is unchanged.',
+    failed: 'The store could not complete that. Your team is unchanged.',
+  },
+};

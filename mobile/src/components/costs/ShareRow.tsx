@@ -1,0 +1,49 @@
+import type { Share } from '@benchpot/domain/contract/shares';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoney } from '../../i18n/formats';
+import { useNavigator } from '../../navigation/hooks';
+import { useTeam } from '../../stores/team';
+import { useIsCramped } from '../../theme/layout';
+import { ChargeStatePill } from '../charges/ChargeStatePill';
+import { Avatar } from '../ui/Avatar';
+import { ListRow } from '../ui/ListRow';
+
+interface Props {
+  share: Share;
+  /** Replaces the status pill and the amount, which then move to the second line. */
+  control?: ReactNode;
+}
+
+export function ShareRow({ share, control }: Props) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const team = useTeam();
+  const formatMoney = useMoney();
+  const isCramped = useIsCramped();
+  const member = team.member(share.memberId);
+  const amount = formatMoney(share.amountCents);
+
+  function getDetail() {
+    if (share.status === 'paid') return control ? t('costs.shares.paidAmount', { amount }) : null;
+    if (share.paidCents > 0) {
+      return t('charge.partPaid', { paid: formatMoney(share.paidCents), amount });
+    }
+    if (!control) return null;
+    const isOverdue = share.overdueFrom !== null && share.overdueFrom <= team.today;
+    return t(isOverdue ? 'costs.shares.overdue' : 'costs.shares.open', { amount });
+  }
+
+  return (
+    <ListRow
+      leading={!(control && isCramped) && <Avatar of={member} />}
+      title={member.id === team.me.id ? t('common.you', { name: member.label }) : member.label}
+      detail={getDetail()}
+      badge={!control && <ChargeStatePill charge={share} today={team.today} whenOpen="unpaid" />}
+      amount={control ? undefined : amount}
+      controls={control}
+      struck={share.status === 'void'}
+      onPress={() => navigator.navigate('Charge', { chargeId: share.id })}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import type { Round } from '@benchpot/domain/contract/rounds';
+import type { Share } from '@benchpot/domain/contract/shares';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoney } from '../../i18n/formats';
+import { useTeam } from '../../stores/team';
+import { RemindUnpaidButton } from '../costs/RemindUnpaidButton';
+import { ShareList } from '../costs/ShareList';
+import { ShareMeter } from '../costs/ShareMeter';
+import { ReversePaymentSheet } from '../payments/ReversePaymentSheet';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { ChipGroup } from '../ui/Chip';
+import { HeroPanel } from '../ui/HeroPanel';
+import { Inline } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import {
+  MARK_PAID_METHODS,
+  MarkPaidButton,
+  type MarkPaidMethod,
+  type RecordedPayment,
+} from './MarkPaidButton';
+import { RoundStatusPill } from './RoundStatusPill';
+import { useRoundTerms } from './useRoundTerms';
+
+/** A round's progress and members. An admin can mark each one paid, and undo that. */
+export function RoundShares({ round }: { round: Round }) {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const formatMoney = useMoney();
+  const terms = useRoundTerms(round);
+  const [method, setMethod] = useState<MarkPaidMethod>('cash');
+  const [paymentsByShareId, setPaymentsByShareId] = useState<Record<string, RecordedPayment>>({});
+  const [paymentToReverse, setPaymentToReverse] = useState<RecordedPayment>();
+
+  function renderControl(share: Share) {
+    if (share.status === 'open') {
+      const storePayment = (payment: RecordedPayment) =>
+        setPaymentsByShareId(payments => ({ ...payments, [share.id]: payment }));
+      return (
+        <MarkPaidButton key={share.id} share={share} method={method} onRecorded={storePayment} />
+      );
+    }
+    const payment = paymentsByShareId[share.id];
+    if (share.status !== 'paid' || !payment) return null;
+    return (
+      <Button
+        look="plain"
+        compact
+        label={t('costs.rounds.markPaid.undo')}
+        spokenLabel={t('costs.rounds.markPaid.undoSpoken', {
+          name: team.member(share.memberId).label,
+        })}
+        onPress={() => setPaymentToReverse(payment)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <HeroPanel
+        colour="yellow"
+        label={round.title}
+        value={formatMoney(round.progress.chargedCents)}
+        detail={terms.withDueDate}
+        trailing={<RoundStatusPill round={round} />}
+      >
+        <ShareMeter progress={round.progress} hasCaption />
+      </HeroPanel>
+      {round.status === 'cancelled' && <Callout message={t('costs.rounds.cancelledMessage')} />}
+      <RemindUnpaidButton shares={round.shares} />
+      {team.isAdmin && round.shares.some(share => share.status === 'open') && (
+        <Inline wrap justify="space-between">
+          <Text variant="label">{t('costs.rounds.markPaid.method')}</Text>
+          <ChipGroup
+            label={t('costs.rounds.markPaid.method')}
+            options={MARK_PAID_METHODS.map(value => ({
+              value,
+              label: t(`costs.rounds.markPaid.${value}`),
+            }))}
+            value={method}
+            onChange={setMethod}
+          />
+        </Inline>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ShareList
+        shares={round.shares}
+        formerMembers={round.formerMembers}
+        header={header}
+        pinnedIds={Object.keys(paymentsByShareId)}
+        renderControl={team.isAdmin ? renderControl : undefined}
+      />
+      {paymentToReverse && (
+        <ReversePaymentSheet
+          payment={paymentToReverse}
+          onClose={() => setPaymentToReverse(undefined)}
+        />
+      )}
+    </>
+  );
+}

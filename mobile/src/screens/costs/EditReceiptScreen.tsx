@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useReceipt } from '../../api/receipts';
+import { ReceiptForm } from '../../components/receipts/ReceiptForm';
+import { Callout } from '../../components/ui/Callout';
+import { LoadedScreen } from '../../components/ui/LoadedScreen';
+import { Screen } from '../../components/ui/Screen';
+import { useGoBack, useParams } from '../../navigation/hooks';
+
+export default function EditReceiptScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { receiptId } = useParams<'EditReceipt'>();
+  const read = useReceipt(receiptId);
+  return (
+    <LoadedScreen title={t('costs.receipts.edit')} read={read}>
+      {receipt => {
+        const { title, totalCents, paidBy, paidOn, eventId, split } = receipt;
+        return split ? (
+          <ReceiptForm
+            receipt={receipt}
+            defaultValues={{ receiptId, title, totalCents, paidBy, paidOn, eventId, split }}
+            onSaved={goBack}
+          />
+        ) : (
+          <Screen title={t('costs.receipts.edit')}>
+            <Callout message={t('errors.forbidden')} />
+          </Screen>
+        );
+      }}
+    </LoadedScreen>
+  );
+}

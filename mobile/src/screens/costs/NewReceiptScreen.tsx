@@ -1,0 +1,38 @@
+import type { EventOption } from '@benchpot/domain/contract/events';
+import { useTranslation } from 'react-i18next';
+import { useEventOptions } from '../../api/events';
+import { ReceiptForm } from '../../components/receipts/ReceiptForm';
+import { LoadedScreen } from '../../components/ui/LoadedScreen';
+import { useNavigator, useParams } from '../../navigation/hooks';
+import { useTeam } from '../../stores/team';
+
+/** Starts with the attendees of `event`, or else with the whole team. */
+function NewReceiptForm({ event }: { event?: EventOption }) {
+  const navigator = useNavigator();
+  const { me, members, today } = useTeam();
+  const memberIds = event?.attendeeIds ?? members.map(member => member.id);
+  return (
+    <ReceiptForm
+      defaultValues={{
+        title: '',
+        paidBy: me.id,
+        paidOn: today,
+        eventId: event?.id ?? null,
+        split: { mode: 'equal', memberIds, amounts: {}, weights: {} },
+      }}
+      onSaved={receiptId => navigator.replace('Receipt', { receiptId })}
+    />
+  );
+}
+
+export default function NewReceiptScreen() {
+  const { t } = useTranslation();
+  const { eventId } = useParams<'NewReceipt'>();
+  const events = useEventOptions(eventId);
+  if (!eventId) return <NewReceiptForm />;
+  return (
+    <LoadedScreen title={t('costs.receipts.new')} read={events}>
+      {({ items }) => <NewReceiptForm event={items.find(event => event.id === eventId)} />}
+    </LoadedScreen>
+  );
+}
