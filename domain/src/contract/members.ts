@@ -37,6 +37,16 @@ const mergePreview = z.object({
 });
 export type MergePreview = z.infer<typeof mergePreview>;
 
+// The list is one text field in the form, so an invalid name is reported on the list as a whole.
+const nameList = z
+  .array(z.string().trim())
+  .min(1, problem('namesMissing'))
+  .max(MAX_MEMBERS, { abort: true })
+  .refine(
+    names => names.every(name => personName.safeParse(name).success),
+    problem('namesInvalid'),
+  );
+
 const memberInput = z.object({ memberId: id });
 const mergeInput = memberInput.extend({ targetMemberId: id });
 const MERGE_ERRORS = ['memberHasAccount', 'memberUnavailable', 'mergeSameMember'] as const;
@@ -64,9 +74,7 @@ export const membersContract = {
     method: 'POST',
     path: '/members/batch',
     permission: 'admin',
-    input: z.object({
-      names: z.array(personName).min(1, problem('namesMissing')).max(MAX_MEMBERS),
-    }),
+    input: z.object({ names: nameList }),
     output: listOf(created),
     errors: ['teamFull'],
   }),

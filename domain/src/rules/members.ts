@@ -1,3 +1,4 @@
+import { foldText } from './names';
 import type { Role } from './permissions';
 
 interface RoleHolder {
@@ -21,4 +22,15 @@ export function parseNameList(text: string): string[] {
   return entries
     .map(entry => entry.trim().replace(LIST_MARKER, '').replace(/\s+/g, ' '))
     .filter(name => name !== '');
+}
+
+/** Those of `newNames` that occur in `existingNames` or earlier in `newNames`. */
+export function listRepeatedNames(newNames: readonly string[], existingNames: readonly string[]) {
+  const seenNames = new Set(existingNames.map(foldText));
+  const repeatedNames = new Set<string>();
+  for (const name of newNames) {
+    if (seenNames.has(foldText(name))) repeatedNames.add(name);
+    seenNames.add(foldText(name));
+  }
+  return [...repeatedNames];
 }

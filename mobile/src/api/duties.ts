@@ -16,7 +16,8 @@ export const useEventDuties = (eventId: string) =>
 
 export const useDutyTally = () => useRead(dutiesContract.getTally, {});
 
-export const useDutyCandidates = (key: DutyKey) => useRead(dutiesContract.listCandidates, key);
+export const useDutyCandidates = (key: DutyKey) =>
+  useRead(dutiesContract.listCandidates, key, { enabled: !!(key.eventId ?? key.date) });
 
 export const useAssignDuty = () => useWrite(dutiesContract.assign);
 

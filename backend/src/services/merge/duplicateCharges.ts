@@ -10,6 +10,12 @@ const listPerMemberCharges = ({ db, team }: TeamScope, memberId: string) =>
     .where('status', '<>', 'void')
     .where('kind', 'in', ['round', 'contribution'])
     .where('sourceId', 'is not', null)
+    // Shares of a receipt that the kitty paid also have the kind 'round', but add up to its total.
+    .where(
+      'sourceId',
+      'not in',
+      db.selectFrom('receipts').select('id').where('teamId', '=', team.id),
+    )
     .orderBy('chargedOn')
     .orderBy('seq')
     .execute();

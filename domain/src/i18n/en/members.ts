@@ -5,6 +5,7 @@ export const errors = {
   memberHasAccount: 'That only works for a member without an account.',
   memberAccountDeleted: 'They deleted their account. Send them a new invite instead.',
   mergeSameMember: 'Pick another member to merge into.',
+  namesInvalid: 'Put each name on its own line, with at most 40 characters.',
   namesMissing: 'Enter at least one name.',
 };
 

@@ -1,3 +1,4 @@
+import type { DutyType } from '@benchpot/domain/contract/duties';
 import type { DutyIconName } from '@benchpot/domain/rules/duties';
 import Apple from 'lucide-react-native/icons/apple';
 import Beer from 'lucide-react-native/icons/beer';
@@ -20,6 +21,12 @@ export const DUTY_ICONS: Record<DutyIconName, { icon: Glyph; colour: Colour }> =
   cleaning: { icon: SprayCan, colour: 'green' },
   other: { icon: ClipboardList, colour: 'purple' },
 };
+
+export const toDutyTypeOption = ({ id, name, icon }: DutyType) => ({
+  value: id,
+  label: name,
+  icon: DUTY_ICONS[icon].icon,
+});
 
 export function DutyIcon({ icon, size }: { icon: DutyIconName; size?: number }) {
   return <IconTile {...DUTY_ICONS[icon]} size={size} />;

@@ -31,12 +31,12 @@ export function LeaveTeamSheet({ onClose }: { onClose: () => void }) {
   }
   return (
     <ConfirmSheet
-      title={t('members.leaveTitle', { team: team.name })}
-      message={t('members.leaveMessage')}
-      confirmLabel={t('members.leave')}
+      title={t('members.leave.title', { team: team.name })}
+      message={t('members.leave.message')}
+      confirmLabel={t('members.leave.action')}
       look="danger"
       onConfirm={leaveTeam}
-      successMessage={t('members.left', { team: team.name })}
+      successMessage={t('members.leave.success', { team: team.name })}
       onClose={onClose}
     >
       <BalanceWarning memberId={team.me.id} />

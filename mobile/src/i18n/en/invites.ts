@@ -1,16 +1,25 @@
 export const invites = {
-  title: 'Invite',
-  scanTitle: 'Scan to join {{team}}',
+  team: {
+    title: 'Invite',
+    heading: 'Scan to join {{team}}',
+    hint: 'Anyone with this link can join until {{moment}}.',
+    shareMessage: 'Join {{team}} on Benchpot, our team kitty: {{url}}',
+    emptyTitle: 'Get the team in',
+    emptyMessage: 'One link for the whole team chat. It works for {{days}} days.',
+  },
+  personal: {
+    title: 'Personal invite',
+    heading: 'Only for {{name}}',
+    hint: 'Whoever joins with it takes over their history. It works once, until {{moment}}.',
+    shareMessage: '{{name}}, here is your own invite to {{team}} on Benchpot: {{url}}',
+    emptyTitle: 'Hand over their history',
+    emptyMessage:
+      'With a link of their own, {{name}} joins and keeps their charges, payments and duties.',
+  },
   qrCode: 'QR code of the invite link',
   link: 'Invite link',
-  teamLinkHint: 'Anyone with this link can join until {{date}}.',
-  personalLinkHint: 'Works once, until {{date}}. Send it only to {{name}}.',
   share: 'Share link',
   copy: 'Copy link',
-  shareMessage: 'Join {{team}} on Benchpot, our team kitty: {{url}}',
-  personalShareMessage: '{{name}}, here is your own invite to {{team}} on Benchpot: {{url}}',
-  emptyTitle: 'No open team link',
-  emptyMessage: 'One link for the whole team chat. It works for {{days}} days.',
   create: 'Create invite link',
   openInvites: 'Open invites',
   newLink: 'New link',
@@ -23,15 +32,9 @@ export const invites = {
   revokeMessage: 'The link stops working at once. Whoever already joined stays in the team.',
   revokeConfirm: 'Revoke invite',
   revoked: 'Invite revoked',
-  personal: 'Personal invite',
-  personalTitle: 'Invite for {{name}}',
-  personalMessage:
-    'Whoever joins with this link becomes {{name}}, with all of their charges and payments.',
 
   joinTitle: 'Join a team',
   invitedTo: 'You are invited to',
-  about_one: '{{sport}} · {{count}} member',
-  about_other: '{{sport}} · {{count}} members',
   joinAsTitle: 'This invite is for {{name}}',
   joinAsMessage:
     'You take over the charges and payments that the team already has under that name.',
@@ -50,7 +53,7 @@ export const invites = {
 
   pasteTitle: 'Join with link',
   pasteHint: 'Paste the link, or the whole message from your team chat.',
-  pasteInvalid: 'There is no invite link in this. It looks like {{example}}',
+  pasteInvalid: 'There is no invite link in this. Copy the whole link and paste it again.',
   pasteHelpTitle: 'No link yet?',
   pasteHelpMessage: 'Ask an admin of your team. They find it under More, Members, Invite.',
   continue: 'Continue',

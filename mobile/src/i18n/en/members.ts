@@ -6,12 +6,12 @@ export const members = {
   formerMembers: 'Former members',
   noAccount: 'No account yet',
   joinedOn: 'Joined {{date}}',
-  addedOn: 'Added {{date}}',
   removedOn: 'Left {{date}}',
   owes: 'Owes',
   getsBack: 'Gets back',
+  balance: 'Owes {{balance}}',
+  balanceAndCredit: 'Owes {{balance}} · gets back {{credit}}',
   settled: 'Settled',
-  invite: 'Invite',
   aloneTitle: 'Just you so far',
   aloneMessage:
     'Share an invite in the team chat, or add your teammates by name and start right away.',
@@ -23,13 +23,13 @@ export const members = {
   names: 'Names',
   namesPlaceholder: 'Jonas Kramer\nMilan Okafor',
   namesHint: 'One name per line. You can paste a whole list.',
-  nameError: '“{{name}}”: {{message}}',
   addExplanation:
     'They need no account: you can fine and charge them right away, and hand over their history when they join.',
   namesakesTitle: 'Same name twice: {{names}}',
   namesakesMessage:
     'That is fine for two different people. Otherwise, take the name off this list.',
   importRoster: 'Import a spreadsheet',
+  addMembers: 'Add members',
   addSubmit_one: 'Add {{count}} member',
   addSubmit_other: 'Add {{count}} members',
   added_one: '{{count}} member added',
@@ -44,7 +44,6 @@ export const members = {
   rename: 'Rename',
   name: 'Name',
   membership: 'Membership',
-  accountDeleted: 'They deleted their account. To come back, they need a new invite.',
   promote: {
     action: 'Make admin',
     title: 'Make {{name}} an admin?',
@@ -70,14 +69,15 @@ export const members = {
     message: 'They are a member again at once, with all of their history.',
     success: '{{name}} is back',
   },
-  leave: 'Leave team',
-  leaveTitle: 'Leave {{team}}?',
-  leaveMessage:
-    'You lose access at once, and your planned duties are dropped. To come back you need a new invite.',
-  left: 'You left {{team}}',
+  leave: {
+    action: 'Leave team',
+    title: 'Leave {{team}}?',
+    message:
+      'You lose access at once, and your planned duties are dropped. To come back you need a new invite.',
+    success: 'You left {{team}}',
+  },
   lastAdminTitle: 'You are the only admin',
-  lastAdminMessage:
-    'A team needs an admin. Make someone else an admin before you step down or leave.',
+  lastAdminMessage: 'A team needs an admin. Make someone else an admin before you leave.',
   chooseAdmin: 'Choose an admin',
   warning: {
     self: {
@@ -103,7 +103,6 @@ export const members = {
     target: 'Merge into',
     before: 'Now',
     after: 'After the merge',
-    figures: 'Owes {{balance}} · gets back {{credit}}',
     duplicates: 'Charged twice, so cancelled once',
     duplicatePaid: '{{date}} · the {{amount}} paid becomes credit',
     held: 'Processing',
@@ -111,8 +110,7 @@ export const members = {
     hint: 'Both payment references keep working. The statement link of {{name}} stops.',
     submit: 'Merge',
     confirmTitle: 'Merge {{source}} into {{target}}?',
-    confirmMessage:
-      '{{target}} will owe {{balance}} and get back {{credit}}. This cannot be undone.',
+    confirmMessage: '{{target}} will owe {{balance}}. This cannot be undone.',
     success: 'Merged into {{target}}',
   },
 };

@@ -9,4 +9,12 @@ export type DutyParams = {
   PlanDuties: undefined;
 };
 
-export const dutyRoutes: RouteTable<DutyParams> = {};
+export const dutyRoutes: RouteTable<DutyParams> = {
+  Duties: { path: 'duties', load: () => import('../../screens/duties/DutiesScreen') },
+  DutyTypes: { path: 'duties/types', load: () => import('../../screens/duties/DutyTypesScreen') },
+  AssignDuty: {
+    path: 'duties/assign',
+    load: () => import('../../screens/duties/AssignDutyScreen'),
+  },
+  PlanDuties: { path: 'duties/plan', load: () => import('../../screens/duties/PlanDutiesScreen') },
+};

@@ -1,0 +1,143 @@
+import { PLANNABLE_EVENT_TYPES, type PlannedEvent } from '@benchpot/domain/contract/duties';
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApplyDutyPlan, useDutyPlanPreview } from '../../api/duties';
+import { AssigneeCountField } from '../../components/duties/AssigneeCountField';
+import { toDutyTypeOption } from '../../components/duties/DutyIcon';
+import { DutyTypesGate, type DutyTypeChoices } from '../../components/duties/DutyTypesGate';
+import { PlannedEventRow } from '../../components/duties/PlannedEventRow';
+import { Field } from '../../components/form/Field';
+import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/Chip';
+import { Empty } from '../../components/ui/Empty';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { Segmented } from '../../components/ui/Segmented';
+import { showSuccess } from '../../feedback/toasts';
+import { useGoBack, useNavigator } from '../../navigation/hooks';
+
+interface ApplyButtonProps {
+  dutyTypeId: string;
+  plannedEvents: PlannedEvent[];
+  /** The preview on screen belongs to earlier settings. */
+  isStale: boolean;
+}
+
+function ApplyPlanButton({ dutyTypeId, plannedEvents, isStale }: ApplyButtonProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const apply = useApplyDutyPlan();
+  const events = plannedEvents
+    .filter(event => event.suggestedMemberIds.length > 0)
+    .map(event => ({ eventId: event.id, memberIds: event.suggestedMemberIds }));
+  const turnCount = sumOf(events, event => event.memberIds.length);
+
+  function applyPlan() {
+    apply.send({ dutyTypeId, events }, ({ assignmentCount }) => {
+      showSuccess(t('duties.planned', { count: assignmentCount }));
+      goBack();
+    });
+  }
+
+  return (
+    <Button
+      label={turnCount > 0 ? t('duties.planSubmit', { count: turnCount }) : t('duties.planNothing')}
+      disabled={turnCount === 0}
+      busy={apply.isPending || isStale}
+      onPress={applyPlan}
+    />
+  );
+}
+
+function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const [dutyTypeId, setDutyTypeId] = useState(initialType.id);
+  const [assigneeCount, setAssigneeCount] = useState(initialType.assigneeCount);
+  const [eventType, setEventType] = useState<(typeof PLANNABLE_EVENT_TYPES)[number]>('match');
+  const [skippedEventIds, setSkippedEventIds] = useState<string[]>([]);
+  const preview = useDutyPlanPreview({ dutyTypeId, assigneeCount, eventType, skippedEventIds });
+
+  function selectDutyType(selectedId: string) {
+    setDutyTypeId(selectedId);
+    setAssigneeCount(dutyTypes.find(({ id }) => id === selectedId)?.assigneeCount ?? assigneeCount);
+  }
+
+  function setEventIncluded(eventId: string, isIncluded: boolean) {
+    const otherIds = skippedEventIds.filter(id => id !== eventId);
+    setSkippedEventIds(isIncluded ? otherIds : [...otherIds, eventId]);
+  }
+
+  return (
+    <Screen
+      title={t('duties.planTitle')}
+      scrolls={false}
+      footer={
+        <ApplyPlanButton
+          dutyTypeId={dutyTypeId}
+          plannedEvents={preview.data?.items ?? []}
+          isStale={preview.isPlaceholderData}
+        />
+      }
+    >
+      <PagedList
+        list={{ data: preview.data?.items, error: preview.error, refetch: preview.refetch }}
+        header={
+          <>
+            <Field label={t('duties.duty')}>
+              <ChipGroup
+                label={t('duties.duty')}
+                options={dutyTypes.map(toDutyTypeOption)}
+                value={dutyTypeId}
+                onChange={selectDutyType}
+              />
+            </Field>
+            <Field label={t('duties.planEventType')}>
+              <Segmented
+                label={t('duties.planEventType')}
+                options={PLANNABLE_EVENT_TYPES.map(value => ({
+                  value,
+                  label: t(`duties.planEventTypes.${value}`),
+                }))}
+                value={eventType}
+                onChange={setEventType}
+              />
+            </Field>
+            <AssigneeCountField value={assigneeCount} onChange={setAssigneeCount} />
+          </>
+        }
+        headingOf={() => t('duties.planPreview')}
+        renderRow={event => (
+          <PlannedEventRow
+            event={event}
+            isIncluded={!skippedEventIds.includes(event.id)}
+            onChange={isIncluded => setEventIncluded(event.id, isIncluded)}
+          />
+        )}
+        empty={
+          <Empty
+            icon={CalendarDays}
+            colour="purple"
+            title={t(`duties.planEmptyTitle.${eventType}`)}
+            message={t('duties.planEmptyMessage')}
+            action={{
+              label: t('duties.planEmptyAction'),
+              onPress: () => navigator.navigate('NewEvent'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function PlanDutiesScreen() {
+  const { t } = useTranslation();
+  return (
+    <DutyTypesGate title={t('duties.planTitle')}>
+      {choices => <PlanDutiesForm {...choices} />}
+    </DutyTypesGate>
+  );
+}
