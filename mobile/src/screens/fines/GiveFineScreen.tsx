@@ -1,45 +1,99 @@
+import type { EventOption } from '@benchpot/domain/contract/events';
+import { MAX_FINE_TIMES } from '@benchpot/domain/rules/fines';
+import { may, mayFine } from '@benchpot/domain/rules/permissions';
+import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 import { useGiveFine } from '../../api/fines';
+import { EventField } from '../../components/calendar/EventField';
+import { ReasonField } from '../../components/fines/ReasonField';
 import { AmountField } from '../../components/form/AmountField';
+import { StepperField } from '../../components/form/ChoiceFields';
+import { DateField } from '../../components/form/DateField';
 import { FormFooter } from '../../components/form/FormFooter';
 import { TextField } from '../../components/form/TextField';
 import { useWriteForm } from '../../components/form/useWriteForm';
 import { MemberGridField } from '../../components/team/MemberGrid';
+import { Empty } from '../../components/ui/Empty';
 import { Screen } from '../../components/ui/Screen';
+import { Inline } from '../../components/ui/Stack';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
-import { useGoBack } from '../../navigation/hooks';
+import { useGoBack, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
-export default function GiveFineScreen() {
+function GiveFineForm() {
   const { t } = useTranslation();
   const team = useTeam();
-  const money = useMoney();
+  const params = useParams<'GiveFine'>();
+  const formatMoney = useMoney();
   const goBack = useGoBack();
+  const members = team.members.filter(member => mayFine(team.standing, member.id));
+
   const form = useWriteForm(useGiveFine(), {
-    defaultValues: { memberIds: [], reason: '', note: '' },
+    defaultValues: {
+      memberIds: members.map(member => member.id).filter(id => id === params.memberId),
+      reason: '',
+      times: 1,
+      note: '',
+      chargedOn: team.today,
+      eventId: params.eventId ?? null,
+    },
+    prepare: fine => ({ ...fine, reason: fine.ruleId ? null : fine.reason }),
     onSaved({ chargeIds }) {
-      showSuccess(t('fines.given', { count: chargeIds.length }));
+      showSuccess(t('fines.form.given', { count: chargeIds.length }));
       goBack();
     },
   });
-  const { memberIds, amountCents } = form.watch();
-  const total = money(memberIds.length * (amountCents || 0));
+
+  function copyEventDate(event: EventOption | undefined) {
+    if (event && event.startsOn <= team.today) form.setValue('chargedOn', event.startsOn);
+  }
+
+  const { memberIds, amountCents, times = 1 } = form.watch();
+  const count = memberIds.length;
+  const submitLabel =
+    count > 0 && amountCents
+      ? t('fines.form.submit', { count, total: formatMoney(count * times * amountCents) })
+      : t('fines.give');
+
   return (
-    <Screen
-      title={t('fines.give')}
-      footer={
-        <FormFooter form={form} label={t('fines.submit', { count: memberIds.length, total })} />
-      }
-    >
-      <MemberGridField form={form} name="memberIds" label={t('fines.who')} members={team.members} />
-      <TextField form={form} name="reason" label={t('fines.reason')} />
-      <AmountField form={form} name="amountCents" label={t('fines.amount')} />
+    <Screen title={t('fines.give')} footer={<FormFooter form={form} label={submitLabel} />}>
+      <MemberGridField form={form} name="memberIds" label={t('fines.form.who')} members={members} />
+      <ReasonField form={form} />
+      <Inline align="flex-start">
+        <AmountField form={form} name="amountCents" label={t('fines.form.amount')} grow />
+        <StepperField
+          form={form}
+          name="times"
+          label={t('fines.form.times')}
+          min={1}
+          max={MAX_FINE_TIMES}
+          grow
+        />
+      </Inline>
       <TextField
         form={form}
         name="note"
-        label={t('fines.note')}
+        label={t('fines.form.note')}
         placeholder={t('common.optional')}
+      />
+      <EventField form={form} name="eventId" label={t('fines.form.event')} onPick={copyEventDate} />
+      <DateField form={form} name="chargedOn" label={t('fines.form.date')} max={team.today} />
+    </Screen>
+  );
+}
+
+export default function GiveFineScreen() {
+  const { t } = useTranslation();
+  const { standing } = useTeam();
+  if (may(standing, 'giveFines')) return <GiveFineForm />;
+  return (
+    <Screen title={t('fines.give')}>
+      <Empty
+        icon={Gavel}
+        colour="orange"
+        title={t('fines.form.forbiddenTitle')}
+        message={t('fines.rules.adminsFine')}
       />
     </Screen>
   );
