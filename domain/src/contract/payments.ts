@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LEFTOVER_USES, PAYMENT_METHODS, PAYMENT_STATUSES } from '../rules/payments';
-import { charge } from './charges';
+import { charge, CHARGE_STATE_ERRORS } from './charges';
 import { publicEndpoint, teamEndpoint } from './endpoint';
 import {
   amountCents,
@@ -87,10 +87,8 @@ export type PendingPayment = z.infer<typeof pendingPayment>;
 
 export const createdLink = z.object({ id, url: z.string() });
 
-export const HOLD_ERRORS = ['chargeNotOpen', 'chargeHeldByLink', 'chargeHeldByTransfer'] as const;
-
 export const LINK_ERRORS = [
-  ...HOLD_ERRORS,
+  ...CHARGE_STATE_ERRORS,
   'noProvider',
   'noProviderAccount',
   'providerUnavailable',
@@ -146,7 +144,7 @@ export const paymentsContract = {
     permission: 'member',
     input: z.object({ chargeIds }),
     output: created,
-    errors: HOLD_ERRORS,
+    errors: CHARGE_STATE_ERRORS,
   }),
   cancel: teamEndpoint({
     summary: 'Cancel a pending link or withdraw a claimed transfer, as its payer or an admin',

@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { CHARGE_STATE_ERRORS } from './charges';
 import { publicEndpoint, teamEndpoint } from './endpoint';
 import { chargeIds, created, id, nothing, secretToken } from './fields';
-import { createdLink, HOLD_ERRORS, LINK_ERRORS, paymentDetail, payOverview } from './payments';
+import { createdLink, LINK_ERRORS, paymentDetail, payOverview } from './payments';
 
 const statement = payOverview.extend({ teamName: z.string(), memberName: z.string() });
 export type Statement = z.infer<typeof statement>;
@@ -65,7 +66,7 @@ export const statementsContract = {
     path: '/statements/:token/payments/transfer',
     input: chargesInput,
     output: created,
-    errors: ['statementLinkInvalid', ...HOLD_ERRORS],
+    errors: ['statementLinkInvalid', ...CHARGE_STATE_ERRORS],
   }),
   payWithCredit: publicEndpoint({
     summary: "Pay charges on a statement from the member's credit",
@@ -73,7 +74,7 @@ export const statementsContract = {
     path: '/statements/:token/payments/credit',
     input: chargesInput,
     output: created,
-    errors: ['statementLinkInvalid', 'noCredit', ...HOLD_ERRORS],
+    errors: ['statementLinkInvalid', 'noCredit', ...CHARGE_STATE_ERRORS],
   }),
   cancelPayment: publicEndpoint({
     summary: "Cancel a pending payment of the statement's member",

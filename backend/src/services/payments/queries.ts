@@ -1,3 +1,4 @@
+import { MAX_SELECTED_CHARGES } from '@benchpot/domain/contract/bookkeeping';
 import type {
   PaymentDetail,
   PaymentSummary,
@@ -17,8 +18,6 @@ import { creditOf } from '../money/credit';
 export interface PayerScope extends TeamScope {
   actor: MemberRow;
 }
-
-const MAX_CHARGES_PER_PAYMENT = 2000;
 
 // A payment that was recorded without a selection has only its allocations.
 const coveredChargeIds = sql`case when payments.charge_ids = '{}'
@@ -113,7 +112,7 @@ export async function getPayOverview(
     .where(chargeIsUnpaid)
     .orderBy('chargedOn')
     .orderBy('seq')
-    .limit(MAX_CHARGES_PER_PAYMENT)
+    .limit(MAX_SELECTED_CHARGES)
     .execute();
   const ownPayments = selectPaymentSummaries(scope)
     .where('memberId', '=', actor.id)
