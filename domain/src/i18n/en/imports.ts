@@ -1,3 +1,52 @@
-export const errors = {};
+export const errors = {
+  tableEmpty: 'That file is empty.',
+  tableFormatUnsupported:
+    'That kind of file cannot be read. Save it as CSV or .xlsx, and unpack a ZIP file first.',
+  tableDamaged: 'That file is damaged or cut off. Save or download it again.',
+  tableQuoteUnclosed:
+    'Row {{row}} opens a quotation mark and does not close it. The file may be cut off.',
+  tableTooManyRows: 'That file has more than {{max, number}} rows. Split it into smaller ones.',
+  tableTooWide: 'Row {{row}} is too long, or has more than {{max}} columns.',
+  tableUnpacksTooLarge: 'That spreadsheet is more than {{megabytes}} MB once unpacked.',
+
+  statementNotRecognised:
+    'There are no rows with a date and an amount in that file. Download the statement from your bank as CSV or CAMT.053.',
+  statementAmountUnreadable: 'Row {{row}}: “{{value}}” is not an amount in {{currency}}.',
+  statementAmountAmbiguous:
+    'Row {{row}}: “{{value}}” can mean thousands or decimals. Write it like the other amounts.',
+  statementDateUnreadable:
+    'Row {{row}}: “{{value}}” is not a date, or is not written like the other dates.',
+  statementDirectionUnreadable:
+    'Row {{row}}: “{{value}}” does not say whether money came in or went out. Use “Credit” or “Debit”.',
+  statementRowMisaligned:
+    'Row {{row}} has {{cellCount}} cells under {{headingCount}} headings. It is cut off, or a value holds a separator.',
+  statementColumnsUncertain: 'The headings in this file do not make clear what each column holds.',
+  statementDatesUncertain:
+    'In a date like “{{value}}”, the day and the month can be either way round.',
+  statementAmountsUncertain: 'An amount like “{{value}}” can mean thousands or decimals.',
+  statementPreviewStale:
+    'One of these amounts was entered while you were reviewing. Nothing was recorded. Check the list again.',
+  statementPaybackTooLarge: '{{name}} only gets back {{credit, money}}. Untick that pay-back.',
+  camtDamaged: 'That XML file is cut off, damaged or not a CAMT.053 statement.',
+  camtEntryUnreadable: 'Entry {{entry}} of that statement has no readable {{element}} element.',
+  columnRoleRepeated: 'Two columns have the same meaning. Only the description can be in several.',
+  columnDateMissing: 'Pick the column that holds the date.',
+  columnAmountMissing: 'Pick either one amount column, or the columns for money in and money out.',
+
+  rosterNamesMissing: 'There are no names in that file. Put them in a column headed “Name”.',
+  rosterOwesAmbiguous:
+    'It is not clear which numbers are what members owe. Add a row of headings, such as “Name” and “Owes”.',
+  rosterNameMissing: 'The name is missing.',
+  rosterNameInvalid: '“{{value}}” does not look like a name.',
+  rosterNameTooLong: 'The name is longer than {{max}} characters.',
+  rosterEmailInvalid: '“{{value}}” is not an e-mail address.',
+  rosterRowRepeated: 'Row {{row}} has the same name and e-mail address.',
+  rosterRowMisaligned: 'It has more cells than there are headings. A value may hold a separator.',
+  rosterAmountUnreadable: '“{{value}}” is not an amount in {{currency}}.',
+  rosterAmountAmbiguous: '“{{value}}” can mean thousands or decimals. Write it with two decimals.',
+  rosterAmountNegative:
+    '“{{value}}” is below zero. Write what they owe as a positive amount, or 0.',
+  rosterAmountTooLarge: '“{{value}}” is more than the limit of {{limit, money}}.',
+};
 
 export const notices = {};

@@ -1,0 +1,17 @@
+import { labelNamesakes } from '@benchpot/domain/rules/names';
+import type { MemberScope } from '../../db/scope';
+import { wordingIn } from '../../i18n/wording';
+import { visibleName } from '../../services/members';
+
+/** Returns a function that gives a member's name, numbered if they have a namesake. */
+export async function loadMemberLabels(scope: MemberScope) {
+  const formerMemberName = wordingIn(scope.language)('general.formerMember');
+  const rows = await scope.db
+    .selectFrom('members')
+    .select(['id', 'seq', visibleName(scope).as('name')])
+    .where('teamId', '=', scope.team.id)
+    .execute();
+  const members = labelNamesakes(rows.map(row => ({ ...row, name: row.name ?? formerMemberName })));
+  const labelsById = new Map(members.map(member => [member.id, member.label]));
+  return (memberId: string | null) => labelsById.get(memberId ?? '') ?? '';
+}

@@ -1,0 +1,94 @@
+import type {
+  StatementLayout,
+  StatementPreview,
+  StatementTransaction,
+} from '@benchpot/domain/contract/imports';
+import { sql } from 'kysely';
+import type { MemberScope, TeamScope } from '../../db/scope';
+import type { PaymentRow } from '../../db/tables/money';
+import { wordingIn } from '../../i18n/wording';
+import { addFingerprints } from '../../services/bankStatements/fingerprints';
+import { readStatement } from '../../services/bankStatements/readStatement';
+import { assignClaims } from './assignClaims';
+import { markDuplicates } from './findDuplicates';
+import { getCashBookState, listClaims, listImportedLines, listPotEntries } from './history';
+import { createMemberMatcher } from './matchMembers';
+
+function findSavedLayout({ db, team }: TeamScope, signature: string) {
+  return db
+    .selectFrom('statementLayouts')
+    .select(['roles', 'dateOrder', 'decimalMark'])
+    .where('teamId', '=', team.id)
+    .where('signature', '=', signature)
+    .executeTakeFirst();
+}
+
+/** Includes removed members, who can still pay what they owe. */
+function listMembersWithCredit({ db, team }: TeamScope) {
+  const creditCents = sql<number>`(
+    select coalesce(sum(amount_cents), 0) from credit_entries
+    where team_id = members.team_id and member_id = members.id)`;
+  return db
+    .selectFrom('members')
+    .select(['id', 'name', 'paymentReferences', creditCents.as('creditCents')])
+    .where('teamId', '=', team.id)
+    .execute();
+}
+
+function addClaimedAmounts(
+  transactions: readonly StatementTransaction[],
+  claims: readonly PaymentRow[],
+) {
+  const transfers = transactions.flatMap(({ id, date, amountCents, match, duplicate }) =>
+    match && !duplicate && amountCents > 0
+      ? { id, date, amountCents, memberId: match.memberId }
+      : [],
+  );
+  const claimedCentsById = new Map(
+    [...assignClaims(transfers, claims)].map(([transfer, claim]) => [
+      transfer.id,
+      claim.amountCents,
+    ]),
+  );
+  return transactions.map(({ match, ...transaction }) => ({
+    ...transaction,
+    match: match && { ...match, claimedCents: claimedCentsById.get(transaction.id) ?? null },
+  }));
+}
+
+export async function previewStatement(
+  scope: MemberScope,
+  bytes: Buffer,
+  chosenLayout: StatementLayout | undefined,
+): Promise<StatementPreview> {
+  const { team, today, language } = scope;
+  const { warning, table, excludedLines, transactions } = await readStatement(
+    bytes,
+    { currency: team.currency, today },
+    async signature => chosenLayout ?? findSavedLayout(scope, signature),
+  );
+  const members = await listMembersWithCredit(scope);
+  const importedLines = await listImportedLines(scope);
+  const claims = await listClaims(scope);
+  const potEntries = await listPotEntries(scope);
+  const { version, openingDate } = await getCashBookState(scope);
+
+  const matchMember = createMemberMatcher({ members, importedLines, claims });
+  const matchedTransactions = addFingerprints(transactions, team).map(transaction => ({
+    ...transaction,
+    match: matchMember(transaction),
+    duplicate: null,
+  }));
+  const checkedTransactions = markDuplicates(matchedTransactions, {
+    importedLines,
+    potEntries,
+    openingDate,
+  });
+  return {
+    warning: warning ? wordingIn(language)(`errors.${warning.code}`, warning.params) : null,
+    transactions: addClaimedAmounts(checkedTransactions, claims),
+    excludedLines,
+    table,
+    cashBookVersion: version,
+  };
+}

@@ -1,0 +1,95 @@
+import type { ParsedInputOf } from '@benchpot/domain/contract/endpoint';
+import type { importsContract, RosterPreview } from '@benchpot/domain/contract/imports';
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import { foldText } from '@benchpot/domain/rules/names';
+import { sql } from 'kysely';
+import type { MemberScope, TeamScope } from '../../db/scope';
+import { wordingIn } from '../../i18n/wording';
+import { found } from '../../refusals';
+import { sendPersonalInvites } from '../../services/invites';
+import { addMembers, requireCapacity } from '../../services/members';
+import { readRoster } from '../../services/rosters/readRoster';
+import { createRound, type RoundShare } from '../../services/rounds';
+import { groupBy } from '../../support/groupBy';
+
+/** Pairs each row with an active member of the same name. Namesakes pair in the order they joined. */
+async function matchExistingMembers<Row extends { name: string }>(
+  { db, team }: TeamScope,
+  rows: readonly Row[],
+) {
+  const isAlreadyCharged = sql<boolean>`members.id in (
+    select member_id from brought_forward_rounds join charges on source_id = round_id
+    where brought_forward_rounds.team_id = ${team.id} and charges.status <> 'void')`;
+  const members = await db
+    .selectFrom('members')
+    .select(['id', 'name', isAlreadyCharged.as('isAlreadyCharged')])
+    .where('teamId', '=', team.id)
+    .where('status', '=', 'active')
+    .orderBy('seq')
+    .execute();
+  const membersByName = groupBy(members, member => foldText(member.name));
+  return rows.map(row => {
+    const member = membersByName.get(foldText(row.name))?.shift();
+    return {
+      ...row,
+      memberId: member?.id ?? null,
+      isAlreadyCharged: member?.isAlreadyCharged ?? false,
+    };
+  });
+}
+
+async function createBroughtForwardRound(scope: MemberScope, shares: readonly RoundShare[]) {
+  const title = wordingIn(scope.language)('documents.broughtForward');
+  const round = await createRound(scope, { title, shares });
+  await scope.db
+    .insertInto('broughtForwardRounds')
+    .values({ teamId: scope.team.id, roundId: round.id })
+    .execute();
+}
+
+export async function previewRoster(scope: MemberScope, bytes: Buffer): Promise<RosterPreview> {
+  const translate = wordingIn(scope.language);
+  const { validRows, invalidRows, ...headings } = await readRoster(bytes, scope.team.currency);
+  const members = await matchExistingMembers(scope, validRows);
+  await requireCapacity(scope, members.filter(member => !member.memberId).length);
+  return {
+    ...headings,
+    members,
+    invalidRows: invalidRows.map(({ problem, ...row }) => ({
+      ...row,
+      message: translate(`errors.${problem.code}`, problem.params),
+    })),
+  };
+}
+
+export async function confirmRoster(
+  scope: MemberScope,
+  input: ParsedInputOf<typeof importsContract.confirmRoster>,
+) {
+  const matchedRows = await matchExistingMembers(scope, input.members);
+  const newRows = matchedRows.filter(row => !row.memberId);
+  const newMembers = await addMembers(
+    scope,
+    newRows.map(({ name }) => ({ name })),
+  );
+  const rows = matchedRows.map(row => ({
+    ...row,
+    isNew: !row.memberId,
+    memberId: row.memberId ?? found(newMembers[newRows.indexOf(row)]).id,
+  }));
+
+  const shares = rows
+    .filter(row => row.owesCents > 0 && !row.isAlreadyCharged)
+    .map(({ memberId, owesCents }) => ({ memberId, amountCents: owesCents }));
+  if (shares.length > 0) await createBroughtForwardRound(scope, shares);
+
+  const recipients = rows.flatMap(({ memberId, email, isNew }) =>
+    input.sendInvites && isNew && email ? { memberId, email } : [],
+  );
+  await sendPersonalInvites(scope, recipients);
+  return {
+    addedCount: newMembers.length,
+    invitedCount: recipients.length,
+    owedCents: sumOf(shares, share => share.amountCents),
+  };
+}

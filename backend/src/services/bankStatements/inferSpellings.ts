@@ -1,0 +1,84 @@
+import type { StatementTable } from '@benchpot/domain/contract/imports';
+import { decimalsOf } from '@benchpot/domain/rules/currencies';
+import { daysBetween } from '@benchpot/domain/rules/days';
+import { DATE_ORDERS, type DateOrder, type DecimalMark } from '@benchpot/domain/rules/imports';
+import {
+  getOppositeMark,
+  inferDecimalMark,
+  isAmbiguousAmount,
+  splitAmount,
+} from '../files/amountCells';
+import { parseDateCell } from '../files/dateCells';
+import type { StatementContext } from './types';
+
+const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
+
+interface DateSpelling extends Pick<StatementTable, 'ambiguousDate'> {
+  /** Null when the order makes no difference. A guess when `ambiguousDate` is set. */
+  dateOrder: DateOrder | null;
+}
+
+function scoreDateOrder(cells: readonly string[], dateOrder: DateOrder, context: StatementContext) {
+  const dates = cells.flatMap(cell => parseDateCell(cell, dateOrder) ?? []).sort();
+  const [firstDate = context.today] = dates;
+  const lastDate = dates.at(-1) ?? firstDate;
+  const localOrder = MONTH_FIRST_CURRENCIES.includes(context.currency) ? 'mdy' : 'dmy';
+  return {
+    dateOrder,
+    validCount: dates.length,
+    futurePenalty: Number(lastDate > context.today),
+    spanDays: daysBetween(firstDate, lastDate),
+    foreignPenalty: Number(dateOrder !== localOrder),
+  };
+}
+
+/** Finds the order of day, month and year under which the most cells are valid dates. */
+export function inferDateSpelling(
+  allCells: readonly string[],
+  context: StatementContext,
+): DateSpelling {
+  const cells = [...new Set(allCells)];
+  const scores = DATE_ORDERS.map(order => scoreDateOrder(cells, order, context));
+  const maxValidCount = Math.max(...scores.map(score => score.validCount));
+  const orders = scores
+    .filter(score => score.validCount === maxValidCount)
+    .sort(
+      (a, b) =>
+        a.futurePenalty - b.futurePenalty ||
+        a.spanDays - b.spanDays ||
+        a.foreignPenalty - b.foreignPenalty,
+    )
+    .map(score => score.dateOrder);
+  const [bestOrder = null] = orders;
+
+  for (const cell of cells) {
+    const readings = orders.flatMap(dateOrder => {
+      const date = parseDateCell(cell, dateOrder);
+      return date ? { dateOrder, date } : [];
+    });
+    if (new Set(readings.map(reading => reading.date)).size > 1) {
+      return { dateOrder: bestOrder, ambiguousDate: { cell, readings } };
+    }
+  }
+  return { dateOrder: orders.length === 1 ? bestOrder : null, ambiguousDate: null };
+}
+
+interface AmountSpelling extends Pick<StatementTable, 'ambiguousAmount'> {
+  /** A guess when `ambiguousAmount` is set. */
+  decimalMark: DecimalMark | null;
+}
+
+export function inferAmountSpelling(cells: readonly string[], currency: string): AmountSpelling {
+  const decimalMark = inferDecimalMark(cells);
+  const ambiguousCell = decimalMark ? undefined : cells.find(isAmbiguousAmount);
+  if (!ambiguousCell) return { decimalMark, ambiguousAmount: null };
+
+  const markIfThousands = getOppositeMark(ambiguousCell);
+  if (decimalsOf(currency) === 3) {
+    return { decimalMark: markIfThousands === '.' ? ',' : '.', ambiguousAmount: ambiguousCell };
+  }
+  // A bank that padded its amounts to three decimals would not also write whole numbers.
+  const hasWholeNumbers = cells.some(cell => /^\d+$/.test(splitAmount(cell)?.number ?? ''));
+  const isCertain = hasWholeNumbers || decimalsOf(currency) === 0;
+  return { decimalMark: markIfThousands, ambiguousAmount: isCertain ? null : ambiguousCell };
+}

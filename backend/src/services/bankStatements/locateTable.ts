@@ -1,0 +1,71 @@
+import { invalid } from '../../refusals';
+import { isAmountCell } from '../files/amountCells';
+import { isDateCell } from '../files/dateCells';
+import { listLeadingRows, toKeyword, type TableRow } from '../files/tableRows';
+import { AMOUNT_HEADINGS, CREDIT_HEADINGS, DATE_HEADING } from './vocabulary';
+
+export interface LocatedTable {
+  /** Empty when the file has no header row. */
+  headings: string[];
+  rows: TableRow[];
+}
+
+const isValueCell = (cell: string) => isDateCell(cell) || isAmountCell(cell);
+
+const countValues = ({ cells }: TableRow) => cells.filter(Boolean).length;
+
+export const isTransactionRow = ({ cells }: TableRow) =>
+  cells.some(isDateCell) && cells.some(cell => isAmountCell(cell) && !isDateCell(cell));
+
+export function isHeaderRow({ cells }: TableRow) {
+  if (cells.some(isValueCell)) return false;
+  const keywords = cells.map(toKeyword);
+  const dateIndex = keywords.findIndex(keyword => DATE_HEADING.test(keyword));
+  const isAmountHeading = (keyword: string, index: number) =>
+    index !== dateIndex &&
+    [...AMOUNT_HEADINGS, ...CREDIT_HEADINGS].some(pattern => pattern.test(keyword));
+  return dateIndex >= 0 && keywords.some(isAmountHeading);
+}
+
+/** A title can read like a header row, so the last one above the first transaction counts. */
+function findHeaderIndex(rows: readonly TableRow[]) {
+  let headerIndex = -1;
+  for (const [index, row] of rows.entries()) {
+    const headings = rows[headerIndex]?.cells ?? [];
+    const hasDateUnderHeading = headings.some(
+      (heading, column) =>
+        DATE_HEADING.test(toKeyword(heading)) && isDateCell(row.cells[column] ?? ''),
+    );
+    if (hasDateUnderHeading && isTransactionRow(row)) break;
+    if (isHeaderRow(row)) headerIndex = index;
+  }
+  return headerIndex;
+}
+
+/** Skips preamble rows that also hold a date and an amount: they are narrower than the table. */
+function findFirstTransactionIndex(rows: readonly TableRow[]) {
+  const candidates = rows.filter(isTransactionRow);
+  const widths = candidates.map(row => row.cells.length).sort((a, b) => a - b);
+  const medianWidth = widths[Math.floor(widths.length / 2)] ?? 0;
+  const firstRow = candidates.find(row => row.cells.length >= medianWidth - 1);
+  if (!firstRow) throw invalid('statementNotRecognised');
+  return rows.indexOf(firstRow);
+}
+
+/** Separates a statement's headings and data rows from the preamble above them. */
+export function locateTable(rows: readonly TableRow[]): LocatedTable {
+  const leadingRows = listLeadingRows(rows);
+  const headerIndex = findHeaderIndex(leadingRows);
+  const header = leadingRows[headerIndex];
+  if (header) return { headings: header.cells, rows: rows.slice(headerIndex + 1) };
+
+  const startIndex = findFirstTransactionIndex(leadingRows);
+  const [previousRow, firstRow] = [rows[startIndex - 1], rows[startIndex]];
+  const hasUnknownHeadings =
+    previousRow &&
+    firstRow &&
+    !previousRow.cells.some(isValueCell) &&
+    countValues(previousRow) >= countValues(firstRow) - 1 &&
+    countValues(previousRow) > 1;
+  return { headings: hasUnknownHeadings ? previousRow.cells : [], rows: rows.slice(startIndex) };
+}

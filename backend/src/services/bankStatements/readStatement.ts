@@ -1,0 +1,82 @@
+import type {
+  ExcludedLine,
+  StatementLayout,
+  StatementTable,
+} from '@benchpot/domain/contract/imports';
+import type { Problem } from '@benchpot/domain/i18n/problems';
+import { MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
+import { Refusal } from '../../refusals';
+import { decodeText } from '../files/decodeText';
+import { readTable } from '../files/readTable';
+import { createRowLimitError } from '../files/tableRows';
+import { extractParty } from './extractParty';
+import { locateTable } from './locateTable';
+import { readRows } from './readRows';
+import { getTableSignature, resolveLayout } from './resolveLayout';
+import {
+  isExcluded,
+  type BankTransaction,
+  type StatementContext,
+  type StatementLine,
+} from './types';
+
+const XML_PROBE_BYTES = 512;
+
+/** Returns the layout that an admin chose for tables with this signature, if any. */
+type LayoutLookup = (signature: string) => Promise<StatementLayout | undefined>;
+
+interface ReadResult {
+  lines: StatementLine[];
+  table: StatementTable | null;
+  warning?: Problem;
+}
+
+export interface Statement extends Omit<ReadResult, 'lines'> {
+  transactions: BankTransaction[];
+  excludedLines: ExcludedLine[];
+}
+
+const isXml = (bytes: Buffer) => /^\s*<[?!\w]/.test(decodeText(bytes.subarray(0, XML_PROBE_BYTES)));
+
+async function readXmlStatement(
+  bytes: Buffer,
+  { currency }: StatementContext,
+): Promise<ReadResult> {
+  const { readCamt } = await import('./readCamt');
+  return { lines: readCamt(decodeText(bytes), currency), table: null };
+}
+
+async function readTableStatement(
+  bytes: Buffer,
+  context: StatementContext,
+  findLayout: LayoutLookup,
+): Promise<ReadResult> {
+  const located = locateTable(await readTable(bytes));
+  const chosenLayout = await findLayout(getTableSignature(located));
+  const { table, warning } = resolveLayout(located, chosenLayout, context);
+  try {
+    return { lines: readRows(located, table.layout, context), table, warning };
+  } catch (error) {
+    // A row that fails under guessed columns must not keep the admin from choosing the right ones.
+    const isGuess = warning?.code === 'statementColumnsUncertain';
+    if (isGuess && error instanceof Refusal) return { lines: [], table, warning: error.problem };
+    throw error;
+  }
+}
+
+/** Reads a CSV, .xlsx or CAMT statement. */
+export async function readStatement(
+  bytes: Buffer,
+  context: StatementContext,
+  findLayout: LayoutLookup,
+): Promise<Statement> {
+  const { lines, ...result } = isXml(bytes)
+    ? await readXmlStatement(bytes, context)
+    : await readTableStatement(bytes, context, findLayout);
+  if (lines.length > MAX_IMPORT_ROWS) throw createRowLimitError();
+  return {
+    ...result,
+    transactions: lines.flatMap(line => (isExcluded(line) ? [] : extractParty(line))),
+    excludedLines: lines.filter(isExcluded),
+  };
+}
