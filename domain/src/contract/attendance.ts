@@ -13,6 +13,12 @@ export type Absence = z.infer<typeof absence>;
 const rollCallRule = z.object({ offence, ruleId: id, name: z.string(), amountCents: z.int() });
 export type RollCallRule = z.infer<typeof rollCallRule>;
 
+const rollCallRules = listOf(rollCallRule).extend({
+  /** The fine rules that can be chosen. */
+  options: z.array(rollCallRule.omit({ offence: true })),
+});
+export type RollCallRules = z.infer<typeof rollCallRules>;
+
 const memberOffence = z.object({ memberId: id, offence });
 
 const rollCallOffence = memberOffence.extend({ isFined: z.boolean() });
@@ -124,7 +130,7 @@ export const attendanceContract = {
     path: '/roll-call-rules',
     permission: 'admin',
     input: nothing,
-    output: listOf(rollCallRule),
+    output: rollCallRules,
   }),
   setRollCallRule: teamEndpoint({
     summary: 'Choose the fine rule for a roll-call case; null means no fine',

@@ -89,6 +89,13 @@ export type EventSummary = z.infer<typeof eventSummary>;
 const listedEvent = eventSummary.extend({ myDuties: z.array(z.string()) });
 export type ListedEvent = z.infer<typeof listedEvent>;
 
+const eventList = listOf(listedEvent).extend({
+  next: listedEvent.nullable(),
+  /** My duties that belong to a date and not to an event. */
+  dayDuties: z.array(memberDuty),
+});
+export type EventList = z.infer<typeof eventList>;
+
 const participant = z.object({
   memberId: id,
   answer: z.enum(ANSWERS).nullable(),
@@ -133,11 +140,7 @@ export const eventsContract = {
     path: '/events',
     permission: 'member',
     input: z.object({ from: day.optional(), to: day.optional() }),
-    output: listOf(listedEvent).extend({
-      next: listedEvent.nullable(),
-      /** My duties that belong to a date and not to an event. */
-      dayDuties: z.array(memberDuty),
-    }),
+    output: eventList,
   }),
   listOptions: teamEndpoint({
     summary: 'Recent and coming events with their attendees, to link a fine or a receipt to',

@@ -33,6 +33,15 @@ const previewedFixture = z.object({
 });
 export type PreviewedFixture = z.infer<typeof previewedFixture>;
 
+const importPreview = z.object({
+  events: z.array(previewedFixture),
+  from: z.string(),
+  to: z.string(),
+  /** Events that were skipped for a missing or invalid date, or for lasting too long. */
+  unreadableCount: z.int(),
+});
+export type ImportPreview = z.infer<typeof importPreview>;
+
 export const fixturesContract = {
   preview: teamEndpoint({
     summary: 'Read an .ics file between two dates (default: the coming year) without saving',
@@ -42,13 +51,7 @@ export const fixturesContract = {
     readOnly: true,
     upload: { maxBytes: MAX_CALENDAR_BYTES },
     input: z.object({ from: day.optional(), to: day.optional() }),
-    output: z.object({
-      events: z.array(previewedFixture),
-      from: z.string(),
-      to: z.string(),
-      /** Events that were skipped for a missing or invalid date, or for lasting too long. */
-      unreadableCount: z.int(),
-    }),
+    output: importPreview,
     errors: [
       'lastDayBeforeFirst',
       'notACalendar',

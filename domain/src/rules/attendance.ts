@@ -1,3 +1,5 @@
+import { sumOf } from './amounts';
+
 export const ANSWERS = ['yes', 'no', 'maybe'] as const;
 export type Answer = (typeof ANSWERS)[number];
 export type AnswerCounts = Record<Answer, number>;
@@ -39,3 +41,19 @@ export const countMissingPlayers = (event: {
   playersNeeded: number | null;
   counts: AnswerCounts;
 }) => Math.max(0, (event.playersNeeded ?? 0) - event.counts.yes);
+
+type AttendanceRecord = Record<`${Presence | 'event'}Count`, number>;
+
+/** Adds up attendance records. Being late counts as attending. */
+export function sumAttendance(records: readonly AttendanceRecord[]) {
+  const eventCount = sumOf(records, record => record.eventCount);
+  const counts = {
+    present: sumOf(records, record => record.presentCount),
+    late: sumOf(records, record => record.lateCount),
+    absent: sumOf(records, record => record.absentCount),
+  };
+  const attendedCount = counts.present + counts.late;
+  const percent = eventCount > 0 ? Math.round((100 * attendedCount) / eventCount) : 0;
+  return { eventCount, attendedCount, percent, counts };
+}
+export type AttendanceTotals = ReturnType<typeof sumAttendance>;

@@ -5,7 +5,7 @@ import { getDayPart } from './wallTime';
 export const MAX_CALENDAR_BYTES = 1_000_000;
 export const MAX_FIXTURES = 1000;
 
-export const FIXTURE_CHANGES = ['created', 'updated', 'cancelled', 'none'] as const;
+export const FIXTURE_CHANGES = ['updated', 'cancelled', 'created', 'none'] as const;
 export type FixtureChange = (typeof FIXTURE_CHANGES)[number];
 
 /** The fields that a fixture in a file shares with an event in the calendar. */

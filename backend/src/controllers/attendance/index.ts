@@ -19,9 +19,7 @@ export const attendanceHandlers = [
     listRollCallOffences(scope, eventId),
   ),
   handle(attendanceContract.fineOffences, fineRollCallOffences),
-  handle(attendanceContract.listRollCallRules, async scope => ({
-    items: await listRollCallRules(scope),
-  })),
+  handle(attendanceContract.listRollCallRules, listRollCallRules),
   handle(attendanceContract.setRollCallRule, setRollCallRule),
   handle(attendanceContract.getStatistics, (scope, { day }) => getAttendanceStatistics(scope, day)),
 ];

@@ -13,7 +13,7 @@ import { listRollCallRules } from './rollCallRules';
 /** Also treats a fine given by hand, with the same rule for the same event, as already given. */
 async function evaluateRollCall(scope: MemberScope, event: EventRow) {
   const participants = await listParticipants(scope, event);
-  const rules = await listRollCallRules(scope);
+  const { items: rules } = await listRollCallRules(scope);
   const rollCallFines = await scope.db
     .selectFrom('rollCallFines')
     .select(['memberId', 'offence'])

@@ -1,4 +1,4 @@
-import type { attendanceContract, RollCallRule } from '@benchpot/domain/contract/attendance';
+import type { attendanceContract, RollCallRules } from '@benchpot/domain/contract/attendance';
 import type { ParsedInputOf } from '@benchpot/domain/contract/endpoint';
 import { LANGUAGES } from '@benchpot/domain/i18n/languages';
 import { OFFENCES, type Offence } from '@benchpot/domain/rules/attendance';
@@ -13,6 +13,7 @@ const listActiveFineRules = ({ db, team }: TeamScope) =>
     .select(['id as ruleId', 'name', 'defaultAmountCents as amountCents'])
     .where('teamId', '=', team.id)
     .where('archived', '=', false)
+    .orderBy('name')
     .execute();
 
 const isDefaultRuleName = (offence: Offence, name: string) =>
@@ -22,20 +23,21 @@ const isDefaultRuleName = (offence: Offence, name: string) =>
   );
 
 /** Until the team chooses a rule for an offence, a rule with the default name applies. */
-export async function listRollCallRules(scope: TeamScope): Promise<RollCallRule[]> {
+export async function listRollCallRules(scope: TeamScope): Promise<RollCallRules> {
   const fineRules = await listActiveFineRules(scope);
   const choices = await scope.db
     .selectFrom('rollCallRules')
     .select(['offence', 'ruleId'])
     .where('teamId', '=', scope.team.id)
     .execute();
-  return OFFENCES.flatMap(offence => {
+  const items = OFFENCES.flatMap(offence => {
     const choice = choices.find(candidate => candidate.offence === offence);
     const rule = fineRules.find(({ ruleId, name }) =>
       choice ? ruleId === choice.ruleId : isDefaultRuleName(offence, name),
     );
     return rule ? { ...rule, offence } : [];
   });
+  return { items, options: fineRules };
 }
 
 export async function setRollCallRule(

@@ -53,7 +53,7 @@ function EventDetailLine({ event, isFeatured }: Props) {
 
 export function EventCard({ event, isFeatured }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigator();
+  const navigator = useNavigator();
   const { members } = useTeam();
   const isCramped = useIsCramped();
   // The bar stays after the first answer, so the cards below do not move between two taps.
@@ -66,7 +66,7 @@ export function EventCard({ event, isFeatured }: Props) {
   return (
     <Panel flush raised={isFeatured}>
       <Press
-        onPress={() => navigation.navigate('Event', { eventId: event.id })}
+        onPress={() => navigator.navigate('Event', { eventId: event.id })}
         style={styles.summary}
       >
         <Inline>

@@ -1,0 +1,71 @@
+import type { EventDetail } from '@benchpot/domain/contract/events';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Copy from 'lucide-react-native/icons/copy';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigator } from '../../navigation/hooks';
+import { IconButton } from '../ui/Button';
+import { IconTile } from '../ui/Icon';
+import { ListRow, RowGroup } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { CancelEventSheet, DeleteEventSheet, RestoreEventSheet } from './EventStatusSheets';
+
+const STATUS_TILES = {
+  cancel: { icon: CalendarX, colour: 'yellow' },
+  restore: { icon: CalendarCheck, colour: 'green' },
+  delete: { icon: Trash, colour: 'red' },
+} as const;
+
+/** An admin's buttons in the title bar of an event. */
+export function EventActions({ event }: { event: EventDetail }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const [openSheet, setOpenSheet] = useState<'menu' | keyof typeof STATUS_TILES>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const params = { eventId: event.id };
+  return (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={t('calendar.form.editTitle')}
+        onPress={() => navigator.navigate('EditEvent', params)}
+      />
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('calendar.event.menu')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <Sheet title={t('calendar.event.menu')} onClose={closeSheet}>
+          <RowGroup>
+            <ListRow
+              title={t('calendar.form.duplicateTitle')}
+              detail={t('calendar.event.duplicateDetail')}
+              leading={<IconTile icon={Copy} />}
+              onPress={() => {
+                closeSheet();
+                navigator.navigate('DuplicateEvent', params);
+              }}
+            />
+            {([event.isCancelled ? 'restore' : 'cancel', 'delete'] as const).map(action => (
+              <ListRow
+                key={action}
+                title={t(`calendar.${action}.title`)}
+                detail={t(`calendar.${action}.detail`)}
+                leading={<IconTile {...STATUS_TILES[action]} />}
+                onPress={() => setOpenSheet(action)}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+      {openSheet === 'cancel' && <CancelEventSheet event={event} onClose={closeSheet} />}
+      {openSheet === 'restore' && <RestoreEventSheet event={event} onClose={closeSheet} />}
+      {openSheet === 'delete' && <DeleteEventSheet event={event} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { addDays } from '@benchpot/domain/rules/days';
+import { useTranslation } from 'react-i18next';
+import { useCreateAbsence } from '../../api/attendance';
+import { AbsenceList } from '../../components/attendance/AbsenceList';
+import { DateField } from '../../components/form/DateField';
+import { FormFooter } from '../../components/form/FormFooter';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { useWriteForm } from '../../components/form/useWriteForm';
+import { Screen } from '../../components/ui/Screen';
+import { Inline, Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { showSuccess } from '../../feedback/toasts';
+import { useGoBack } from '../../navigation/hooks';
+import { useTeam } from '../../stores/team';
+import { useIsCramped } from '../../theme/layout';
+
+export default function AbsencesScreen() {
+  const { t } = useTranslation();
+  const { today, isAdmin, members, myMemberId } = useTeam();
+  const goBack = useGoBack();
+  const isCramped = useIsCramped();
+  const form = useWriteForm(useCreateAbsence(), {
+    defaultValues: { memberId: myMemberId, from: today, to: addDays(today, 7), reason: '' },
+    onSaved({ eventCount }) {
+      showSuccess(
+        eventCount > 0 ? t('attendance.absences.saved', { count: eventCount }) : t('common.saved'),
+      );
+      goBack();
+    },
+  });
+  const FieldPair = isCramped ? Stack : Inline;
+  return (
+    <Screen
+      title={t('calendar.links.Absences.title')}
+      footer={<FormFooter form={form} label={t('attendance.absences.submit')} />}
+    >
+      <Text>{t('attendance.absences.introduction')}</Text>
+      {isAdmin && (
+        <SelectField
+          form={form}
+          name="memberId"
+          label={t('attendance.absences.member')}
+          options={members.map(({ id, label }) => ({
+            value: id,
+            label: id === myMemberId ? t('common.you', { name: label }) : label,
+          }))}
+        />
+      )}
+      <FieldPair align="stretch" gap={isCramped ? 16 : 8}>
+        <DateField
+          form={form}
+          name="from"
+          label={t('attendance.absences.from')}
+          grow={!isCramped}
+        />
+        <DateField
+          form={form}
+          name="to"
+          label={t('attendance.absences.to')}
+          min={form.watch('from') || today}
+          grow={!isCramped}
+        />
+      </FieldPair>
+      <TextField
+        form={form}
+        name="reason"
+        label={t('attendance.reason')}
+        placeholder={t('attendance.absences.reasonPlaceholder')}
+        hint={t('attendance.reasonHint')}
+      />
+      <AbsenceList />
+    </Screen>
+  );
+}

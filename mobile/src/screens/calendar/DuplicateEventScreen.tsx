@@ -1,0 +1,25 @@
+import { countOccurrences } from '@benchpot/domain/rules/events';
+import { useTranslation } from 'react-i18next';
+import { EventLoader } from '../../components/calendar/EventLoader';
+import { CreateEventForm } from '../../components/calendar/form/CreateEventForm';
+import { toFormValues } from '../../components/calendar/form/formValues';
+import { useTeam } from '../../stores/team';
+
+/** The days from `startsOn` to the same weekday after both `startsOn` and `today`. */
+const getCopyDayOffset = (startsOn: string, today: string) =>
+  7 * Math.max(1, countOccurrences(startsOn, today, 1));
+
+export default function DuplicateEventScreen() {
+  const { t } = useTranslation();
+  const { today } = useTeam();
+  return (
+    <EventLoader>
+      {event => (
+        <CreateEventForm
+          title={t('calendar.form.duplicateTitle')}
+          initialValues={toFormValues(event, getCopyDayOffset(event.startsOn, today))}
+        />
+      )}
+    </EventLoader>
+  );
+}

@@ -1,0 +1,16 @@
+import { day as daySchema } from '@benchpot/domain/contract/fields';
+import { addDays } from '@benchpot/domain/rules/days';
+import { useTranslation } from 'react-i18next';
+import { CreateEventForm } from '../../components/calendar/form/CreateEventForm';
+import { createBlankValues } from '../../components/calendar/form/formValues';
+import { useParams } from '../../navigation/hooks';
+import { useTeam } from '../../stores/team';
+
+export default function NewEventScreen() {
+  const { t } = useTranslation();
+  const { today } = useTeam();
+  const day = daySchema.safeParse(useParams<'NewEvent'>().day).data ?? addDays(today, 1);
+  return (
+    <CreateEventForm title={t('calendar.form.newTitle')} initialValues={createBlankValues(day)} />
+  );
+}
