@@ -14,8 +14,12 @@ function applyShareReduction(
   reductionCents: number,
   bearer: string,
 ) {
-  if (share.payeeId && bearer === 'payer') model.changeCredit(share.payeeId, -reductionCents);
-  else model.coveredCents += reductionCents;
+  if (share.payeeId && bearer === 'payer') {
+    model.changeCredit(share.payeeId, -reductionCents);
+  } else {
+    model.coveredCents += reductionCents;
+    share.coveredCents = (share.coveredCents ?? 0) + reductionCents;
+  }
 }
 
 export const chargeActions = [

@@ -12,6 +12,8 @@ export interface ModelCharge {
   payeeId?: string;
   /** The receipt, round, goal or direct payment that created the charge. */
   sourceId?: string;
+  /** The part of a share that the kitty bore when it was voided or lowered. */
+  coveredCents?: number;
 }
 
 export interface ModelPayment {

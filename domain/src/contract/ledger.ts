@@ -42,17 +42,21 @@ const ledgerEntry = z.discriminatedUnion('type', [
 ]);
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
 
+const ledgerBalance = memberBalance.extend({
+  /** The part of `balanceCents` that no pending payment holds. */
+  payableCents: z.int(),
+});
+export type LedgerBalance = z.infer<typeof ledgerBalance>;
+
 const payableCharges = z.object({
   /** The open charges that no payment holds, oldest first, up to the selection limit. */
   charges: z.array(charge),
-  /** The unpaid sum of all such charges, including any beyond that limit. */
-  totalCents: z.int(),
   pendingPayments: z.array(ledgerPayment),
 });
 export type PayableCharges = z.infer<typeof payableCharges>;
 
 const activity = z.object({
-  id: z.string(),
+  id,
   action: z.enum(ACTIVITY_ACTIONS),
   /** Null for a job or a webhook. */
   createdBy: id.nullable(),
@@ -87,7 +91,7 @@ export const ledgerContract = {
     path: '/members/:memberId/ledger',
     permission: 'member',
     input: z.object({ memberId: id, filter: z.enum(LEDGER_FILTERS).default('all'), cursor }),
-    output: pageOf(ledgerEntry).extend({ balance: memberBalance }),
+    output: pageOf(ledgerEntry).extend({ balance: ledgerBalance }),
   }),
   getPayableCharges: teamEndpoint({
     summary: 'The charges that a recorded payment can pay, and the pending payments',

@@ -60,6 +60,7 @@ async function getHistory(scope: TeamScope, charge: ChargeRow): Promise<Activity
     amountCents: firstCorrection?.previousCents ?? charge.amountCents,
     previousCents: null,
     method: null,
+    note: null,
   } as const;
   return [creation, ...changes].map(activity => ({
     ...activity,

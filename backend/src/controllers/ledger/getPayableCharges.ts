@@ -1,7 +1,5 @@
 import { MAX_SELECTED_CHARGES } from '@benchpot/domain/contract/bookkeeping';
 import { ledgerContract } from '@benchpot/domain/contract/ledger';
-import { sumOf } from '@benchpot/domain/rules/amounts';
-import { unpaidCents } from '@benchpot/domain/rules/charges';
 import { findMember } from '../../services/members';
 import { payableChargesOf } from '../../services/money/charges';
 import { handle } from '../handler';
@@ -12,7 +10,6 @@ export const getPayableCharges = handle(ledgerContract.getPayableCharges, async 
   const charges = await payableChargesOf(scope, member.id);
   return {
     charges: charges.slice(0, MAX_SELECTED_CHARGES),
-    totalCents: sumOf(charges, unpaidCents),
     pendingPayments: await selectPayments(scope)
       .where('memberId', '=', member.id)
       .where('status', '=', 'pending')

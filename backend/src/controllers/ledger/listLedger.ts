@@ -1,7 +1,8 @@
+import type { MemberBalance } from '@benchpot/domain/contract/kitty';
 import { ledgerContract, type LedgerFilter } from '@benchpot/domain/contract/ledger';
 import { isAdmin } from '@benchpot/domain/rules/permissions';
 import { sql } from 'kysely';
-import { afterCursor, chargeIsUnpaid, PAGE_LIMIT, toPage } from '../../db/expressions';
+import { afterCursor, chargeIsUnpaid, PAGE_LIMIT, toPage, unpaidSum } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import { notFound } from '../../refusals';
 import { getMemberBalance } from '../../services/money/balances';
@@ -83,6 +84,18 @@ async function listCreditEntries(
   }));
 }
 
+async function getProcessingCents({ db, team }: TeamScope, balance: MemberBalance) {
+  if (balance.processingCount === 0) return 0;
+  const { processingCents } = await db
+    .selectFrom('charges')
+    .select(unpaidSum.as('processingCents'))
+    .where('teamId', '=', team.id)
+    .where('memberId', '=', balance.id)
+    .where('status', '=', 'processing')
+    .executeTakeFirstOrThrow();
+  return processingCents;
+}
+
 export const listLedger = handle(ledgerContract.list, async (scope, query) => {
   const balance = await getMemberBalance(scope, query.memberId);
   if (balance.status === 'removed' && !isAdmin(scope)) throw notFound();
@@ -91,5 +104,9 @@ export const listLedger = handle(ledgerContract.list, async (scope, query) => {
     ...(await listPaymentEntries(scope, query)),
     ...(await listCreditEntries(scope, query)),
   ].sort((a, b) => b.day.localeCompare(a.day) || b.seq - a.seq);
-  return { ...toPage(entries, entry => [entry.day, entry.seq]), balance };
+  const payableCents = balance.balanceCents - (await getProcessingCents(scope, balance));
+  return {
+    ...toPage(entries, entry => [entry.day, entry.seq]),
+    balance: { ...balance, payableCents },
+  };
 });

@@ -1,0 +1,92 @@
+import type { Kitty } from '@benchpot/domain/contract/kitty';
+import Check from 'lucide-react-native/icons/check';
+import Gavel from 'lucide-react-native/icons/gavel';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { useNavigator } from '../../navigation/hooks';
+import { useTeam } from '../../stores/team';
+import { IconTile } from '../ui/Icon';
+import { ListRow, RowGroup } from '../ui/ListRow';
+import { Meter } from '../ui/Meter';
+import { Panel } from '../ui/Panel';
+import { Pill } from '../ui/Pill';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export function SetupChecklist({ setup }: { setup: NonNullable<Kitty['setup']> }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const team = useTeam();
+  const steps = [
+    {
+      name: 'invite',
+      icon: UserPlus,
+      isDone: team.members.length > 1,
+      open: () => navigator.navigate('Invite'),
+    },
+    {
+      name: 'openingBalance',
+      icon: PiggyBank,
+      isDone: setup.hasOpeningBalance,
+      open: () => navigator.navigate('NewCashEntry', { kind: 'opening' }),
+    },
+    {
+      name: 'bankDetails',
+      icon: Landmark,
+      isDone: team.iban !== null,
+      open: () => navigator.navigate('BankDetails'),
+    },
+    {
+      name: 'fineRules',
+      icon: ListChecks,
+      isDone: setup.hasFineRules,
+      open: () => navigator.navigate('Tabs', { screen: 'Fines', params: { view: 'rules' } }),
+    },
+    { name: 'firstFine', icon: Gavel, isDone: false, open: () => navigator.navigate('GiveFine') },
+  ] as const;
+  const doneCount = steps.filter(step => step.isDone).length;
+  const progress = t('kitty.setup.progress', { done: doneCount, total: steps.length });
+
+  return (
+    <>
+      <Panel colour="blue" raised>
+        <Stack gap={2}>
+          <Text variant="label" colour="paper">
+            {progress}
+          </Text>
+          <Text variant="figure" colour="paper" role="heading" aria-level={2}>
+            {t('kitty.setup.title')}
+          </Text>
+          <Text colour="paper">{t('kitty.setup.message', { team: team.name })}</Text>
+        </Stack>
+        <Meter
+          label={progress}
+          total={steps.length}
+          parts={[{ value: doneCount, colour: 'green' }]}
+        />
+      </Panel>
+      <RowGroup>
+        {steps.map(({ name, icon, isDone, open }) => (
+          <ListRow
+            key={name}
+            leading={
+              isDone ? (
+                <IconTile icon={Check} colour="green" />
+              ) : (
+                <IconTile icon={icon} colour="yellow" />
+              )
+            }
+            title={t(`kitty.setup.steps.${name}.title`)}
+            detail={isDone ? null : t(`kitty.setup.steps.${name}.detail`)}
+            badge={isDone && <Pill label={t('common.done')} colour="green" />}
+            chevron={!isDone}
+            onPress={open}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
