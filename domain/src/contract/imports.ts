@@ -10,6 +10,7 @@ import {
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROWS,
+  MAX_LINE_TITLE_LENGTH,
 } from '../rules/imports';
 import { teamEndpoint } from './endpoint';
 import { amountCents, day, email, id, MAX_MEMBERS, personName, text } from './fields';
@@ -122,7 +123,11 @@ const importLine = z.discriminatedUnion('kind', [
     memberId: id,
     accountHash: hash.nullish(),
   }),
-  z.object({ ...lineFields, kind: z.enum(['income', 'spending']), title: text(80) }),
+  z.object({
+    ...lineFields,
+    kind: z.enum(['income', 'spending']),
+    title: text(MAX_LINE_TITLE_LENGTH),
+  }),
 ]);
 export type ImportLine = z.infer<typeof importLine>;
 
@@ -154,6 +159,8 @@ const rosterPreview = z.object({
   /** The heading of the column that `owesCents` comes from. */
   owesHeading: z.string().nullable(),
   ignoredHeadings: z.array(z.string()),
+  /** False until the admin has confirmed their own e-mail address. */
+  canSendInvites: z.boolean(),
 });
 export type RosterPreview = z.infer<typeof rosterPreview>;
 
@@ -203,7 +210,7 @@ export const importsContract = {
       'statementPreviewStale',
       'statementPaybackTooLarge',
       'memberUnavailable',
-      'amountTooLarge',
+      'statementLineTooLarge',
     ],
   }),
   previewRoster: teamEndpoint({
@@ -221,6 +228,7 @@ export const importsContract = {
     summary: 'Add the members of a previewed roster, with what they already owe',
     method: 'POST',
     path: '/roster-imports',
+    rateLimit: 'mail',
     permission: 'admin',
     input: z.object({
       members: z
@@ -236,6 +244,6 @@ export const importsContract = {
       sendInvites: z.boolean().default(false),
     }),
     output: z.object({ addedCount: z.int(), invitedCount: z.int(), owedCents: z.int() }),
-    errors: ['teamFull', 'amountTooLarge'],
+    errors: ['teamFull', 'amountTooLarge', 'rosterSenderUnconfirmed'],
   }),
 };

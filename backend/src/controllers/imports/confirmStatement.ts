@@ -5,6 +5,7 @@ import type {
   StatementResult,
 } from '@benchpot/domain/contract/imports';
 import { sumOf } from '@benchpot/domain/rules/amounts';
+import { getSignedCents } from '@benchpot/domain/rules/statementReview';
 import { inBatches, isAnyOf } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import { conflict, invalidField } from '../../refusals';
@@ -19,9 +20,6 @@ import {
 } from './recordLines';
 
 type Input = ParsedInputOf<typeof importsContract.confirmStatement>;
-
-const getSignedCents = ({ kind, amountCents }: ImportLine) =>
-  kind === 'payment' || kind === 'income' ? amountCents : -amountCents;
 
 const removeRepeatedIds = <Item extends { id: string }>(items: readonly Item[]) => [
   ...new Map(items.map(item => [item.id, item])).values(),

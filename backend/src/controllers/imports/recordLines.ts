@@ -1,9 +1,10 @@
 import type { ImportLine } from '@benchpot/domain/contract/imports';
 import { sumOf } from '@benchpot/domain/rules/amounts';
+import { amountLimit } from '@benchpot/domain/rules/currencies';
 import { randomUUID } from 'node:crypto';
 import type { TeamScope } from '../../db/scope';
 import type { ImportsTables } from '../../db/tables/imports';
-import { conflict } from '../../refusals';
+import { conflict, invalid } from '../../refusals';
 import { findMember } from '../../services/members';
 import { addCashLines, recordTransfers } from '../../services/money/batches';
 import { payBack } from '../../services/money/cashBook';
@@ -99,6 +100,11 @@ export async function recordPaybackLines(scope: TeamScope, lines: readonly Membe
 }
 
 export async function recordCashLines(scope: TeamScope, lines: readonly CashLine[]) {
+  const { currency } = scope.team;
+  const limit = amountLimit(currency);
+  for (const { date, amountCents: amount } of lines) {
+    if (amount > limit) throw invalid('statementLineTooLarge', { date, amount, limit, currency });
+  }
   const entries = lines.map(line => ({ line, id: randomUUID() }));
   await addCashLines(
     scope,

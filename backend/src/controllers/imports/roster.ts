@@ -5,7 +5,7 @@ import { foldText } from '@benchpot/domain/rules/names';
 import { sql } from 'kysely';
 import type { MemberScope, TeamScope } from '../../db/scope';
 import { wordingIn } from '../../i18n/wording';
-import { found } from '../../refusals';
+import { forbidden, found } from '../../refusals';
 import { sendPersonalInvites } from '../../services/invites';
 import { addMembers, requireCapacity } from '../../services/members';
 import { readRoster } from '../../services/rosters/readRoster';
@@ -55,6 +55,7 @@ export async function previewRoster(scope: MemberScope, bytes: Buffer): Promise<
   return {
     ...headings,
     members,
+    canSendInvites: scope.user.emailConfirmedAt !== null,
     invalidRows: invalidRows.map(({ problem, ...row }) => ({
       ...row,
       message: translate(`errors.${problem.code}`, problem.params),
@@ -66,6 +67,7 @@ export async function confirmRoster(
   scope: MemberScope,
   input: ParsedInputOf<typeof importsContract.confirmRoster>,
 ) {
+  if (input.sendInvites && !scope.user.emailConfirmedAt) throw forbidden('rosterSenderUnconfirmed');
   const matchedRows = await matchExistingMembers(scope, input.members);
   const newRows = matchedRows.filter(row => !row.memberId);
   const newMembers = await addMembers(

@@ -27,6 +27,8 @@ export const errors = {
   statementPreviewStale:
     'One of these amounts was entered while you were reviewing. Nothing was recorded. Check the list again.',
   statementPaybackTooLarge: '{{name}} only gets back {{credit, money}}. Untick that pay-back.',
+  statementLineTooLarge:
+    'A cash-book line holds {{limit, money}} at most. Untick the {{amount, money}} of {{date, day}}, and enter it in parts.',
   camtDamaged: 'That XML file is cut off, damaged or not a CAMT.053 statement.',
   camtEntryUnreadable: 'Entry {{entry}} of that statement has no readable {{element}} element.',
   columnRoleRepeated: 'Two columns have the same meaning. Only the description can be in several.',
@@ -36,6 +38,8 @@ export const errors = {
   rosterNamesMissing: 'There are no names in that file. Put them in a column headed “Name”.',
   rosterOwesAmbiguous:
     'It is not clear which numbers are what members owe. Add a row of headings, such as “Name” and “Owes”.',
+  rosterSenderUnconfirmed:
+    'To send invites by e-mail, first confirm your own address under Account.',
   rosterNameMissing: 'The name is missing.',
   rosterNameInvalid: '“{{value}}” does not look like a name.',
   rosterNameTooLong: 'The name is longer than {{max}} characters.',
