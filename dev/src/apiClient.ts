@@ -31,7 +31,7 @@ export class Refused extends Error {
   }
 }
 
-function bodyOf(fields: Record<string, unknown>, file: CallOptions['file']) {
+function buildBody(fields: Record<string, unknown>, file: CallOptions['file']) {
   if (!file) return new Blob([JSON.stringify(fields)], { type: 'application/json' });
   const form = new FormData();
   for (const [name, value] of Object.entries(fields))
@@ -40,40 +40,52 @@ function bodyOf(fields: Record<string, unknown>, file: CallOptions['file']) {
   return form;
 }
 
-/** Calls the API over HTTP as one person, in one team. */
-export function createClient(url: string, identity: { token?: string; teamId?: string } = {}) {
-  const headers: Record<string, string> = identity.token
-    ? { authorization: `Bearer ${identity.token}` }
-    : {};
+export interface RequestTarget {
+  url: string;
+  headers: Record<string, string>;
+  teamId?: string;
+}
 
+export function buildRequest(
+  { url, headers, teamId }: RequestTarget,
+  endpoint: Endpoint,
+  input: unknown,
+  { file, idempotencyKey, language = 'en' }: CallOptions = {},
+) {
+  const { path, fields } = addressOf(endpoint, input, teamId);
+  const isGet = endpoint.method === 'GET';
+  const query = isGet ? `?${new URLSearchParams(fields as Record<string, string>).toString()}` : '';
+  return new Request(url + path + query, {
+    method: endpoint.method,
+    headers: {
+      ...headers,
+      'accept-language': language,
+      ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+    },
+    body: isGet ? undefined : buildBody(fields, file),
+  });
+}
+
+/** Calls the API over HTTP as one user, in one team. */
+export function createClient(url: string, { token, teamId }: { token?: string; teamId?: string } = {}) {
+  const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+
+  /** Rejects with `Refused` for a declared error code, and with a plain error for any other. */
   async function call<E extends Endpoint>(
     endpoint: E,
     input: InputOf<E>,
-    options: CallOptions = {},
+    options?: CallOptions,
   ): Promise<OutputOf<E>> {
-    const { path, fields } = addressOf(endpoint, input, identity.teamId);
-    const isGet = endpoint.method === 'GET';
-    const query = isGet
-      ? `?${new URLSearchParams(fields as Record<string, string>).toString()}`
-      : '';
-    const reply = await fetch(url + path + query, {
-      method: endpoint.method,
-      headers: {
-        ...headers,
-        'accept-language': options.language ?? 'en',
-        ...(options.idempotencyKey && { 'idempotency-key': options.idempotencyKey }),
-      },
-      body: isGet ? undefined : bodyOf(fields, options.file),
-    });
-    if (reply.ok) return (await reply.json()) as OutputOf<E>;
+    const response = await fetch(buildRequest({ url, headers, teamId }, endpoint, input, options));
+    if (response.ok) return (await response.json()) as OutputOf<E>;
 
-    const refused = new Refused(reply.status, (await reply.json()) as ErrorReply);
-    if ([...COMMON_ERRORS, ...(endpoint.errors ?? [])].includes(refused.code)) throw refused;
-    throw new Error(`${endpoint.method} ${endpoint.path} does not declare ${refused.code}`, {
-      cause: refused,
+    const error = new Refused(response.status, (await response.json()) as ErrorReply);
+    if ([...COMMON_ERRORS, ...(endpoint.errors ?? [])].includes(error.code)) throw error;
+    throw new Error(`${endpoint.method} ${endpoint.path} does not declare ${error.code}`, {
+      cause: error,
     });
   }
-  return { url, headers, call };
+  return { url, headers, teamId, call };
 }
 
 export const PASSWORD = 'half-time oranges';
