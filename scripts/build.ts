@@ -7,7 +7,7 @@ import { assertNoDevModules } from './assertNoDevModules';
 
 async function buildServer() {
   const { metafile } = await buildWithEsbuild({
-    entryPoints: ['backend/server.ts'],
+    entryPoints: { server: 'backend/server.ts', grantPremium: 'backend/grantPremium.ts', icsProcess: 'backend/src/services/calendar/icsProcess.js' },
     outdir: 'dist',
     bundle: true,
     splitting: true,

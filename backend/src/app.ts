@@ -11,6 +11,7 @@ import { createFeedRouter } from './routes/feeds';
 import { healthRoutes } from './routes/health';
 import { liveRoutes } from './routes/live';
 import { mountEndpoints } from './routes/mountEndpoints';
+import { createOpenApiRouter } from './routes/openApi';
 import { createPhotoRouter } from './routes/photos';
 import { createUnsubscribeRouter } from './routes/unsubscribe';
 import { createWebhookRouter } from './routes/webhooks';
@@ -31,15 +32,7 @@ export function createApp(runtime: Runtime, live: LiveUpdates) {
   app.use(healthRoutes(runtime), createWebhookRouter(runtime));
   app.use('/api', express.json({ limit: '5mb' }));
   app.use(mountEndpoints(runtime, handlers), liveRoutes(runtime, live));
-  for (const routes of [
-    createAvatarRouter,
-    createPhotoRouter,
-    createFeedRouter,
-    createExportRouter,
-    createUnsubscribeRouter,
-  ]) {
-    app.use(routes(runtime));
-  }
+  app.use(createAvatarRouter(runtime), createPhotoRouter(runtime), createFeedRouter(runtime), createExportRouter(runtime), createUnsubscribeRouter(runtime), createOpenApiRouter(runtime.settings.PUBLIC_URL));
   app.use('/api', () => {
     throw notFound();
   });

@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { useServer } from '../support/server';
 import { createSampleTeam, createTeamHasher, sendAs } from './support';
 
-const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+const ID_FIELD = /Ids?":/;
 
 // Samples act on the team or on the admin's own data. A plain member may repeat only these writes.
 const WRITES_OPEN_TO_MEMBERS = ['fines.give', 'members.leave', 'notices.markRead', 'notices.updatePreferences', 'events.createFeed', 'events.revokeFeed'];
@@ -63,7 +63,7 @@ describe.each(endpoints)('$name', ({ name, endpoint }) => {
         // The other team must outlive the sample that deletes a team by its name.
         input: name === 'teamSettings.delete' ? { name: 'Another name' } : request.input,
       });
-      const hasIds = UUID.test(JSON.stringify(request.input));
+      const hasIds = ID_FIELD.test(JSON.stringify(request.input));
       expect(status).toBeLessThan(500);
       if (hasIds && isWrite(endpoint)) expect(status).toBeGreaterThanOrEqual(400);
       expect(body).not.toMatch(new RegExp(`${fixture.admin.memberId}|${fixture.member.memberId}`));

@@ -3,7 +3,7 @@ import {
   type LinkStatus,
   type PaymentLinkProvider,
 } from '@benchpot/backend/ports/paymentLinkProvider';
-import { LINKS_PATH, webhookSigner } from './paymentsService';
+import { LINKS_PATH, webhookSigner } from './paymentsProtocol';
 
 /** A client of the stand-in provider at `providerUrl`. */
 export function createPaymentsAdapter(providerUrl: string): PaymentLinkProvider {

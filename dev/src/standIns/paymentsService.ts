@@ -8,15 +8,12 @@ import { formatMoney } from '@benchpot/domain/i18n/formats';
 import { htmlEscape } from 'escape-goat';
 import express, { Router } from 'express';
 import { randomUUID } from 'node:crypto';
-import { Webhook } from 'standardwebhooks';
 import type { StandInContext } from './context';
 import { standInPage } from './page';
+import { LINKS_PATH, webhookSigner } from './paymentsProtocol';
 
-export const LINKS_PATH = '/dev/provider/links';
 const CHECKOUT_PATH = '/dev/checkout';
 const LINK_LIFETIME_MS = 24 * 60 * 60 * 1000;
-
-export const webhookSigner = new Webhook('stand-in webhook secret', { format: 'raw' });
 
 interface Checkout {
   idempotencyKey: string;

@@ -39,6 +39,10 @@
             <data android:host="${serverHost}" />
             <data android:pathPrefix="/teams/" />
             <data android:pathPrefix="/join/" />
+            <data android:pathPrefix="/magic-link/" />
+            <data android:pathPrefix="/reset-password/" />
+            <data android:pathPrefix="/confirm-email/" />
+            <data android:pathPrefix="/payment-return/" />
         </intent-filter>
       </activity>
     </application>
