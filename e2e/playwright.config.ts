@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
+    { name: 'production', testDir: 'production', fullyParallel: true },
     { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts' },
   ],
 });

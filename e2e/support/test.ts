@@ -23,7 +23,10 @@ type OpenApp = (
 // Chromium logs a console error for every 4xx response and offline request, which tests provoke.
 const EXPECTED_NETWORK_ERROR = /^Failed to load resource: (?!.*status of 500)/;
 
-export const test = base.extend<{ openApp: OpenApp }, { server: ScratchServer; demo: Demo }>({
+export const test = base.extend<
+  { appUrl: string; openApp: OpenApp },
+  { server: ScratchServer; demo: Demo }
+>({
   server: [
     async ({}, use) => {
       const server = await startScratchServer();
@@ -40,11 +43,16 @@ export const test = base.extend<{ openApp: OpenApp }, { server: ScratchServer; d
     { scope: 'worker', timeout: 300_000 },
   ],
 
-  openApp: async ({ browser, server }, use) => {
+  appUrl: async ({ server }, use) => {
+    await use(server.url);
+    server.clock.reset();
+  },
+
+  openApp: async ({ browser, appUrl }, use) => {
     const pages: Page[] = [];
     const consoleErrors: string[] = [];
     await use(async (user, path = '', options = {}) => {
-      const origin = user?.url ?? server.url;
+      const origin = user?.url ?? appUrl;
       const context = await browser.newContext({
         baseURL: origin,
         storageState: createStorageState(origin, user),
@@ -61,7 +69,6 @@ export const test = base.extend<{ openApp: OpenApp }, { server: ScratchServer; d
       await page.goto(isTeamPath ? `/teams/${user.teamId}/${path}` : path || '/');
       return page;
     });
-    server.clock.reset();
     for (const page of pages) await page.context().close();
     expect(consoleErrors, 'console errors').toEqual([]);
   },

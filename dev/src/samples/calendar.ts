@@ -48,7 +48,10 @@ export const calendarSamples = [
   defineInput(eventsContract.get, selectNewEvent),
   defineInput(eventsContract.cancel, selectNewEvent),
   defineInput(eventsContract.delete, selectNewEvent),
-  defineInput(eventsContract.update, async fixture => ({ ...(await selectNewEvent(fixture)), ...fixture.buildEvent(4) })),
+  defineInput(eventsContract.update, async fixture => ({
+    ...(await selectNewEvent(fixture)),
+    ...fixture.buildEvent(4),
+  })),
   defineInput(eventsContract.restore, async fixture => {
     const event = await selectNewEvent(fixture);
     await fixture.admin.call(eventsContract.cancel, event);
@@ -62,21 +65,37 @@ export const calendarSamples = [
     memberId: fixture.admin.memberId,
   })),
   defineInput(attendanceContract.nudge, selectNewEvent),
-  defineInput(attendanceContract.createAbsence, fixture => ({ ...buildAbsence(fixture), memberId: fixture.admin.memberId })),
+  defineInput(attendanceContract.createAbsence, fixture => ({
+    ...buildAbsence(fixture),
+    memberId: fixture.admin.memberId,
+  })),
   defineInput(attendanceContract.deleteAbsence, async fixture => ({
-    absenceId: (await fixture.admin.call(attendanceContract.createAbsence, buildAbsence(fixture))).id,
+    absenceId: (await fixture.admin.call(attendanceContract.createAbsence, buildAbsence(fixture)))
+      .id,
   })),
   defineInput(attendanceContract.saveRollCall, buildRollCall),
   defineInput(attendanceContract.listOffences, takeRollCall),
-  defineInput(attendanceContract.setRollCallRule, async fixture => ({ offence: 'late' as const, ruleId: await fixture.createRule() })),
+  defineInput(attendanceContract.setRollCallRule, async fixture => ({
+    offence: 'late' as const,
+    ruleId: await fixture.createRule(),
+  })),
   defineInput(attendanceContract.fineOffences, async fixture => {
     const offence = 'late' as const;
-    await fixture.admin.call(attendanceContract.setRollCallRule, { offence, ruleId: await fixture.createRule() });
-    return { ...(await takeRollCall(fixture)), offences: [{ memberId: fixture.member.memberId, offence }] };
+    await fixture.admin.call(attendanceContract.setRollCallRule, {
+      offence,
+      ruleId: await fixture.createRule(),
+    });
+    return {
+      ...(await takeRollCall(fixture)),
+      offences: [{ memberId: fixture.member.memberId, offence }],
+    };
   }),
 
   defineInput(dutiesContract.createType, () => ({ name: createUniqueName('Duty') })),
-  defineInput(dutiesContract.updateType, async fixture => ({ dutyTypeId: await fixture.createDutyType(), assigneeCount: 2 })),
+  defineInput(dutiesContract.updateType, async fixture => ({
+    dutyTypeId: await fixture.createDutyType(),
+    assigneeCount: 2,
+  })),
   defineInput(dutiesContract.listCandidates, selectDutyAtNewEvent),
   defineInput(dutiesContract.assign, selectDutyAtNewEvent),
   defineInput(dutiesContract.listForEvent, assignDuty),
@@ -84,9 +103,12 @@ export const calendarSamples = [
   defineInput(dutiesContract.setDone, async fixture => {
     const { eventId } = await assignDuty(fixture);
     const { items } = await fixture.admin.call(dutiesContract.listForEvent, { eventId });
-    return { assignmentId: getFirst(items).id, done: true };
+    return { assignmentId: getFirst(getFirst(items).assignments).id, done: true };
   }),
-  defineInput(dutiesContract.previewPlan, async fixture => ({ ...(await selectDutyAtNewEvent(fixture)), assigneeCount: 3 })),
+  defineInput(dutiesContract.previewPlan, async fixture => ({
+    ...(await selectDutyAtNewEvent(fixture)),
+    assigneeCount: 3,
+  })),
   defineInput(dutiesContract.applyPlan, async fixture => {
     const { dutyTypeId, ...event } = await selectDutyAtNewEvent(fixture);
     return { dutyTypeId, events: [event] };

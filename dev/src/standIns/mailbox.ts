@@ -41,13 +41,14 @@ function pagesFor(mails: ReceivedMail[]) {
 /** A real SMTP server on this machine that keeps what it is sent, with a page to read it. */
 export async function startMailbox() {
   const mails: ReceivedMail[] = [];
-  const faults = { refuse: false };
+  const faults = { refuse: false, hang: false };
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, done) {
       simpleParser(stream).then(mail => {
+        if (faults.hang) return;
         if (faults.refuse) return done(new Error('Mailbox is refusing mail'));
         mails.push({
           to: session.envelope.rcptTo.map(({ address }) => address).join(),
