@@ -151,7 +151,7 @@ test.describe('bank transfers', () => {
   }) => {
     const { payer } = await createFinedTeam(server);
     const { reference } = await payer.call(paymentsContract.getOverview, {});
-    const page = await openApp(payer, 'pay/transfer', { deviceScaleFactor: 2 });
+    const page = await openApp(payer, 'pay/transfer');
     const screenshot = await page.getByRole('img', { name: 'QR code' }).screenshot();
     const { data, info } = await sharp(screenshot)
       .ensureAlpha()

@@ -24,11 +24,15 @@ test('payment history', async ({ demo, openApp }) => {
   await captureWithText(await openApp(demo.getPlayer('Sam'), 'payments'), 'payments', 'Paid');
   const page = await openApp(demo.admin, 'payments');
   await page.getByRole('radio', { name: 'Whole team' }).click();
-  await captureWithText(page, 'payments-team', 'Processing');
+  await expectText(page, 'Processing');
+  // The placeholder for the next page stays mounted below the viewport.
+  await captureScreen(page, 'payments-team', { isLoading: true });
 });
 
 test('transfers to confirm', async ({ demo, openApp }) => {
-  const page = await openApp(demo.admin, 'to-confirm');
+  const page = await openApp(demo.admin);
+  await captureWithText(page, 'to-confirm-banner', /transfers? to confirm/);
+  await clickButton(page, /transfers? to confirm/);
   await captureWithText(page, 'to-confirm', 'Claimed transfers');
   await getButton(page, /^Confirm the transfer/)
     .first()

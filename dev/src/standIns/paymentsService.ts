@@ -39,7 +39,7 @@ function renderCheckout(
   const amount = formatMoney(amountCents, currency, 'en');
   return standInPage(
     'Test checkout',
-    htmlEscape`<div class="card"><h2>${amount}</h2><p>To ${account}</p><p>Status: ${status}</p></div>
+    htmlEscape`<div class="card"><strong>${amount}</strong><p>To ${account}</p><p>Status: ${status}</p></div>
     <form method="post">
       <button class="main" name="outcome" value="succeeded">Pay ${amount}</button>
       <button name="outcome" value="failed">Fail the payment</button>

@@ -53,7 +53,10 @@ export const paymentDetail = paymentSummary.extend({
   reason: z.string().nullable(),
   donatedCents: z.int(),
   creditedCents: z.int(),
-  /** `amountCents` is what this payment pays of a charge, or null if it ended without money. */
+  /**
+   * After a success, `amountCents` is what this payment paid of the charge. Otherwise it is what
+   * is unpaid on the charge now, or null if nothing is.
+   */
   charges: z.array(
     chargeLabel.extend({
       id,

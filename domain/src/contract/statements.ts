@@ -4,7 +4,11 @@ import { publicEndpoint, teamEndpoint } from './endpoint';
 import { chargeIds, created, id, nothing, secretToken } from './fields';
 import { createdLink, LINK_ERRORS, paymentDetail, payOverview } from './payments';
 
-const statement = payOverview.extend({ teamName: z.string(), memberName: z.string() });
+const statement = payOverview.extend({
+  teamName: z.string(),
+  /** Null for a deleted account. */
+  memberName: z.string().nullable(),
+});
 export type Statement = z.infer<typeof statement>;
 
 const memberInput = z.object({ memberId: id });

@@ -13,7 +13,9 @@ async function setProviderAccount(scope: TeamScope, account: string | null) {
     .set({ providerAccount: account })
     .where('id', '=', team.id)
     .execute();
-  await logActivity(scope, { action: 'provider_account_changed', subject: account });
+  // Every member can read the activity list, so it holds only the last 4 characters.
+  const subject = account && `…${[...account].slice(-4).join('')}`;
+  await logActivity(scope, { action: 'provider_account_changed', subject });
   await notify(scope, {
     kind: account ? 'providerAccountChanged' : 'providerAccountDisconnected',
     to: 'admins',

@@ -44,7 +44,8 @@ export const statementPageHandlers = [
   handle(statementsContract.get, async (visitorScope, { token }) => {
     const scope = await getReadScope(visitorScope, token);
     const overview = await getPayOverview(scope, { recentPaymentCount: 10 });
-    return { ...overview, teamName: scope.team.name, memberName: scope.actor.name };
+    const memberName = scope.actor.erasedAt ? null : scope.actor.name;
+    return { ...overview, teamName: scope.team.name, memberName };
   }),
 
   handle(statementsContract.getPayment, async (visitorScope, { token, paymentId }) => {

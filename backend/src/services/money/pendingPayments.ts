@@ -26,8 +26,6 @@ interface Hold {
   status: 'reserved' | 'pending';
 }
 
-export const isWaiting = ({ status }: PaymentRow) => status === 'pending' || status === 'reserved';
-
 /** Starts a payment for what is unpaid on the charges. A charge is held by at most one. */
 export async function holdCharges(scope: TeamScope, { memberId, chargeIds, method, status }: Hold) {
   const charges = await chargesToPay(scope, memberId, chargeIds);

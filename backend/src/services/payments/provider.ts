@@ -1,6 +1,6 @@
 import { defineQueue } from '../queue';
 
-export const PROVIDER_TIMEOUT_MS = 8000;
+const PROVIDER_TIMEOUT_MS = 8000;
 export const LINK_LIFETIME_HOURS = 24;
 
 /** Cancels a link at the provider after its payment was closed on this side. */

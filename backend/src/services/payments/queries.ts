@@ -71,10 +71,10 @@ function listPaymentCharges(
       .where('allocations.paymentId', '=', payment.id)
       .execute();
   }
-  const heldCents = sql<number | null>`
-    case when held_by = ${payment.id} then amount_cents - paid_cents end`;
+  const unpaidCents = sql<number | null>`
+    case when ${chargeIsUnpaid} then amount_cents - paid_cents end`;
   return charges
-    .select(heldCents.as('amountCents'))
+    .select(unpaidCents.as('amountCents'))
     .where(isAnyOf('id', payment.chargeIds))
     .execute();
 }

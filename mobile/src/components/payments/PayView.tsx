@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Action } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Empty } from '../ui/Empty';
+import { Loaded, type Read } from '../ui/Loaded';
 import { PagedList } from '../ui/PagedList';
 import { Panel } from '../ui/Panel';
 import { Screen, type ScreenProps } from '../ui/Screen';
@@ -29,15 +30,16 @@ const isPayment = (item: ListItem) => 'method' in item;
 
 interface Props {
   screenProps: Pick<ScreenProps, 'title' | 'header' | 'actions'>;
-  overview: PayOverview;
+  read: Read<PayOverview>;
   /** Shown above everything else. */
   intro?: ReactNode;
   /** The initial selection. Defaults to every open charge. */
   initialChargeIds?: string[];
   /** Offered when the team has no account at the provider. */
   connectAction?: Action | false;
+  /** Offered when nothing is unpaid. */
+  settledAction?: Action;
   isCreatingLink: boolean;
-  onRefetch: () => unknown;
   onPayByLink: (chargeIds: string[]) => void;
   onPayByTransfer: (chargeIds: string[]) => void;
   onPayWithCredit: (chargeIds: string[]) => Promise<{ id: string }>;
@@ -46,7 +48,19 @@ interface Props {
 }
 
 /** The Pay screen, shared by signed-in members and statement links. */
-export function PayView({ overview, ...props }: Props) {
+export function PayView(props: Props) {
+  const { read, screenProps } = props;
+  if (read.data) return <LoadedPayView {...props} overview={read.data} />;
+  return (
+    <Screen {...screenProps}>
+      <Loaded read={read} skeleton={{ rows: 3 }}>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function LoadedPayView({ overview, ...props }: Props & { overview: PayOverview }) {
   const { t } = useTranslation();
   const [requestedIds, setRequestedIds] = useState(props.initialChargeIds);
   const selection = selectOpenCharges(overview, requestedIds);
@@ -110,6 +124,7 @@ export function PayView({ overview, ...props }: Props) {
           colour="green"
           title={t('pay.settledTitle')}
           message={t('pay.settledMessage')}
+          action={props.settledAction}
         />
       )}
       {hasOpenCharges && overview.creditCents > 0 && (
@@ -147,7 +162,7 @@ export function PayView({ overview, ...props }: Props) {
   return (
     <Screen {...props.screenProps} scrolls={false} footer={footer}>
       <PagedList
-        list={{ data: items, error: null, refetch: props.onRefetch }}
+        list={{ data: items, error: null, refetch: props.read.refetch }}
         header={listHeader}
         headingOf={getHeading}
         renderRow={renderRow}

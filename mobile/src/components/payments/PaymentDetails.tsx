@@ -20,20 +20,25 @@ export const canRetryPayment = ({ status, charges }: PaymentDetail) =>
 
 interface Props {
   payment: PaymentDetail;
-  isPayer: boolean;
+  /** Omitted when the viewer is the payer. */
+  payerName?: string;
   /** Rows that name members, which only the screens of an open team can resolve. */
   memberRows?: { label: string; value: string }[];
   onOpenCharge?: (chargeId: string) => void;
 }
 
-export function PaymentDetails({ payment, isPayer, memberRows = [], onOpenCharge }: Props) {
+export function PaymentDetails({ payment, payerName, memberRows = [], onOpenCharge }: Props) {
   const { t } = useTranslation();
   const formatMoney = useMoney(payment.currency);
   const dates = useDates();
   const { creditedCents, donatedCents, expiresAt, note, reason } = payment;
   return (
     <>
-      <PaymentStatusPanel payment={payment} isPayer={isPayer} />
+      <PaymentStatusPanel
+        payment={payment}
+        isPayer={!payerName}
+        message={payerName && t('pay.payment.fromPayer', { name: payerName })}
+      />
       {!!reason && <Callout title={t('pay.payment.reason')} message={reason} />}
       <Section title={t('pay.payment.charges')}>
         <RowGroup>

@@ -1,25 +1,12 @@
 import type { PaymentSummary } from '@benchpot/domain/contract/payments';
-import type { PaymentMethod } from '@benchpot/domain/rules/payments';
 import type { TFunction } from 'i18next';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Banknote from 'lucide-react-native/icons/banknote';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useDates, useMoney } from '../../i18n/formats';
 import { chargeTitle } from '../charges/chargeLook';
-import { IconTile, type Glyph } from '../ui/Icon';
+import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { METHOD_ICONS } from './methodIcons';
 import { PaymentStatusPill, STATUS_COLOURS } from './PaymentStatusPill';
-
-const METHOD_ICONS: Record<PaymentMethod, Glyph> = {
-  link: CreditCard,
-  transfer: Landmark,
-  cash: Banknote,
-  credit: Wallet,
-  direct: ArrowLeftRight,
-};
 
 export function formatPaymentTitle(t: TFunction, { firstCharge, chargeCount }: PaymentSummary) {
   if (!firstCharge) return t('pay.payment.title');

@@ -29,9 +29,9 @@ const STATUS_ICONS: Record<PaymentStatus, Glyph> = {
 
 interface Props {
   payment: Pick<PaymentSummary, 'method' | 'status' | 'amountCents' | 'currency'>;
-  /** Only the payer gets a message and confetti. */
+  /** Only the payer gets confetti. */
   isPayer: boolean;
-  /** Replaces the default message for the payment's status. */
+  /** Replaces the default message, which addresses the payer. */
   message?: string;
 }
 
@@ -55,9 +55,7 @@ export function PaymentStatusPanel({ payment, isPayer, message }: Props) {
         <Text variant="hero" align="center">
           {formatMoney(payment.amountCents)}
         </Text>
-        {isPayer && (
-          <Text align="center">{message ?? t(`pay.payment.states.${state}.message`)}</Text>
-        )}
+        <Text align="center">{message ?? t(`pay.payment.states.${state}.message`)}</Text>
       </Stack>
     </Panel>
   );

@@ -4,8 +4,6 @@ import { usePayWithCredit } from '../../api/bookkeeping';
 import { useCancelPayment, useCreatePaymentLink, usePayOverview } from '../../api/payments';
 import { PayView } from '../../components/payments/PayView';
 import { IconButton } from '../../components/ui/Button';
-import { Loaded } from '../../components/ui/Loaded';
-import { Screen } from '../../components/ui/Screen';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { platform } from '../../platform';
 import { useTeam } from '../../stores/team';
@@ -36,19 +34,10 @@ export default function PayScreen() {
       />
     ),
   };
-  if (!overview.data) {
-    return (
-      <Screen {...screenProps}>
-        <Loaded read={overview} skeleton={{ rows: 3 }}>
-          {() => null}
-        </Loaded>
-      </Screen>
-    );
-  }
   return (
     <PayView
       screenProps={screenProps}
-      overview={overview.data}
+      read={overview}
       initialChargeIds={chargeId ? [chargeId] : undefined}
       connectAction={
         team.isAdmin && {
@@ -56,8 +45,11 @@ export default function PayScreen() {
           onPress: () => navigator.navigate('ProviderAccount'),
         }
       }
+      settledAction={{
+        label: t('pay.payment.backToKitty'),
+        onPress: () => navigator.popTo('Tabs', { screen: 'Kitty' }),
+      }}
       isCreatingLink={createLink.isPending}
-      onRefetch={overview.refetch}
       onPayByLink={payByLink}
       onPayByTransfer={chargeIds =>
         navigator.navigate('Transfer', { chargeIds: chargeIds.join(',') })

@@ -18,9 +18,10 @@ import { Screen } from '../../components/ui/Screen';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
-function getClosedByKey({ status }: PaymentDetail) {
+function getClosedByKey({ status, method }: PaymentDetail) {
   if (status === 'rejected') return 'rejectedBy';
-  return status === 'cancelled' ? 'cancelledBy' : 'confirmedBy';
+  if (status === 'cancelled') return 'cancelledBy';
+  return method === 'transfer' ? 'confirmedBy' : 'recordedBy';
 }
 
 export default function PaymentScreen() {
@@ -36,7 +37,6 @@ export default function PaymentScreen() {
 
   function listMemberRows(payment: PaymentDetail) {
     const rows = [
-      { key: 'payer', memberId: isPayer ? null : payment.memberId },
       { key: 'payee', memberId: payment.payeeId },
       { key: getClosedByKey(payment), memberId: payment.closedBy },
       { key: 'reversedBy', memberId: payment.reversedBy },
@@ -93,7 +93,7 @@ export default function PaymentScreen() {
           <>
             <PaymentDetails
               payment={payment}
-              isPayer={isPayer}
+              payerName={isPayer ? undefined : team.member(payment.memberId).label}
               memberRows={listMemberRows(payment)}
               onOpenCharge={chargeId => navigator.navigate('Charge', { chargeId })}
             />

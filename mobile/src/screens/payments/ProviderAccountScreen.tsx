@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisconnectProviderAccount, useProviderAccount } from '../../api/payments';
 import { ProviderAccountSheet } from '../../components/payments/ProviderAccountSheet';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
 import { Callout, Hint } from '../../components/ui/Callout';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -35,7 +36,7 @@ function ConnectionStatus({ account }: { account: string | null }) {
   );
 }
 
-export default function ProviderAccountScreen() {
+function ProviderAccountSettings() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const accountRead = useProviderAccount();
@@ -91,5 +92,14 @@ export default function ProviderAccountScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+export default function ProviderAccountScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('pay.providerAccount.title')}>
+      <ProviderAccountSettings />
+    </AdminOnly>
   );
 }

@@ -1,12 +1,12 @@
 import type { PendingPayment } from '@benchpot/domain/contract/payments';
 import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePendingPayments } from '../../api/payments';
 import { formatPaymentTitle, PaymentRow } from '../../components/payments/PaymentRow';
 import { TransferReviewButtons } from '../../components/payments/TransferReviewButtons';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Avatar } from '../../components/ui/Avatar';
 import { Hint } from '../../components/ui/Callout';
 import { Empty } from '../../components/ui/Empty';
@@ -54,7 +54,6 @@ function QueueRow({ payment }: { payment: PendingPayment }) {
 export default function ToConfirmScreen() {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const team = useTeam();
   const { data, error, refetch } = usePendingPayments();
   const transfers = data?.items.filter(isTransfer) ?? [];
   const links = data?.items.filter(payment => !isTransfer(payment)) ?? [];
@@ -63,18 +62,6 @@ export default function ToConfirmScreen() {
     onPress: () => navigator.navigate('Payments'),
   };
 
-  if (!team.isAdmin) {
-    return (
-      <Screen title={t('pay.toConfirm.title')}>
-        <Empty
-          icon={Lock}
-          title={t('pay.toConfirm.adminOnlyTitle')}
-          message={t('errors.forbidden')}
-          action={historyAction}
-        />
-      </Screen>
-    );
-  }
   const listHeader =
     transfers.length > 0 ? (
       <Hint>{t('pay.toConfirm.hint')}</Hint>
@@ -88,17 +75,19 @@ export default function ToConfirmScreen() {
       />
     );
   return (
-    <Screen title={t('pay.toConfirm.title')} scrolls={false}>
-      <PagedList
-        list={{ data: data && [...transfers, ...links], error, refetch }}
-        header={data && listHeader}
-        headingOf={payment =>
-          t(isTransfer(payment) ? 'pay.toConfirm.transfers' : 'pay.toConfirm.links')
-        }
-        renderRow={payment => <QueueRow payment={payment} />}
-        empty={null}
-      />
-    </Screen>
+    <AdminOnly title={t('pay.toConfirm.title')}>
+      <Screen title={t('pay.toConfirm.title')} scrolls={false}>
+        <PagedList
+          list={{ data: data && [...transfers, ...links], error, refetch }}
+          header={data && listHeader}
+          headingOf={payment =>
+            t(isTransfer(payment) ? 'pay.toConfirm.transfers' : 'pay.toConfirm.links')
+          }
+          renderRow={payment => <QueueRow payment={payment} />}
+          empty={null}
+        />
+      </Screen>
+    </AdminOnly>
   );
 }
 

@@ -44,7 +44,7 @@ export default function StatementPaymentScreen() {
       footer={paymentRead.data && renderFooter(paymentRead.data)}
     >
       <Loaded read={paymentRead} skeleton={PAYMENT_SKELETON}>
-        {payment => <PaymentDetails isPayer payment={payment} />}
+        {payment => <PaymentDetails payment={payment} />}
       </Loaded>
     </Screen>
   );

@@ -11,9 +11,7 @@ import {
 } from '../../api/statements';
 import { PayView } from '../../components/payments/PayView';
 import { HeroPanel } from '../../components/ui/HeroPanel';
-import { Loaded } from '../../components/ui/Loaded';
 import { Logo } from '../../components/ui/Logo';
-import { Screen } from '../../components/ui/Screen';
 import { TitleBar } from '../../components/ui/TopBar';
 import { useMoney } from '../../i18n/formats';
 import { useNavigator, useParams } from '../../navigation/hooks';
@@ -27,7 +25,7 @@ function BalancePanel({ statement }: { statement: Statement }) {
   const hasOnlyCredit = charges.length === 0 && creditCents > 0;
   return (
     <HeroPanel
-      label={t('pay.statement.owes', { name: statement.memberName })}
+      label={t('pay.statement.owes', { name: statement.memberName ?? t('common.formerMember') })}
       value={formatMoney(sumOf(charges, unpaidCents))}
       detail={
         hasOnlyCredit
@@ -65,22 +63,12 @@ export default function StatementScreen() {
       />
     ),
   };
-  if (!statement.data) {
-    return (
-      <Screen {...screenProps}>
-        <Loaded read={statement} skeleton={{ cards: [112], rows: 3 }}>
-          {() => null}
-        </Loaded>
-      </Screen>
-    );
-  }
   return (
     <PayView
       screenProps={screenProps}
-      overview={statement.data}
-      intro={<BalancePanel statement={statement.data} />}
+      read={statement}
+      intro={statement.data && <BalancePanel statement={statement.data} />}
       isCreatingLink={createLink.isPending}
-      onRefetch={statement.refetch}
       onPayByLink={payByLink}
       onPayByTransfer={chargeIds =>
         navigator.navigate('StatementTransfer', { token, chargeIds: chargeIds.join(',') })
