@@ -8,7 +8,10 @@ import { useServer } from '../support/server';
 import type { Action, ActionContext } from './action';
 import { bookkeepingActions } from './bookkeepingActions';
 import { chargeActions } from './chargeActions';
+import { createGoalActions } from './goalActions';
 import { MoneyModel } from './model';
+import { createReceiptActions } from './receiptActions';
+import { createRoundActions } from './roundActions';
 
 const SEEDS = (process.env.MONEY_MODEL_SEEDS ?? '1,2,3').split(',');
 const STEP_COUNT = 200;
@@ -17,7 +20,13 @@ const START_DATE = '2027-03-01';
 const server = useServer();
 
 /** Called once per seed, so that a factory of actions can keep state for one run. */
-const createActions = (): Action[] => [...chargeActions, ...bookkeepingActions];
+const createActions = (): Action[] => [
+  ...chargeActions,
+  ...bookkeepingActions,
+  ...createReceiptActions(),
+  ...createRoundActions(),
+  ...createGoalActions(),
+];
 
 async function createContext(seed: string): Promise<ActionContext> {
   server.clock.set(`${START_DATE}T11:00:00Z`);

@@ -25,8 +25,10 @@ export function createGoalSeedSteps(): SeedStep[] {
     },
     ...JOB_RUN_DAYS_AGO.map((daysAgo): SeedStep => ({
       daysAgo,
-      run: ({ stack }) => contributionsJob.run(stack.runtime),
+      async run(demo) {
+        await payOpenShares(demo, goalId, daysAgo === JOB_RUN_DAYS_AGO.at(-1) ? ['Jonas'] : []);
+        await contributionsJob.run(demo.stack.runtime);
+      },
     })),
-    { daysAgo: 5, run: demo => payOpenShares(demo, goalId, ['Jonas', 'Milan', 'Gus', 'Arno']) },
   ];
 }

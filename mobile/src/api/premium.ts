@@ -6,8 +6,11 @@ import { useIsOffline } from '../stores/connection';
 import { useTeam } from '../stores/team';
 import { refreshAfterChange } from './cache';
 import { ApiError, callApi } from './client';
+import { useRead } from './reads';
 
 export type BillingAction = 'purchase' | 'restore';
+
+export const usePremiumAvailability = () => useRead(premiumContract.getAvailability, {});
 
 /** For `PremiumBilling` adapters: has the server verify a store purchase and apply it to the team. */
 export const submitPurchase = (teamId: string, purchaseToken: string) =>

@@ -18,6 +18,10 @@ async function verifyPurchase({ purchaseVerifier, logger, clock }: World, purcha
 }
 
 export const premiumHandlers = [
+  handle(premiumContract.getAvailability, ({ world }) =>
+    Promise.resolve({ canVerifyPurchases: world.purchaseVerifier !== undefined }),
+  ),
+
   handle(premiumContract.submitPurchase, ({ world }, { purchaseToken }) =>
     Promise.resolve(
       new AfterCommit(async (inTransaction: InTransaction<MemberScope>) => {

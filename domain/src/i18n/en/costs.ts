@@ -1,7 +1,8 @@
 export const errors = {
   splitMismatch: 'Amounts must add up to the total',
   onlyOwnReceipts: 'You can only split a receipt that you paid yourself.',
-  receiptLocked: 'A share of this receipt is paid or processing. Undo that payment first.',
+  receiptLocked:
+    'A share of this receipt is paid or processing. Reverse or cancel that payment first.',
   receiptVoided: 'This receipt was voided.',
   photoNeedsPremium: 'Receipt photos come with Premium.',
   roundNotOpen: 'This round is no longer open.',

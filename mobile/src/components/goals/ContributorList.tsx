@@ -13,6 +13,13 @@ import { Pill } from '../ui/Pill';
 
 export const getOwedCents = ({ amountCents, paidCents }: Contributor) => amountCents - paidCents;
 
+const STATUS_COLOURS = { paid: 'green', open: 'paper', overdue: 'red' } as const;
+
+function getStatus(contributor: Contributor) {
+  if (getOwedCents(contributor) === 0) return 'paid';
+  return contributor.isOverdue ? 'overdue' : 'open';
+}
+
 function ContributorRow({ contributor }: { contributor: Contributor }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
@@ -20,17 +27,21 @@ function ContributorRow({ contributor }: { contributor: Contributor }) {
   const formatMoney = useMoney();
   const member = team.member(contributor.memberId);
   const owedCents = getOwedCents(contributor);
+  const status = getStatus(contributor);
   return (
     <ListRow
       leading={<Avatar of={member} />}
       title={member.id === team.me.id ? t('common.you', { name: member.label }) : member.label}
       detail={
         owedCents > 0
-          ? t('goals.detail.stillToPay', { amount: formatMoney(owedCents) })
-          : t('goals.detail.upToDate')
+          ? t('charge.partPaid', {
+              paid: formatMoney(contributor.paidCents),
+              amount: formatMoney(contributor.amountCents),
+            })
+          : null
       }
-      badge={contributor.isOverdue && <Pill label={t('charge.states.overdue')} colour="red" />}
-      amount={formatMoney(contributor.paidCents)}
+      badge={<Pill label={t(`charge.states.${status}`)} colour={STATUS_COLOURS[status]} />}
+      amount={formatMoney(owedCents > 0 ? owedCents : contributor.paidCents)}
       onPress={() => navigator.navigate('Ledger', { memberId: member.id })}
     />
   );
@@ -52,7 +63,11 @@ export function ContributorList({ goal, header }: { goal: Goal; header: ReactNod
     <PagedList
       list={{ data: items, error: null, refetch: () => undefined }}
       header={header}
-      headingOf={() => t('goals.detail.contributions')}
+      headingOf={item =>
+        'total' in item
+          ? ''
+          : t(getOwedCents(item) > 0 ? 'costs.shares.unpaid' : 'goals.detail.upToDate')
+      }
       renderRow={item =>
         'total' in item ? (
           <FormerMembersRow total={item.total} />

@@ -2,7 +2,7 @@ import type { EventOption } from '@benchpot/domain/contract/events';
 import type { Receipt } from '@benchpot/domain/contract/receipts';
 import { SPLIT_MODES } from '@benchpot/domain/rules/splits';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveReceipt } from '../../api/receipts';
@@ -53,6 +53,13 @@ export function ReceiptForm({ receipt, defaultValues, onSaved }: Props) {
   });
   const values = form.watch();
   const parts = previewParts(team, values);
+
+  // react-hook-form revalidates only the changed field, but the split's errors depend on several.
+  const { trigger, getFieldState } = form;
+  const splitSnapshot = JSON.stringify([values.totalCents, values.split]);
+  useEffect(() => {
+    if (getFieldState('split').invalid) void trigger('split');
+  }, [splitSnapshot, getFieldState, trigger]);
 
   function selectAttendees(event: EventOption | undefined) {
     if (event) form.setValue('split.memberIds', event.attendeeIds, { shouldDirty: true });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteReceiptPhoto, useReceiptPhotoUri } from '../../api/receipts';
 import { useFailedPhotos } from '../../stores/failedPhotos';
+import { useTeam } from '../../stores/team';
 import { Callout } from '../ui/Callout';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { PhotoPicker } from './PhotoPicker';
@@ -53,13 +54,14 @@ function StoredPhoto({ receiptId, photoId, canRemove }: StoredPhotoProps) {
 /** The receipt's photo or, for someone who may change the receipt, the means to add one. */
 export function ReceiptPhoto({ receipt, canChange }: { receipt: Receipt; canChange: boolean }) {
   const { t } = useTranslation();
+  const { isPremium } = useTeam();
   const { uploadPhoto, pendingFile } = usePhotoUpload();
   const failedPhoto = useFailedPhotos(photos => photos[receipt.id]);
 
   if (receipt.photoId) {
     return <StoredPhoto receiptId={receipt.id} photoId={receipt.photoId} canRemove={canChange} />;
   }
-  if (!canChange || receipt.isVoid) return null;
+  if (!canChange || !isPremium || receipt.isVoid) return null;
   if (pendingFile) return <PhotoRow uri={pendingFile.uri} detail={t('costs.photo.uploading')} />;
   return (
     <>

@@ -72,7 +72,12 @@ export function AddMembersSheet({ round, onClose }: RoundSheetProps) {
     <Sheet
       title={t('costs.rounds.add.action')}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={submitLabel} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={memberIds.length > 0 ? submitLabel : t('costs.rounds.add.action')}
+        />
+      }
     >
       <MemberGridField
         form={form}

@@ -56,14 +56,16 @@ export function RoundShares({ round }: { round: Round }) {
     );
   }
 
+  // "You owe" beside the total of a round with different amounts would misstate the user's debt.
+  const heroMyStatus = round.amountCents === null ? null : round.myStatus;
   const header = (
     <>
       <HeroPanel
         colour="yellow"
         label={round.title}
-        value={formatMoney(round.progress.chargedCents)}
-        detail={terms.withDueDate}
-        trailing={<RoundStatusPill round={round} />}
+        value={formatMoney(round.amountCents ?? round.progress.chargedCents)}
+        detail={terms.basisWithDueDate}
+        trailing={<RoundStatusPill round={{ ...round, myStatus: heroMyStatus }} />}
       >
         <ShareMeter progress={round.progress} hasCaption />
       </HeroPanel>

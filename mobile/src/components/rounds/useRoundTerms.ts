@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDates, useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
 
-/** The round's amount per member, followed by its due date or by its progress. */
+/** One-line descriptions of a round, such as "€15.00 each · due Fri 8 Jan". */
 export function useRoundTerms({ amountCents, dueOn, progress }: RoundSummary) {
   const { t } = useTranslation();
   const { today } = useTeam();
@@ -20,7 +20,9 @@ export function useRoundTerms({ amountCents, dueOn, progress }: RoundSummary) {
       date: dates.day(dueOn, 'withWeekday'),
     });
   const progressText = shareCount > 0 && t('costs.paidCount', { paidCount, shareCount });
+  const basisText = t(amountCents === null ? 'costs.rounds.inTotal' : 'costs.rounds.perMember');
   return {
+    basisWithDueDate: [basisText, dueText].filter(Boolean).join(' · '),
     withDueDate: [amountText, dueText].filter(Boolean).join(' · '),
     withProgress: [amountText, progressText].filter(Boolean).join(' · '),
   };

@@ -44,13 +44,9 @@ export const goals = {
     created: 'Goal set',
   },
   detail: {
-    saved: 'Saved so far',
     next_one: 'Next on {{date}} · the last one',
     next_other: 'Next on {{date}} · {{count}} to go',
-    contributions: 'Paid in per member',
-    noContributions: 'Nobody has been charged for this goal.',
     upToDate: 'Up to date',
-    stillToPay: '{{amount}} still to pay',
     pay: 'Pay what you owe',
   },
   outlook: {

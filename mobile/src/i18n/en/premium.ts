@@ -1,13 +1,12 @@
 export const premium = {
   title: 'Premium',
   free: 'Free plan',
-  active: 'Active',
   activeUntil: 'Active until {{date}}',
   endedOn: 'Premium ended on {{date}}',
-  pitch: 'One goal, no photos',
+  pitch: 'One savings goal at a time',
   reasons: {
-    goals: 'A second active savings goal comes with Premium. What you entered is kept for you.',
-    photos: 'Receipt photos come with Premium. What you entered is kept for you.',
+    goals: 'A second active savings goal comes with Premium. You go straight back afterwards.',
+    photos: 'Receipt photos come with Premium. You go straight back afterwards.',
   },
   included: 'With Premium',
   goalsTitle: 'As many savings goals as you like',
@@ -23,7 +22,7 @@ export const premium = {
   cancelHint: 'A subscription renews by itself until you cancel it in the store.',
   notConnectedTitle: 'Premium cannot be bought here',
   notConnected:
-    'No billing is connected to this app, so your team stays as it is. Whoever runs your Benchpot server can switch Premium on.',
+    'No billing is connected here, so your team stays as it is. Whoever runs your Benchpot server can switch Premium on.',
   adminsOnly: 'Only an admin can get Premium for the team.',
   unapplied: 'The store has a subscription for this team. Use Restore purchase to switch it on.',
   purchase: 'Get Premium',

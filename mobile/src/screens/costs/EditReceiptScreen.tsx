@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useReceipt } from '../../api/receipts';
 import { ReceiptForm } from '../../components/receipts/ReceiptForm';
-import { Callout } from '../../components/ui/Callout';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { LoadedScreen } from '../../components/ui/LoadedScreen';
-import { Screen } from '../../components/ui/Screen';
 import { useGoBack, useParams } from '../../navigation/hooks';
 
 export default function EditReceiptScreen() {
@@ -22,9 +21,7 @@ export default function EditReceiptScreen() {
             onSaved={goBack}
           />
         ) : (
-          <Screen title={t('costs.receipts.edit')}>
-            <Callout message={t('errors.forbidden')} />
-          </Screen>
+          <AdminOnly title={t('costs.receipts.edit')}>{null}</AdminOnly>
         );
       }}
     </LoadedScreen>

@@ -1,7 +1,9 @@
 import type { EventOption } from '@benchpot/domain/contract/events';
+import { may } from '@benchpot/domain/rules/permissions';
 import { useTranslation } from 'react-i18next';
 import { useEventOptions } from '../../api/events';
 import { ReceiptForm } from '../../components/receipts/ReceiptForm';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
@@ -29,6 +31,8 @@ export default function NewReceiptScreen() {
   const { t } = useTranslation();
   const { eventId } = useParams<'NewReceipt'>();
   const events = useEventOptions(eventId);
+  const canAdd = may(useTeam().standing, 'addReceipts');
+  if (!canAdd) return <AdminOnly title={t('costs.receipts.new')}>{null}</AdminOnly>;
   if (!eventId) return <NewReceiptForm />;
   return (
     <LoadedScreen title={t('costs.receipts.new')} read={events}>

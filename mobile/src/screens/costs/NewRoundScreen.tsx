@@ -7,6 +7,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { FormFooter } from '../../components/form/FormFooter';
 import { TextField } from '../../components/form/TextField';
 import { useWriteForm } from '../../components/form/useWriteForm';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { MemberGridField } from '../../components/team/MemberGrid';
 import { Screen } from '../../components/ui/Screen';
 import { showSuccess } from '../../feedback/toasts';
@@ -16,7 +17,7 @@ import { useTeam } from '../../stores/team';
 
 const DEFAULT_DAYS_TO_PAY = 14;
 
-export default function NewRoundScreen() {
+function NewRoundForm() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { members, today } = useTeam();
@@ -33,10 +34,12 @@ export default function NewRoundScreen() {
     },
   });
   const { memberIds, amountCents } = form.watch();
-  const submitLabel = t('costs.rounds.submit', {
-    memberCount: memberIds.length,
-    amount: formatMoney(amountCents || 0),
-  });
+  const submitLabel = amountCents
+    ? t('costs.rounds.submitWithAmount', {
+        memberCount: memberIds.length,
+        amount: formatMoney(amountCents),
+      })
+    : t('costs.rounds.submit');
   return (
     <Screen title={t('costs.rounds.new')} footer={<FormFooter form={form} label={submitLabel} />}>
       <TextField
@@ -56,5 +59,14 @@ export default function NewRoundScreen() {
         members={members}
       />
     </Screen>
+  );
+}
+
+export default function NewRoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('costs.rounds.new')}>
+      <NewRoundForm />
+    </AdminOnly>
   );
 }

@@ -20,6 +20,7 @@ import { RowGroup } from '../../components/ui/ListRow';
 import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { Pill } from '../../components/ui/Pill';
 import { Screen } from '../../components/ui/Screen';
+import { showProblem } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
@@ -75,7 +76,6 @@ function ReceiptHeader({ receipt, canChange }: { receipt: Receipt; canChange: bo
       {receipt.splitMode === 'kitty' && !receipt.isVoid && (
         <Hint>{t('costs.form.kittyCovers')}</Hint>
       )}
-      {canChange && receipt.isLocked && <Hint>{t('costs.receipts.lockedHint')}</Hint>}
     </>
   );
 }
@@ -87,17 +87,25 @@ function ReceiptDetail({ receipt }: { receipt: Receipt }) {
   const [isVoiding, setIsVoiding] = useState(false);
   const canChange = mayChangeReceipt(standing, receipt);
   const myShare = findPayableShare(receipt.shares, me.id);
-  const actions = canChange && !receipt.isVoid && !receipt.isLocked && (
+
+  function runUnlessLocked(action: () => void) {
+    if (receipt.isLocked) showProblem(t('errors.receiptLocked'));
+    else action();
+  }
+
+  const actions = canChange && !receipt.isVoid && (
     <>
       <IconButton
         icon={Pencil}
         label={t('costs.receipts.edit')}
-        onPress={() => navigator.navigate('EditReceipt', { receiptId: receipt.id })}
+        onPress={() =>
+          runUnlessLocked(() => navigator.navigate('EditReceipt', { receiptId: receipt.id }))
+        }
       />
       <IconButton
         icon={Ban}
         label={t('costs.receipts.voiding.action')}
-        onPress={() => setIsVoiding(true)}
+        onPress={() => runUnlessLocked(() => setIsVoiding(true))}
       />
     </>
   );

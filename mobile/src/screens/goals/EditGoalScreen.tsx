@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGoal } from '../../api/goals';
 import { GoalForm } from '../../components/goals/GoalForm';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { showSuccess } from '../../feedback/toasts';
 import { useGoBack, useParams } from '../../navigation/hooks';
@@ -16,8 +17,10 @@ export default function EditGoalScreen() {
   }
 
   return (
-    <LoadedScreen title={t('goals.edit')} read={read} skeleton={{ cards: [68, 68, 68], rows: 0 }}>
-      {goal => <GoalForm goal={goal} onSaved={handleSaved} />}
-    </LoadedScreen>
+    <AdminOnly title={t('goals.edit')}>
+      <LoadedScreen title={t('goals.edit')} read={read} skeleton={{ cards: [68, 68, 68], rows: 0 }}>
+        {goal => <GoalForm goal={goal} onSaved={handleSaved} />}
+      </LoadedScreen>
+    </AdminOnly>
   );
 }

@@ -3,12 +3,13 @@ import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { useGoals } from '../../api/goals';
 import { GoalForm } from '../../components/goals/GoalForm';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Callout } from '../../components/ui/Callout';
 import { showSuccess } from '../../feedback/toasts';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
-export default function NewGoalScreen() {
+function NewGoalForm() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { isPremium } = useTeam();
@@ -31,5 +32,14 @@ export default function NewGoalScreen() {
         navigator.replace('Goal', { goalId });
       }}
     />
+  );
+}
+
+export default function NewGoalScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('goals.new')}>
+      <NewGoalForm />
+    </AdminOnly>
   );
 }

@@ -4,17 +4,19 @@ import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { useHasUnappliedPurchase } from '../../api/premium';
+import { useHasUnappliedPurchase, usePremiumAvailability } from '../../api/premium';
 import { BillingButtons } from '../../components/premium/BillingButtons';
 import { Callout, Hint } from '../../components/ui/Callout';
 import { HeroPanel } from '../../components/ui/HeroPanel';
 import { IconTile } from '../../components/ui/Icon';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
+import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { useDates } from '../../i18n/formats';
 import { useGoBack, useParams } from '../../navigation/hooks';
 import { platform } from '../../platform';
+import type { PremiumBilling } from '../../platform/premiumBilling';
 import { useTeam } from '../../stores/team';
 
 const FEATURES = [
@@ -41,13 +43,17 @@ function PremiumStatus() {
   );
 }
 
-export default function PremiumScreen() {
+interface Props {
+  /** Undefined unless both the app and the server have a billing adapter. */
+  billing: PremiumBilling | undefined;
+  hasUnappliedPurchase: boolean;
+}
+
+function PremiumOffer({ billing, hasUnappliedPurchase }: Props) {
   const { t } = useTranslation();
   const { isAdmin, isPremium } = useTeam();
   const goBack = useGoBack();
   const params = useParams<'Premium'>();
-  const hasUnappliedPurchase = useHasUnappliedPurchase();
-  const { billing } = platform();
   const requestedFeature = FEATURES.find(({ name }) => name === params.feature)?.name;
 
   return (
@@ -68,7 +74,7 @@ export default function PremiumScreen() {
               message={t(`premium.reasons.${requestedFeature}`)}
             />
           )}
-          {hasUnappliedPurchase && <Callout message={t('premium.unapplied')} />}
+          {billing && hasUnappliedPurchase && <Callout message={t('premium.unapplied')} />}
           {!isAdmin && <Callout message={t('premium.adminsOnly')} />}
           {isAdmin && !billing && (
             <Callout title={t('premium.notConnectedTitle')} message={t('premium.notConnected')} />
@@ -101,5 +107,25 @@ export default function PremiumScreen() {
       )}
       <Hint>{t('premium.lapseHint')}</Hint>
     </Screen>
+  );
+}
+
+export default function PremiumScreen() {
+  const { t } = useTranslation();
+  const availability = usePremiumAvailability();
+  const hasUnappliedPurchase = useHasUnappliedPurchase();
+  return (
+    <LoadedScreen
+      title={t('premium.title')}
+      read={availability}
+      skeleton={{ cards: [112], rows: 3 }}
+    >
+      {({ canVerifyPurchases }) => (
+        <PremiumOffer
+          billing={canVerifyPurchases ? platform().billing : undefined}
+          hasUnappliedPurchase={hasUnappliedPurchase}
+        />
+      )}
+    </LoadedScreen>
   );
 }
