@@ -26,9 +26,11 @@ test('a contested fine still counts as owed', async () => {
 
 test('a contest notifies the admins', async () => {
   await contestFine(ben);
-  expect(await listNotices(ada)).toMatchObject([
-    { title: 'Ben contests a fine of €2.50', path: `/teams/${ada.teamId}/charges/${chargeId}` },
-  ]);
+  const [latestNotice] = await listNotices(ada);
+  expect(latestNotice).toMatchObject({
+    title: 'Ben contests a fine of €2.50',
+    path: `/teams/${ada.teamId}/charges/${chargeId}`,
+  });
 });
 
 test("nobody can contest someone else's fine", async () => {

@@ -15,7 +15,7 @@ export const teamMail = {
     rounds: 'Stop messages about payment rounds',
     reminders: 'Stop payment reminders',
     duties: 'Stop messages about duties',
-    otherMail: 'Stop e-mails about running the team',
+    otherMail: 'Stop e-mails about transfers, contests and team changes',
   },
   page: {
     unsubscribe: 'Unsubscribe',

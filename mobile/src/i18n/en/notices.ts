@@ -32,7 +32,7 @@ export const notices = {
       'Confirm {{email}} to get reminders and changes of plan by e-mail when no device has notifications on.',
     openAccount: 'Go to my account',
     otherMailOff:
-      'You unsubscribed from e-mails about running this team, such as transfers to confirm.',
+      'You unsubscribed from e-mails about transfers, contested fines and changes to the team.',
     resubscribe: 'Subscribe again',
   },
   categories: {
