@@ -86,7 +86,11 @@ const eventSummary = z.object({
 });
 export type EventSummary = z.infer<typeof eventSummary>;
 
-const listedEvent = eventSummary.extend({ myDuties: z.array(z.string()) });
+const listedEvent = eventSummary.extend({
+  myDuties: z.array(z.string()),
+  /** The members who were present or late, or null without a roll call. */
+  attendedCount: z.int().nullable(),
+});
 export type ListedEvent = z.infer<typeof listedEvent>;
 
 const eventList = listOf(listedEvent).extend({

@@ -35,6 +35,9 @@ const selectAttendeeIds = (scope: MemberScope) => sql<string[]>`array(
     where event_id = events.id and answer = 'yes' and not events.has_roll_call
   except ${selectRemovedMemberIds(scope)})`;
 
+const ATTENDED_COUNT = sql<number | null>`case when has_roll_call then (
+  select count(*) from roll_call_entries where event_id = events.id and presence <> 'absent') end`;
+
 const toEventState = ({ team, now }: MemberScope, event: EventRow) => ({
   schedule: getSchedule(team.timeZone, event),
   isCancelled: event.cancelledAt !== null,
@@ -54,7 +57,11 @@ export async function listEvents(scope: MemberScope, input: Partial<DayRange>) {
     .where('cancelledAt', 'is', null)
     .limit(1);
   const rows = await selectEventsWithAnswer(scope, scope.actor.id)
-    .select(eb => [countAnswers(scope).as('counts'), eb('id', '=', nextEventId).as('isNext')])
+    .select(eb => [
+      countAnswers(scope).as('counts'),
+      ATTENDED_COUNT.as('attendedCount'),
+      eb('id', '=', nextEventId).as('isNext'),
+    ])
     .where(eb =>
       eb.or([eb('startsOn', '<=', to).and('endsOn', '>=', from), eb('id', '=', nextEventId)]),
     )

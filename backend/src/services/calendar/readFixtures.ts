@@ -84,5 +84,9 @@ export async function readFixtures(bytes: Buffer, options: ReadOptions) {
     .sort((a, b) => a.startMs - b.startMs)
     .map(occurrence => toFixture(occurrence, options));
   const tooLongCount = result.occurrences.length - fixtures.length;
-  return { fixtures, unreadableCount: result.undatedCount + tooLongCount };
+  const fixturesByKey = new Map(fixtures.map(fixture => [fixture.importKey, fixture]));
+  return {
+    fixtures: [...fixturesByKey.values()],
+    unreadableCount: result.undatedCount + tooLongCount,
+  };
 }

@@ -6,8 +6,8 @@ import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
-import { IconTile } from '../ui/Icon';
-import { ListRow, RowGroup } from '../ui/ListRow';
+import { RowGroup } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Section } from '../ui/Section';
 
 const MEMBER_LINKS = [
@@ -30,13 +30,12 @@ export function CalendarLinks() {
     <Section title={t('calendar.linksTitle')}>
       <RowGroup>
         {(isAdmin ? ADMIN_LINKS : MEMBER_LINKS).map(({ route, ...tile }) => (
-          <ListRow
+          <MenuRow
             key={route}
             title={t(`calendar.links.${route}.title`)}
             detail={t(`calendar.links.${route}.detail`)}
-            leading={<IconTile {...tile} />}
+            {...tile}
             onPress={() => navigator.navigate(route)}
-            chevron
           />
         ))}
       </RowGroup>

@@ -9,8 +9,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../navigation/hooks';
 import { IconButton } from '../ui/Button';
-import { IconTile } from '../ui/Icon';
-import { ListRow, RowGroup } from '../ui/ListRow';
+import { RowGroup } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { CancelEventSheet, DeleteEventSheet, RestoreEventSheet } from './EventStatusSheets';
 
@@ -42,21 +42,21 @@ export function EventActions({ event }: { event: EventDetail }) {
       {openSheet === 'menu' && (
         <Sheet title={t('calendar.event.menu')} onClose={closeSheet}>
           <RowGroup>
-            <ListRow
+            <MenuRow
               title={t('calendar.form.duplicateTitle')}
               detail={t('calendar.event.duplicateDetail')}
-              leading={<IconTile icon={Copy} />}
+              icon={Copy}
               onPress={() => {
                 closeSheet();
                 navigator.navigate('DuplicateEvent', params);
               }}
             />
             {([event.isCancelled ? 'restore' : 'cancel', 'delete'] as const).map(action => (
-              <ListRow
+              <MenuRow
                 key={action}
                 title={t(`calendar.${action}.title`)}
                 detail={t(`calendar.${action}.detail`)}
-                leading={<IconTile {...STATUS_TILES[action]} />}
+                {...STATUS_TILES[action]}
                 onPress={() => setOpenSheet(action)}
               />
             ))}

@@ -36,13 +36,20 @@ function EventDetailLine({ event, isFeatured }: Props) {
   const { t } = useTranslation();
   const { formatTimes } = useScheduleFormat();
   const { meetTime } = event.schedule;
-  const hasTurnout = !isFeatured && !event.isCancelled && event.counts.yes > 0;
+
+  function formatTurnout() {
+    const { attendedCount, counts, hasEnded } = event;
+    if (attendedCount !== null) return t('calendar.came', { count: attendedCount });
+    return (
+      counts.yes > 0 && t(hasEnded ? 'calendar.saidYes' : 'calendar.going', { count: counts.yes })
+    );
+  }
+
   const parts = [
     formatTimes(event.schedule),
     isFeatured && meetTime && t('calendar.meetAt', { time: meetTime }),
     event.location,
-    hasTurnout &&
-      t(event.hasEnded ? 'calendar.saidYes' : 'calendar.going', { count: event.counts.yes }),
+    !isFeatured && !event.isCancelled && formatTurnout(),
   ];
   return (
     <Text variant="detail" numberOfLines={3}>

@@ -13,6 +13,8 @@ export const calendar = {
   going_other: '{{count}} going',
   saidYes_one: '{{count}} said yes',
   saidYes_other: '{{count}} said yes',
+  came_one: '{{count}} came',
+  came_other: '{{count}} came',
   shortBy: '{{count}} short',
   myDuty: 'You: {{name}}',
   nextUp: 'Next up',

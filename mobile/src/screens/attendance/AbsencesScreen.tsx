@@ -3,23 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { useCreateAbsence } from '../../api/attendance';
 import { AbsenceList } from '../../components/attendance/AbsenceList';
 import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/FieldRow';
 import { FormFooter } from '../../components/form/FormFooter';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useWriteForm } from '../../components/form/useWriteForm';
 import { Screen } from '../../components/ui/Screen';
-import { Inline, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { showSuccess } from '../../feedback/toasts';
 import { useGoBack } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
-import { useIsCramped } from '../../theme/layout';
 
 export default function AbsencesScreen() {
   const { t } = useTranslation();
   const { today, isAdmin, members, myMemberId } = useTeam();
   const goBack = useGoBack();
-  const isCramped = useIsCramped();
   const form = useWriteForm(useCreateAbsence(), {
     defaultValues: { memberId: myMemberId, from: today, to: addDays(today, 7), reason: '' },
     onSaved({ eventCount }) {
@@ -29,7 +27,6 @@ export default function AbsencesScreen() {
       goBack();
     },
   });
-  const FieldPair = isCramped ? Stack : Inline;
   return (
     <Screen
       title={t('calendar.links.Absences.title')}
@@ -47,21 +44,15 @@ export default function AbsencesScreen() {
           }))}
         />
       )}
-      <FieldPair align="stretch" gap={isCramped ? 16 : 8}>
-        <DateField
-          form={form}
-          name="from"
-          label={t('attendance.absences.from')}
-          grow={!isCramped}
-        />
+      <FieldRow>
+        <DateField form={form} name="from" label={t('attendance.absences.from')} />
         <DateField
           form={form}
           name="to"
           label={t('attendance.absences.to')}
           min={form.watch('from') || today}
-          grow={!isCramped}
         />
-      </FieldPair>
+      </FieldRow>
       <TextField
         form={form}
         name="reason"

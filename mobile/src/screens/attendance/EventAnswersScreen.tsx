@@ -5,7 +5,7 @@ import { useSaveAnswer } from '../../api/attendance';
 import { ParticipantList } from '../../components/attendance/ParticipantList';
 import { ReasonSheet } from '../../components/attendance/ReasonSheet';
 import { AnswerBar } from '../../components/calendar/AnswerBar';
-import { EventLoader } from '../../components/calendar/EventLoader';
+import { AdminEventScreen } from '../../components/calendar/AdminEventScreen';
 import { LinkButton } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Screen } from '../../components/ui/Screen';
@@ -58,5 +58,5 @@ function EventAnswers({ event }: { event: EventDetail }) {
 }
 
 export default function EventAnswersScreen() {
-  return <EventLoader>{event => <EventAnswers event={event} />}</EventLoader>;
+  return <AdminEventScreen>{event => <EventAnswers event={event} />}</AdminEventScreen>;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveRollCall } from '../../api/attendance';
 import { ParticipantList } from '../../components/attendance/ParticipantList';
 import { PRESENCE_COLOURS } from '../../components/calendar/appearance';
-import { EventLoader } from '../../components/calendar/EventLoader';
+import { AdminEventScreen } from '../../components/calendar/AdminEventScreen';
 import { FormFooter } from '../../components/form/FormFooter';
 import { useWriteForm } from '../../components/form/useWriteForm';
 import { Callout, Hint } from '../../components/ui/Callout';
@@ -104,5 +104,5 @@ function RollCallForm({ event }: { event: EventDetail }) {
 }
 
 export default function RollCallScreen() {
-  return <EventLoader>{event => <RollCallForm event={event} />}</EventLoader>;
+  return <AdminEventScreen>{event => <RollCallForm event={event} />}</AdminEventScreen>;
 }

@@ -1,6 +1,6 @@
 import { countOccurrences } from '@benchpot/domain/rules/events';
 import { useTranslation } from 'react-i18next';
-import { EventLoader } from '../../components/calendar/EventLoader';
+import { AdminEventScreen } from '../../components/calendar/AdminEventScreen';
 import { CreateEventForm } from '../../components/calendar/form/CreateEventForm';
 import { toFormValues } from '../../components/calendar/form/formValues';
 import { useTeam } from '../../stores/team';
@@ -13,13 +13,13 @@ export default function DuplicateEventScreen() {
   const { t } = useTranslation();
   const { today } = useTeam();
   return (
-    <EventLoader>
+    <AdminEventScreen>
       {event => (
         <CreateEventForm
           title={t('calendar.form.duplicateTitle')}
           initialValues={toFormValues(event, getCopyDayOffset(event.startsOn, today))}
         />
       )}
-    </EventLoader>
+    </AdminEventScreen>
   );
 }

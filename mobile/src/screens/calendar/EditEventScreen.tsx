@@ -2,7 +2,7 @@ import type { EventDetail } from '@benchpot/domain/contract/events';
 import { useTranslation } from 'react-i18next';
 import { useUpdateEvent } from '../../api/events';
 import { AppliesToField, countSelectedEvents } from '../../components/calendar/AppliesToField';
-import { EventLoader } from '../../components/calendar/EventLoader';
+import { AdminEventScreen } from '../../components/calendar/AdminEventScreen';
 import { EventFields } from '../../components/calendar/form/EventFields';
 import { toFormValues } from '../../components/calendar/form/formValues';
 import { FormFooter } from '../../components/form/FormFooter';
@@ -36,5 +36,5 @@ function EditEventForm({ event }: { event: EventDetail }) {
 }
 
 export default function EditEventScreen() {
-  return <EventLoader>{event => <EditEventForm event={event} />}</EventLoader>;
+  return <AdminEventScreen>{event => <EditEventForm event={event} />}</AdminEventScreen>;
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviewFixtures } from '../../api/fixtures';
 import { FixturePreview } from '../../components/calendar/FixturePreview';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { FilePickerPanel } from '../../components/ui/FilePickerPanel';
 import { Screen } from '../../components/ui/Screen';
 
@@ -12,23 +13,28 @@ export default function ImportFixturesScreen() {
   const { t } = useTranslation();
   const previewFixtures = usePreviewFixtures();
   const [upload, setUpload] = useState<{ fileName: string; preview: ImportPreview }>();
-  if (upload)
-    return <FixturePreview {...upload} onChooseAnotherFile={() => setUpload(undefined)} />;
+  const title = t('calendar.links.ImportFixtures.title');
   return (
-    <Screen title={t('calendar.links.ImportFixtures.title')}>
-      <FilePickerPanel
-        icon={CalendarPlus}
-        colour="lime"
-        title={t('calendar.import.title')}
-        message={t('calendar.import.message')}
-        hint={t('calendar.import.limits', {
-          megabytes: MAX_CALENDAR_BYTES / 1e6,
-          max: MAX_FIXTURES,
-        })}
-        onPick={async file =>
-          setUpload({ fileName: file.name, preview: await previewFixtures.run({ file }) })
-        }
-      />
-    </Screen>
+    <AdminOnly title={title}>
+      {upload ? (
+        <FixturePreview {...upload} onChooseAnotherFile={() => setUpload(undefined)} />
+      ) : (
+        <Screen title={title}>
+          <FilePickerPanel
+            icon={CalendarPlus}
+            colour="lime"
+            title={t('calendar.import.title')}
+            message={t('calendar.import.message')}
+            hint={t('calendar.import.limits', {
+              megabytes: MAX_CALENDAR_BYTES / 1e6,
+              max: MAX_FIXTURES,
+            })}
+            onPick={async file =>
+              setUpload({ fileName: file.name, preview: await previewFixtures.run({ file }) })
+            }
+          />
+        </Screen>
+      )}
+    </AdminOnly>
   );
 }

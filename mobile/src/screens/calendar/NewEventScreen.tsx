@@ -3,6 +3,7 @@ import { addDays } from '@benchpot/domain/rules/days';
 import { useTranslation } from 'react-i18next';
 import { CreateEventForm } from '../../components/calendar/form/CreateEventForm';
 import { createBlankValues } from '../../components/calendar/form/formValues';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
@@ -10,7 +11,10 @@ export default function NewEventScreen() {
   const { t } = useTranslation();
   const { today } = useTeam();
   const day = daySchema.safeParse(useParams<'NewEvent'>().day).data ?? addDays(today, 1);
+  const title = t('calendar.form.newTitle');
   return (
-    <CreateEventForm title={t('calendar.form.newTitle')} initialValues={createBlankValues(day)} />
+    <AdminOnly title={title}>
+      <CreateEventForm title={title} initialValues={createBlankValues(day)} />
+    </AdminOnly>
   );
 }

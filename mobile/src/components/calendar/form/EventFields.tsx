@@ -8,20 +8,20 @@ import { useIsCramped } from '../../../theme/layout';
 import { ChoiceField } from '../../form/ChoiceFields';
 import { DateField } from '../../form/DateField';
 import { Field, useField } from '../../form/Field';
+import { FieldRow } from '../../form/FieldRow';
 import { TextField } from '../../form/TextField';
 import type { WriteForm } from '../../form/useWriteForm';
 import { Input } from '../../ui/Input';
-import { Inline, Stack } from '../../ui/Stack';
 import { EVENT_TYPE_COLOURS } from '../appearance';
 import { ScheduleFields } from './ScheduleFields';
 import { WallTimeField } from './WallTimeField';
 
-function PlayersNeededField({ form, grow }: { form: WriteForm<EventInput>; grow: boolean }) {
+function PlayersNeededField({ form }: { form: WriteForm<EventInput> }) {
   const { t } = useTranslation();
   const { value, onChange, error, ref } = useField(form, 'playersNeeded');
   const label = t('calendar.form.playersNeeded');
   return (
-    <Field label={label} error={error} grow={grow}>
+    <Field label={label} error={error}>
       <Input
         ref={ref}
         label={label}
@@ -51,7 +51,6 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
     control: form.control,
     name: ['type', 'startsAt', 'answerBy'],
   });
-  const FieldPair = isCramped ? Stack : Inline;
   const clearAnswerBy = () =>
     form.setValue('answerBy', null, { shouldDirty: true, shouldValidate: true });
   return (
@@ -81,17 +80,16 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
         label={t('calendar.form.location')}
         placeholder={t('calendar.form.locationPlaceholder')}
       />
-      <FieldPair align="stretch" gap={isCramped ? 16 : 8}>
+      <FieldRow>
         <DateField
           form={form}
           name="meetTime"
           mode="time"
           label={t('calendar.form.meetTime')}
           clearable
-          grow={!isCramped}
         />
-        <PlayersNeededField form={form} grow={!isCramped} />
-      </FieldPair>
+        <PlayersNeededField form={form} />
+      </FieldRow>
       <WallTimeField
         form={form}
         name="answerBy"
