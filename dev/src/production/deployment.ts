@@ -1,19 +1,26 @@
 import { REQUEST_ROLE } from '@benchpot/backend/db/policies';
 import { build } from 'esbuild';
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findDatabaseUrl, runSql, withDatabaseName } from '../databases';
-import { findFreePort, ROOT_DIRECTORY, startServerProcess, type ServerProcess } from './serverProcess';
+import {
+  findFreePort,
+  ROOT_DIRECTORY,
+  startServerProcess,
+  type ServerProcess,
+} from './serverProcess';
 import { startStandInHost } from './standInHost';
 
-async function buildAdaptersModule() {
-  const outfile = join(ROOT_DIRECTORY, 'dev/build/adapters.js');
+async function buildAdaptersModule(outputDirectory: string) {
+  const outfile = join(outputDirectory, 'adapters.mjs');
   await build({
     entryPoints: [join(ROOT_DIRECTORY, 'dev/src/production/adapters.ts')],
     outfile,
     bundle: true,
     format: 'esm',
-    packages: 'external',
+    platform: 'node',
   });
   return outfile;
 }
@@ -26,10 +33,16 @@ async function createOwnedDatabase() {
   url.username = name;
   url.password = randomBytes(12).toString('hex');
 
-  await runSql(adminUrl, `create role ${name} login createrole password '${url.password}' role current_user`);
+  await runSql(
+    adminUrl,
+    `create role ${name} login createrole password '${url.password}' role current_user`,
+  );
   await runSql(adminUrl, `create database ${name} owner ${name}`);
   // From PostgreSQL 16, CREATEROLE does not cover a role that another database's owner created.
-  const existingRoles = await runSql(adminUrl, `select from pg_roles where rolname = '${REQUEST_ROLE}'`);
+  const existingRoles = await runSql(
+    adminUrl,
+    `select from pg_roles where rolname = '${REQUEST_ROLE}'`,
+  );
   if (existingRoles.length > 0) await runSql(adminUrl, `grant ${REQUEST_ROLE} to ${name}`);
 
   async function drop() {
@@ -45,13 +58,14 @@ export async function createDeployment() {
   const url = `http://127.0.0.1:${port}`;
   const database = await createOwnedDatabase();
   const standIns = await startStandInHost(url);
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), 'benchpot-'));
   const env = {
     DATABASE_URL: database.url,
     PUBLIC_URL: url,
     PORT: String(port),
     SMTP_URL: standIns.mailbox.smtpUrl,
     MAIL_FROM: 'Benchpot <hello@benchpot.test>',
-    ADAPTERS_MODULE: await buildAdaptersModule(),
+    ADAPTERS_MODULE: await buildAdaptersModule(temporaryDirectory),
     STAND_IN_HOST_URL: standIns.url,
   };
   const servers: ServerProcess[] = [];
@@ -69,6 +83,7 @@ export async function createDeployment() {
       await Promise.all(servers.map(server => server.stop('SIGKILL')));
       await standIns.stop();
       await database.drop();
+      await rm(temporaryDirectory, { recursive: true });
     },
   };
 }

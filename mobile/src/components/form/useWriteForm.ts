@@ -46,6 +46,8 @@ export function useWriteForm<E extends Endpoint>(
   const [failure, setFailure] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
   const saved = useRef({ values: JSON.stringify(defaultValues), at: 0 });
+  // A ref, because a second tap can arrive before the render that disables the button.
+  const isSubmitting = useRef(false);
 
   function reportUnshown(messages: Record<string, string>) {
     const unshown = Object.entries(messages).find(([name]) => !shownFields.has(name));
@@ -86,15 +88,19 @@ export function useWriteForm<E extends Endpoint>(
     }
   }
 
-  const submit = form.handleSubmit(async typed => {
-    if (!hasUnsavedChanges() && Date.now() - saved.current.at < SECOND_TAP_MS) return;
+  const submit = form.handleSubmit(async enteredValues => {
+    const wasJustSaved = !hasUnsavedChanges() && Date.now() - saved.current.at < SECOND_TAP_MS;
+    if (isSubmitting.current || wasJustSaved) return;
+    isSubmitting.current = true;
     try {
-      const values = prepare(typed);
+      const values = prepare(enteredValues);
       const output = await write.run(values);
       saved.current = { values: JSON.stringify(form.getValues()), at: Date.now() };
       await onSaved(output, values);
     } catch (error) {
       showRefusal(error);
+    } finally {
+      isSubmitting.current = false;
     }
   });
 

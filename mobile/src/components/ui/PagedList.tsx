@@ -55,7 +55,9 @@ export function PagedList<Item extends { id: string }>({
   const nextPage = list.error ? (
     <Failed error={list.error} onRetry={list.loadMore ?? list.refetch} />
   ) : (
-    <Skeleton rows={2} />
+    <View aria-hidden>
+      <Skeleton rows={2} />
+    </View>
   );
   return (
     <FlashList
