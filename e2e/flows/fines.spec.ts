@@ -4,12 +4,10 @@ import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import type { Page } from '@playwright/test';
 import { addRule, giveFine, listFines } from '../../backend/test/fines/support';
+import { clickRadio, getCheckbox } from '../support/choices';
 import { clickButton, expectText, fillField, getButton, getDialog } from '../support/locators';
 import { expect, test } from '../support/test';
 
-const getCheckbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const clickRadio = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
 const getFineRows = (page: Page) => page.getByRole('main').getByRole('button', { name: /€/ });
 
 async function getBalances(player: Player) {

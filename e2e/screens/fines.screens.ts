@@ -1,11 +1,8 @@
-import type { Page } from '@playwright/test';
 import { giveFine } from '../../backend/test/fines/support';
+import { clickRadio, getCheckbox } from '../support/choices';
 import { clickButton, expectText, getButton, getVisibleText } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
-
-const clickRadio = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
 
 test('list and filters', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, 'fines');
@@ -29,7 +26,8 @@ test('list and filters', async ({ demo, openApp }) => {
 
 test('give fine', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, 'fines/new');
-  for (const name of ['Ben', 'Emil', 'Jonas']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Ben de Wit', 'Emil Weber', 'Jonas Kramer'])
+    await getCheckbox(page, name).click();
   await clickRadio(page, 'Late · €2.50');
   await captureScreen(page, 'give-fine');
   await page.getByLabel('Date', { exact: true }).scrollIntoViewIfNeeded();

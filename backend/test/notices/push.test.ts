@@ -107,3 +107,11 @@ test('a member removed before delivery gets no push', async () => {
   await ada.call(membersContract.remove, { memberId: ben.memberId });
   expect(await collectPushes(server, deviceToken)).toEqual([]);
 });
+
+test('the stand-in emits a push on demand to the polling app', async () => {
+  const message = { title: 'Test', body: 'On demand', path: '/account' };
+  const form = new URLSearchParams({ deviceToken, ...message });
+  await fetch(`${server.url}/dev/push`, { method: 'POST', body: form });
+  const response = await fetch(`${server.url}/dev/push/${deviceToken}/messages`);
+  expect(await response.json()).toMatchObject([message]);
+});

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { ErrorCode } from '../i18n/en/errors';
 import { MAX_FINE_RULES, MAX_FINE_TIMES, STATISTICS_PERIODS } from '../rules/fines';
 import { teamEndpoint } from './endpoint';
 import {
@@ -14,6 +15,13 @@ import {
   text,
 } from './fields';
 
+// `when` runs the refinement even if another field is invalid, so a form shows every error at once.
+const createFieldIssue = (field: string, code: ErrorCode) => ({
+  ...problem(code),
+  path: [field],
+  when: () => true,
+});
+
 const newFine = z
   .object({
     memberIds,
@@ -27,11 +35,11 @@ const newFine = z
     chargedOn: day.optional(),
     eventId: id.nullish(),
   })
-  .refine(fine => fine.ruleId || fine.reason, { ...problem('fineReasonMissing'), path: ['reason'] })
-  .refine(fine => fine.ruleId || fine.amountCents !== undefined, {
-    ...problem('amountMissing'),
-    path: ['amountCents'],
-  });
+  .refine(fine => fine.ruleId || fine.reason, createFieldIssue('reason', 'fineReasonMissing'))
+  .refine(
+    fine => fine.ruleId || fine.amountCents !== undefined,
+    createFieldIssue('amountCents', 'amountMissing'),
+  );
 
 const ruleFields = z.object({ name: text(80), defaultAmountCents: amountCents });
 

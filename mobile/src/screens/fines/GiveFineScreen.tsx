@@ -9,13 +9,13 @@ import { ReasonField } from '../../components/fines/ReasonField';
 import { AmountField } from '../../components/form/AmountField';
 import { StepperField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/FieldRow';
 import { FormFooter } from '../../components/form/FormFooter';
 import { TextField } from '../../components/form/TextField';
 import { useWriteForm } from '../../components/form/useWriteForm';
 import { MemberGridField } from '../../components/team/MemberGrid';
 import { Empty } from '../../components/ui/Empty';
 import { Screen } from '../../components/ui/Screen';
-import { Inline } from '../../components/ui/Stack';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
 import { useGoBack, useParams } from '../../navigation/hooks';
@@ -60,17 +60,16 @@ function GiveFineForm() {
     <Screen title={t('fines.give')} footer={<FormFooter form={form} label={submitLabel} />}>
       <MemberGridField form={form} name="memberIds" label={t('fines.form.who')} members={members} />
       <ReasonField form={form} />
-      <Inline align="flex-start">
-        <AmountField form={form} name="amountCents" label={t('fines.form.amount')} grow />
+      <FieldRow>
+        <AmountField form={form} name="amountCents" label={t('fines.form.amount')} />
         <StepperField
           form={form}
           name="times"
           label={t('fines.form.times')}
           min={1}
           max={MAX_FINE_TIMES}
-          grow
         />
-      </Inline>
+      </FieldRow>
       <TextField
         form={form}
         name="note"
