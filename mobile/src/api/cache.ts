@@ -1,7 +1,8 @@
-import type { Endpoint } from '@benchpot/domain/contract/endpoint';
+import type { Endpoint, OutputOf } from '@benchpot/domain/contract/endpoint';
+import { teamsContract } from '@benchpot/domain/contract/teams';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import {
   removeOldestQuery,
   type PersistQueryClientProviderProps,
@@ -12,6 +13,8 @@ import { CACHE_KEY, useSession } from '../stores/session';
 const CACHE_VERSION = 1;
 const KEPT_MS = 21 * 24 * 60 * 60 * 1000;
 const OUTSIDE_TEAMS = 'account';
+
+type TeamList = OutputOf<typeof teamsContract.list>;
 
 /** Without an input, it matches every cached reply of that endpoint. */
 export const keyOf = (endpoint: Endpoint, teamId: string | undefined, input?: unknown) => [
@@ -29,16 +32,35 @@ export async function refreshAfterChange(client: QueryClient, teamId: string | u
   await client.invalidateQueries({ predicate });
 }
 
+/** Evicts the unobserved responses of every team that is not in `teamList`. */
+function evictOtherTeams(client: QueryClient, teamList: TeamList) {
+  const keptPrefixes = new Set<unknown>([OUTSIDE_TEAMS, ...teamList.items.map(team => team.id)]);
+  client.removeQueries({
+    predicate: query => !keptPrefixes.has(query.queryKey[0]) && query.getObserversCount() === 0,
+  });
+}
+
+function createQueryClient() {
+  const queryCache = new QueryCache({
+    onSuccess(data, { queryKey: [, path] }) {
+      if (path === teamsContract.list.path) evictOtherTeams(client, data as TeamList);
+    },
+  });
+  const client = new QueryClient({
+    queryCache,
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: 30_000, gcTime: KEPT_MS },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  return client;
+}
+
 /** Each user gets a cache of their own, which is stored only while they are signed in. */
 export function createCache(userId: string | undefined): PersistQueryClientProviderProps {
   const isSignedIn = () => !!userId && useSession.getState().session?.userId === userId;
   return {
-    client: new QueryClient({
-      defaultOptions: {
-        queries: { networkMode: 'always', retry: false, staleTime: 30_000, gcTime: KEPT_MS },
-        mutations: { networkMode: 'always' },
-      },
-    }),
+    client: createQueryClient(),
     persistOptions: {
       buster: `${CACHE_VERSION} ${userId}`,
       maxAge: KEPT_MS,

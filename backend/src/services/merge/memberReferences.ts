@@ -34,7 +34,6 @@ export const MEMBER_REFERENCES: readonly MemberReference[] = [
   { table: 'receipt_parts', column: 'member_id' },
   { table: 'rounds', column: 'created_by' },
   { table: 'goals', column: 'created_by' },
-  { table: 'payer_accounts', column: 'member_id' },
   { table: 'absences', column: 'member_id' },
   { table: 'rsvps', column: 'member_id', uniqueWith: ['event_id'] },
   { table: 'roll_call_entries', column: 'member_id', uniqueWith: ['event_id'] },

@@ -4,6 +4,7 @@ import Car from 'lucide-react-native/icons/car';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatSport } from '../teams/labels';
 import { Avatar } from '../ui/Avatar';
 import { Callout } from '../ui/Callout';
 import { IconTile } from '../ui/Icon';
@@ -33,7 +34,7 @@ export function InvitedTeam({ preview }: { preview: InvitePreview }) {
             {team.name}
           </Text>
           <Text colour="paper" align="center">
-            {t('teams.about', { sport: team.sport, count: team.memberCount })}
+            {t('teams.about', { sport: formatSport(t, team.sport), count: team.memberCount })}
           </Text>
         </Stack>
       </Panel>

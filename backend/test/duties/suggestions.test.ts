@@ -1,0 +1,148 @@
+import type { Player } from '@benchpot/dev/apiClient';
+import { attendanceContract } from '@benchpot/domain/contract/attendance';
+import { dutiesContract, type DutyKey } from '@benchpot/domain/contract/duties';
+import { eventsContract } from '@benchpot/domain/contract/events';
+import { membersContract } from '@benchpot/domain/contract/members';
+import { noticesContract } from '@benchpot/domain/contract/notices';
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { useServer } from '../support/server';
+import {
+  assignDuty,
+  buildMatch,
+  createDutyType,
+  createMatch,
+  getDate,
+  listDuties,
+} from './support';
+
+const server = useServer();
+
+let ada: Player;
+let ben: Player;
+let dutyTypeId: string;
+
+beforeEach(async () => {
+  [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  dutyTypeId = await createDutyType(ada, 'Driving');
+});
+
+describe('the candidates for a duty', () => {
+  const listCandidates = async (occasion: Partial<DutyKey>) =>
+    (await ada.call(dutiesContract.listCandidates, { dutyTypeId, ...occasion })).items;
+
+  test('have their turns counted from 90 days ago onward, planned ones included', async () => {
+    for (const dayOffset of [-91, -90, 200]) {
+      await assignDuty(ada, { dutyTypeId, date: getDate(dayOffset) }, [ada.memberId]);
+    }
+    expect(await listCandidates({ date: getDate(7) })).toMatchObject([
+      { memberId: ben.memberId, turnCount: 0, lastTurnOn: null },
+      { memberId: ada.memberId, turnCount: 2, lastTurnOn: getDate(200) },
+    ]);
+  });
+
+  test('do not have turns of another duty type counted', async () => {
+    const kitWashId = await createDutyType(ada, 'Kit wash');
+    await assignDuty(ada, { dutyTypeId: kitWashId, date: getDate(-7) }, [ada.memberId]);
+    const [first] = await listCandidates({ date: getDate(7) });
+    expect(first).toMatchObject({ memberId: ada.memberId, turnCount: 0 });
+  });
+
+  test('do not have the duty that is being edited counted', async () => {
+    await assignDuty(ada, { dutyTypeId, date: getDate(7) }, [ada.memberId]);
+    const [first] = await listCandidates({ date: getDate(7) });
+    expect(first).toMatchObject({ memberId: ada.memberId, turnCount: 0 });
+  });
+
+  test('end with a member who answered No', async () => {
+    const eventId = await createMatch(ada, 7);
+    await ada.call(attendanceContract.answer, { eventId, answer: 'no' });
+    expect(await listCandidates({ eventId })).toMatchObject([
+      { memberId: ben.memberId, availability: 'free' },
+      { memberId: ada.memberId, availability: 'declined' },
+    ]);
+  });
+
+  test('end with a member who has another duty at the event', async () => {
+    const eventId = await createMatch(ada, 7);
+    const kitWashId = await createDutyType(ada, 'Kit wash');
+    await assignDuty(ada, { dutyTypeId: kitWashId, eventId }, [ada.memberId]);
+    expect(await listCandidates({ eventId })).toMatchObject([
+      { memberId: ben.memberId, availability: 'free' },
+      { memberId: ada.memberId, availability: 'busy' },
+    ]);
+  });
+});
+
+describe('a plan for all coming matches', () => {
+  const createWeeklyMatches = (matchCount: number) =>
+    ada.call(eventsContract.create, {
+      ...buildMatch(7),
+      repeatWeeklyUntil: getDate(7 * matchCount),
+    });
+
+  const previewPlan = async (assigneeCount: number, skippedEventIds: string[] = []) =>
+    (await ada.call(dutiesContract.previewPlan, { dutyTypeId, assigneeCount, skippedEventIds }))
+      .items;
+
+  const applyPlan = (plan: Awaited<ReturnType<typeof previewPlan>>) =>
+    ada.call(dutiesContract.applyPlan, {
+      dutyTypeId,
+      events: plan.map(event => ({ eventId: event.id, memberIds: event.suggestedMemberIds })),
+    });
+
+  test('gives 16 members turns that differ by at most one over 30 matches of 3 drivers', async () => {
+    const names = Array.from({ length: 14 }, (_, index) => `Player ${index}`);
+    await ada.call(membersContract.addMany, { names });
+    await createWeeklyMatches(30);
+    await applyPlan(await previewPlan(3));
+
+    const { items: tally } = await ben.call(dutiesContract.getTally, {});
+    expect(tally).toHaveLength(16);
+    expect(sumOf(tally, entry => entry.turnCount)).toBe(90);
+    expect(new Set(tally.map(entry => entry.turnCount))).toEqual(new Set([5, 6]));
+  });
+
+  test('is not saved by its preview', async () => {
+    await createMatch(ada, 7);
+    expect(await previewPlan(1)).toMatchObject([{ suggestedMemberIds: [ada.memberId] }]);
+    expect(await listDuties(ada)).toEqual([]);
+  });
+
+  test('leaves out past matches, cancelled matches and trainings', async () => {
+    await createMatch(ada, -7);
+    await ada.call(eventsContract.cancel, { eventId: await createMatch(ada, 7) });
+    await ada.call(eventsContract.create, { ...buildMatch(8), type: 'training' });
+    expect(await previewPlan(1)).toEqual([]);
+  });
+
+  test('skips a member who answered No', async () => {
+    await ada.call(attendanceContract.answer, { eventId: await createMatch(ada, 7), answer: 'no' });
+    expect(await previewPlan(2)).toMatchObject([{ suggestedMemberIds: [ben.memberId] }]);
+  });
+
+  test('uses no turn on a skipped match', async () => {
+    const skippedEventId = await createMatch(ada, 7);
+    await createMatch(ada, 14);
+    expect(await previewPlan(1, [skippedEventId])).toMatchObject([
+      { suggestedMemberIds: [] },
+      { suggestedMemberIds: [ada.memberId] },
+    ]);
+  });
+
+  test('adds nothing when it is applied a second time', async () => {
+    await createWeeklyMatches(2);
+    const plan = await previewPlan(1);
+    await applyPlan(plan);
+    expect(await applyPlan(plan)).toEqual({ assignmentCount: 0 });
+  });
+
+  test('sends each member one notice', async () => {
+    await createWeeklyMatches(6);
+    await applyPlan(await previewPlan(1));
+    const inbox = await ben.call(noticesContract.list, {});
+    expect(inbox.items.filter(notice => notice.category === 'duties')).toMatchObject([
+      { title: 'Your turns: Driving', body: expect.stringContaining('3 new turns') },
+    ]);
+  });
+});
