@@ -77,6 +77,9 @@ export function inferAmountSpelling(cells: readonly string[], currency: string):
   if (decimalsOf(currency) === 3) {
     return { decimalMark: markIfThousands === '.' ? ',' : '.', ambiguousAmount: ambiguousCell };
   }
+  const isInconsistent = inferDecimalMark(cells.filter(cell => !isAmbiguousAmount(cell))) !== null;
+  if (isInconsistent) return { decimalMark: null, ambiguousAmount: null };
+
   // A bank that padded its amounts to three decimals would not also write whole numbers.
   const hasWholeNumbers = cells.some(cell => /^\d+$/.test(splitAmount(cell)?.number ?? ''));
   const isCertain = hasWholeNumbers || decimalsOf(currency) === 0;

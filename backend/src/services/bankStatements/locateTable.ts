@@ -1,8 +1,8 @@
 import { invalid } from '../../refusals';
 import { isAmountCell } from '../files/amountCells';
 import { isDateCell } from '../files/dateCells';
-import { listLeadingRows, toKeyword, type TableRow } from '../files/tableRows';
-import { AMOUNT_HEADINGS, CREDIT_HEADINGS, DATE_HEADING } from './vocabulary';
+import { countValues, listLeadingRows, toKeyword, type TableRow } from '../files/tableRows';
+import { AMOUNT_HEADINGS, CREDIT_HEADINGS, DATE_HEADING, DEBIT_HEADINGS } from './vocabulary';
 
 export interface LocatedTable {
   /** Empty when the file has no header row. */
@@ -12,7 +12,10 @@ export interface LocatedTable {
 
 const isValueCell = (cell: string) => isDateCell(cell) || isAmountCell(cell);
 
-const countValues = ({ cells }: TableRow) => cells.filter(Boolean).length;
+const isAmountHeading = (keyword: string) =>
+  [...AMOUNT_HEADINGS, ...CREDIT_HEADINGS, ...DEBIT_HEADINGS].some(pattern =>
+    pattern.test(keyword),
+  );
 
 export const isTransactionRow = ({ cells }: TableRow) =>
   cells.some(isDateCell) && cells.some(cell => isAmountCell(cell) && !isDateCell(cell));
@@ -21,22 +24,26 @@ export function isHeaderRow({ cells }: TableRow) {
   if (cells.some(isValueCell)) return false;
   const keywords = cells.map(toKeyword);
   const dateIndex = keywords.findIndex(keyword => DATE_HEADING.test(keyword));
-  const isAmountHeading = (keyword: string, index: number) =>
-    index !== dateIndex &&
-    [...AMOUNT_HEADINGS, ...CREDIT_HEADINGS].some(pattern => pattern.test(keyword));
-  return dateIndex >= 0 && keywords.some(isAmountHeading);
+  return (
+    dateIndex >= 0 &&
+    keywords.some((keyword, index) => index !== dateIndex && isAmountHeading(keyword))
+  );
+}
+
+/** True when `row` has a date under a date heading and an amount under an amount heading. */
+function fitsHeadings({ cells }: TableRow, headings: readonly string[]) {
+  const keywords = headings.map(toKeyword);
+  return (
+    cells.some((cell, index) => DATE_HEADING.test(keywords[index] ?? '') && isDateCell(cell)) &&
+    cells.some((cell, index) => isAmountHeading(keywords[index] ?? '') && isAmountCell(cell))
+  );
 }
 
 /** A title can read like a header row, so the last one above the first transaction counts. */
 function findHeaderIndex(rows: readonly TableRow[]) {
   let headerIndex = -1;
   for (const [index, row] of rows.entries()) {
-    const headings = rows[headerIndex]?.cells ?? [];
-    const hasDateUnderHeading = headings.some(
-      (heading, column) =>
-        DATE_HEADING.test(toKeyword(heading)) && isDateCell(row.cells[column] ?? ''),
-    );
-    if (hasDateUnderHeading && isTransactionRow(row)) break;
+    if (fitsHeadings(row, rows[headerIndex]?.cells ?? [])) break;
     if (isHeaderRow(row)) headerIndex = index;
   }
   return headerIndex;

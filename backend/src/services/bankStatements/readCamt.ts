@@ -18,6 +18,8 @@ function createXmlParser(stopNodes: string[] = []) {
     parseTagValue: false,
     attributeNamePrefix: '',
     ignoreAttributes: name => name !== 'Ccy',
+    // Also decodes numeric character references such as &#235;.
+    htmlEntities: true,
     jPath: false,
     updateTag() {
       if (++elementCount <= MAX_ELEMENTS_PER_TREE) return true;

@@ -84,11 +84,13 @@ function findDecimalMark(number: string): DecimalMark | undefined {
 
 /** Returns the decimal mark on which all unambiguous cells agree, or null. */
 export function inferDecimalMark(cells: readonly string[]): DecimalMark | null {
-  const marks = new Set(
-    cells.flatMap(cell => findDecimalMark(splitAmount(cell)?.number ?? '') ?? []),
-  );
-  const [mark = null] = marks;
-  return marks.size === 1 ? mark : null;
+  const numbers = [...new Set(cells)].flatMap(cell => splitAmount(cell)?.number ?? []);
+  const evidence = numbers.filter(findDecimalMark);
+  const [mark, otherMark] = new Set(evidence.map(findDecimalMark));
+  if (!mark || otherMark) return null;
+  // "2.000" beside "12.50" stays ambiguous; beside "1250.000" it is two.
+  const hasThreeDecimals = (number: string) => number.at(-4) === mark;
+  return numbers.some(hasThreeDecimals) && !evidence.some(hasThreeDecimals) ? null : mark;
 }
 
 export type ParsedAmountCell = { cents: number } | { error: 'unreadable' | 'ambiguous' };

@@ -1,5 +1,5 @@
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { invalid, Refusal } from '../../refusals';
 import { appendRow, createRowLimitError, createWidthLimitError, type TableRow } from './tableRows';
@@ -59,6 +59,8 @@ function limitSheetSize(sheet: Buffer) {
 }
 
 async function readFirstSheet(archive: Buffer) {
+  // Unpacks nothing, and throws when the directory at the end of the archive is cut off.
+  unzipSync(archive, { filter: () => false });
   const parts = unzipXmlParts(archive);
   if (!parts.has('xl/workbook.xml')) throw invalid('tableFormatUnsupported');
   for (const [name, part] of parts) {

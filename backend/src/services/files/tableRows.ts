@@ -41,6 +41,8 @@ export function appendRow(rows: TableRow[], rowNumber: number, rawCells: readonl
   if (rows.length > MAX_IMPORT_ROWS + MAX_TITLE_ROWS) throw createRowLimitError();
 }
 
+export const countValues = ({ cells }: TableRow) => cells.filter(Boolean).length;
+
 /** The rows that can hold the headings. */
 export const listLeadingRows = (rows: readonly TableRow[]) => rows.slice(0, MAX_TITLE_ROWS);
 

@@ -3,6 +3,7 @@ import { isAmountCell, isMoneyCell } from '../files/amountCells';
 import { isDateCell } from '../files/dateCells';
 import { compilePattern } from '../files/keywordPattern';
 import {
+  countValues,
   findColumnByHeading,
   isMajority,
   listColumns,
@@ -53,8 +54,6 @@ const isValueCell = (cell: string) => isEmailCell(cell) || isAmountCell(cell);
 
 export const isNameCell = (cell: string) =>
   /\p{L}/u.test(cell) && !isValueCell(cell) && !isDateCell(cell);
-
-const countValues = ({ cells }: TableRow) => cells.filter(Boolean).length;
 
 /** Counts the kinds of heading in a row: names, e-mail addresses and amounts. */
 function scoreHeaderRow({ cells }: TableRow) {
