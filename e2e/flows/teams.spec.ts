@@ -50,7 +50,10 @@ test('a plain member sees no admin rows under More', async ({ server, openApp })
   const [, ben] = await server.createTeam(['Ada', 'Ben']);
   const page = await openApp(ben, 'more');
   await expectText(page, 'Duties');
-  await expectNoText(page, /^(Invite|To confirm|Team settings|Import (members|fixtures|bank.*))$/);
+  await expectNoText(
+    page,
+    /^(Invite|To confirm|Team settings|Exports|Import (members|fixtures|bank.*))$/,
+  );
 });
 
 test('an admin deletes a team and restores it from the team list', async ({ server, openApp }) => {

@@ -109,6 +109,12 @@ test('a destination outside the app is refused', async () => {
   });
 });
 
+test("the mail is in the account's language, not in that of the request", async () => {
+  const ada = await server.signUp('Ada');
+  await ada.call(accountContract.update, { language: 'nl' });
+  expect((await receiveLink(ada.email)).html).toContain('<html lang="nl">');
+});
+
 test('a confirmed account keeps its password and sessions', async () => {
   const ada = await server.signUp('Ada');
   await confirmEmail(server, ada);

@@ -4,7 +4,6 @@ import { getAccount } from './profile';
 
 const MEMBER_TABLES = [
   'charges',
-  'payments',
   'creditEntries',
   'rsvps',
   'absences',
@@ -34,6 +33,14 @@ export async function exportData(scope: AccountScope) {
       .where(isAnyOf('memberId', memberIds))
       .execute();
   }
+  // The omitted columns include the team's provider account, which only admins may read.
+  records.payments = await db
+    .selectFrom('payments')
+    .select(['id', 'teamId', 'method', 'status', 'amountCents', 'donatedCents', 'chargeIds'])
+    .select(['paidOn', 'note', 'reason', 'createdAt'])
+    .where(isAnyOf('teamId', teamIds))
+    .where(isAnyOf('memberId', memberIds))
+    .execute();
   records.notices = await db
     .selectFrom('notices')
     .select(['teamId', 'kind', 'params', 'createdAt', 'readAt'])

@@ -1,8 +1,9 @@
 import { SIGN_IN_TOKEN_MINUTES } from '@benchpot/domain/rules/signIn';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccess } from '../../feedback/toasts';
+import { openPath } from '../../navigation/container';
 import { useDestination } from '../../stores/destination';
 import { Callout } from '../ui/Callout';
 import { Screen } from '../ui/Screen';
@@ -19,6 +20,10 @@ interface Props {
 export function CodeScreen({ email, sendMail, footer, children }: Props) {
   const { t } = useTranslation();
   const destination = useDestination(state => state.path);
+  // `email` comes from the URL's query, which a typed or shortened address lacks.
+  useEffect(() => {
+    if (!email) openPath('/');
+  }, [email]);
   return (
     <Screen title={t('auth.code.title')} footer={footer}>
       <Callout

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from '@benchpot/domain/rules/signIn';
+import { MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from '@benchpot/domain/rules/signIn';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../form/Field';
@@ -50,6 +50,7 @@ export function CodeField<Values extends FieldValues>(props: Props<Values>) {
   return (
     <TextField
       label={t('auth.code.label')}
+      placeholder={t('auth.code.placeholder', { length: SIGN_IN_CODE_LENGTH })}
       inputMode="numeric"
       autoComplete="one-time-code"
       onSubmitEditing={props.form.submit}

@@ -61,7 +61,7 @@ export const account = {
   },
   download: {
     action: 'Download my data',
-    detail: 'Your account, charges, payments and answers',
+    detail: 'Charges, payments, answers and more',
     preparing: 'Preparing your file…',
     fileName: 'benchpot-my-data.json',
   },

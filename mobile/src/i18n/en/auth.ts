@@ -24,6 +24,7 @@ export const auth = {
     message:
       'We sent you a link and a code. Open the link, or type the code here. They work for {{minutes}} minutes.',
     label: 'Code',
+    placeholder: '{{length}} digits',
     nothingArrived: 'Nothing there, not even in spam?',
     resend: 'Send it again',
     resent: 'We sent another e-mail',

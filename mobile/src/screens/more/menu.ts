@@ -49,7 +49,7 @@ export const MENU: Record<MenuGroupName, MenuItem[]> = {
     { route: 'ImportStatement', icon: Landmark, isAdminOnly: true },
     { route: 'ImportRoster', icon: FileSpreadsheet, isAdminOnly: true },
     { route: 'ImportFixtures', icon: CalendarPlus, isAdminOnly: true },
-    { route: 'Exports', icon: Download },
+    { route: 'Exports', icon: Download, isAdminOnly: true },
   ],
   settings: [
     { route: 'NotificationSettings', icon: Bell },
