@@ -1,3 +1,4 @@
+import { dutiesContract } from '@benchpot/domain/contract/duties';
 import { clickButton, expectText, getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
@@ -29,6 +30,13 @@ test('assigning', async ({ demo, openApp }) => {
   await clickButton(page, 'Fill all matches');
   await expect(getButton(page, /^Assign \d+ turns$/)).toBeVisible();
   await captureScreen(page, 'duty-plan');
+});
+
+test('the duties of an event', async ({ demo, openApp }) => {
+  const { items } = await demo.admin.call(dutiesContract.list, {});
+  const page = await openApp(demo.admin, `events/${items.find(duty => duty.eventId).eventId}`);
+  await getButton(page, /^Kit wash/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'duties-at-event');
 });
 
 test('duty types', async ({ demo, openApp }) => {

@@ -63,6 +63,12 @@ describe('the candidates for a duty', () => {
     ]);
   });
 
+  test('end with a member who is away on the date', async () => {
+    await ada.call(attendanceContract.createAbsence, { startsOn: getDate(5), endsOn: getDate(9) });
+    const candidates = await listCandidates({ date: getDate(7) });
+    expect(candidates.at(-1)).toMatchObject({ memberId: ada.memberId, availability: 'declined' });
+  });
+
   test('end with a member who has another duty at the event', async () => {
     const eventId = await createMatch(ada, 7);
     const kitWashId = await createDutyType(ada, 'Kit wash');

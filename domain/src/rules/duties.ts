@@ -7,7 +7,6 @@ export const DUTY_ICON_NAMES = [
   'drinks',
   'food',
   'equipment',
-  'cleaning',
   'other',
 ] as const;
 export type DutyIconName = (typeof DUTY_ICON_NAMES)[number];
@@ -27,7 +26,7 @@ export interface DutyMember extends Named, TurnStats {
   memberId: string;
 }
 
-/** In order of preference. `busy`: has another duty there. `declined`: answered No. */
+/** In order of preference. `busy`: has another duty there. `declined`: answered No, or is away. */
 export const AVAILABILITIES = ['free', 'busy', 'declined'] as const;
 export type Availability = (typeof AVAILABILITIES)[number];
 

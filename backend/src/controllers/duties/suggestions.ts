@@ -16,6 +16,15 @@ const listDeclinedRsvps = ({ db, team }: TeamScope, eventIds: readonly string[])
     .where('answer', '=', 'no')
     .execute();
 
+const listAbsences = ({ db, team }: TeamScope, date: string) =>
+  db
+    .selectFrom('absences')
+    .select('memberId')
+    .where('teamId', '=', team.id)
+    .where('startsOn', '<=', date)
+    .where('endsOn', '>=', date)
+    .execute();
+
 const listEventAssignments = ({ db, team }: TeamScope, eventIds: readonly string[]) =>
   db
     .selectFrom('dutyAssignments')
@@ -27,15 +36,17 @@ const listEventAssignments = ({ db, team }: TeamScope, eventIds: readonly string
 
 export const suggestionHandlers = [
   handle(dutiesContract.listCandidates, async (scope, key) => {
-    const { dutyType, event, assignments, otherAssignments } = await findDuty(scope, key);
+    const { dutyType, event, date, assignments, otherAssignments } = await findDuty(scope, key);
     // The duty being edited must not count against the members who have it now.
     const assignmentIds = assignments.map(assignment => assignment.id);
     const members = await listDutyMembers(scope, dutyType.id, assignmentIds);
-    const declinedRsvps = event ? await listDeclinedRsvps(scope, [event.id]) : [];
+    const unavailable = event
+      ? await listDeclinedRsvps(scope, [event.id])
+      : await listAbsences(scope, date);
     return {
       assignedMemberIds: getMemberIds(assignments),
       items: rankCandidates(members, {
-        declinedMemberIds: getMemberIds(declinedRsvps),
+        declinedMemberIds: getMemberIds(unavailable),
         busyMemberIds: getMemberIds(otherAssignments),
       }),
     };

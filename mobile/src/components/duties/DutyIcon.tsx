@@ -6,7 +6,6 @@ import Car from 'lucide-react-native/icons/car';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Flag from 'lucide-react-native/icons/flag';
 import Shirt from 'lucide-react-native/icons/shirt';
-import SprayCan from 'lucide-react-native/icons/spray-can';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import type { Colour } from '../../theme';
 import { IconTile, type Glyph } from '../ui/Icon';
@@ -17,8 +16,7 @@ export const DUTY_ICONS: Record<DutyIconName, { icon: Glyph; colour: Colour }> =
   flag: { icon: Flag, colour: 'orange' },
   drinks: { icon: Beer, colour: 'yellow' },
   food: { icon: Apple, colour: 'red' },
-  equipment: { icon: TrafficCone, colour: 'orange' },
-  cleaning: { icon: SprayCan, colour: 'green' },
+  equipment: { icon: TrafficCone, colour: 'green' },
   other: { icon: ClipboardList, colour: 'purple' },
 };
 

@@ -11,8 +11,8 @@ import { useRemoveMember, useRestoreMember, useSetMemberRole } from '../../api/m
 import { useTeam, type OpenTeam } from '../../stores/team';
 import { Hint } from '../ui/Callout';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { IconTile } from '../ui/Icon';
-import { ListRow, RowGroup } from '../ui/ListRow';
+import { RowGroup } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Section } from '../ui/Section';
 import { BalanceWarning } from './BalanceWarning';
 import { LeaveTeamSheet } from './LeaveTeamSheet';
@@ -84,9 +84,9 @@ export function MembershipActions({ membership }: { membership: Membership }) {
     <Section title={t('members.membership')}>
       <RowGroup>
         {actions.map(action => (
-          <ListRow
+          <MenuRow
             key={action}
-            leading={<IconTile {...ACTION_ICONS[action]} />}
+            {...ACTION_ICONS[action]}
             title={t(`members.${action}.action`)}
             onPress={() => setOpenAction(action)}
           />

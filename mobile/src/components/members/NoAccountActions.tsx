@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../navigation/hooks';
 import type { Teammate } from '../../stores/team';
 import { StatementLinkSheet } from '../payments/StatementLinkSheet';
-import { IconTile } from '../ui/Icon';
-import { ListRow, RowGroup } from '../ui/ListRow';
+import { RowGroup } from '../ui/ListRow';
+import { MenuRow } from '../ui/MenuRow';
 import { Section } from '../ui/Section';
 import { RenameMemberSheet } from './RenameMemberSheet';
 
@@ -23,32 +23,29 @@ export function NoAccountActions({ member }: { member: Teammate }) {
     <Section title={t('members.withoutAccount')}>
       <RowGroup>
         {member.status === 'active' && (
-          <ListRow
-            leading={<IconTile icon={Send} colour="green" />}
+          <MenuRow
+            icon={Send}
+            colour="green"
             title={t('invites.personal.title')}
             detail={t('members.personalInviteDetail')}
-            chevron
             onPress={() => navigator.navigate('Invite', { memberId })}
           />
         )}
-        <ListRow
-          leading={<IconTile icon={FileText} colour="lime" />}
+        <MenuRow
+          icon={FileText}
+          colour="lime"
           title={t('members.statementLink')}
           detail={t('members.statementLinkDetail')}
           onPress={() => setOpenSheet('statementLink')}
         />
-        <ListRow
-          leading={<IconTile icon={Merge} colour="purple" />}
+        <MenuRow
+          icon={Merge}
+          colour="purple"
           title={t('members.merge.action')}
           detail={t('members.merge.actionDetail')}
-          chevron
           onPress={() => navigator.navigate('MergeMember', { memberId })}
         />
-        <ListRow
-          leading={<IconTile icon={Pencil} />}
-          title={t('members.rename')}
-          onPress={() => setOpenSheet('rename')}
-        />
+        <MenuRow icon={Pencil} title={t('members.rename')} onPress={() => setOpenSheet('rename')} />
       </RowGroup>
       {openSheet === 'statementLink' && (
         <StatementLinkSheet memberId={memberId} onClose={closeSheet} />

@@ -6,7 +6,7 @@ import { EventField } from '../../components/calendar/EventField';
 import { AssigneeCountField } from '../../components/duties/AssigneeCountField';
 import { CandidateRow } from '../../components/duties/CandidateRow';
 import { toDutyTypeOption } from '../../components/duties/DutyIcon';
-import { DutyTypesGate, type DutyTypeChoices } from '../../components/duties/DutyTypesGate';
+import { DutyTypesGuard, type DutyTypeChoices } from '../../components/duties/DutyTypesGuard';
 import { useAssigneeSelection } from '../../components/duties/useAssigneeSelection';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateField';
@@ -63,8 +63,6 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
   const { memberIds, isSuggestion } = selection;
   const { data, error, refetch } = selection.candidates;
   const rows = data?.items.map(candidate => ({ ...candidate, id: candidate.memberId }));
-  const submitLabel =
-    memberIds.length > 0 ? t('duties.assignSubmit', { count: memberIds.length }) : t('common.save');
 
   function submitSelection() {
     form.setValue('memberIds', memberIds);
@@ -75,7 +73,16 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
     <Screen
       title={t('duties.assign')}
       scrolls={false}
-      footer={<SubmitButton form={{ ...form, submit: submitSelection }} label={submitLabel} />}
+      footer={
+        memberIds.length > 0 ? (
+          <SubmitButton
+            form={{ ...form, submit: submitSelection }}
+            label={t('duties.assignSubmit', { count: memberIds.length })}
+          />
+        ) : (
+          <Button disabled label={t('duties.pickAssignees')} onPress={submitSelection} />
+        )
+      }
     >
       <PagedList
         list={{ data: eventId || date ? rows : [], error, refetch }}
@@ -125,8 +132,8 @@ export default function AssignDutyScreen() {
   const { t } = useTranslation();
   const { dutyTypeId } = useParams<'AssignDuty'>();
   return (
-    <DutyTypesGate title={t('duties.assign')} initialTypeId={dutyTypeId}>
+    <DutyTypesGuard title={t('duties.assign')} initialTypeId={dutyTypeId}>
       {choices => <AssignDutyForm {...choices} />}
-    </DutyTypesGate>
+    </DutyTypesGuard>
   );
 }

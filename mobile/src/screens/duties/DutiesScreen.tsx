@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
 import { useDutyTypes } from '../../api/duties';
@@ -62,7 +61,6 @@ export default function DutiesScreen() {
             />
             <Button
               grow
-              icon={Plus}
               label={t('duties.assign')}
               onPress={() => navigator.navigate('AssignDuty')}
             />

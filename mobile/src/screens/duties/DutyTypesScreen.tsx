@@ -7,6 +7,7 @@ import { useDutyTypes, useUpdateDutyType } from '../../api/duties';
 import { DutyIcon } from '../../components/duties/DutyIcon';
 import { EditDutyTypeSheet, NewDutyTypeSheet } from '../../components/duties/DutyTypeSheets';
 import { StarterDutyTypes } from '../../components/duties/StarterDutyTypes';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
 import { Empty } from '../../components/ui/Empty';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
@@ -93,7 +94,7 @@ function DutyTypeLists({ dutyTypes }: { dutyTypes: DutyType[] }) {
   );
 }
 
-export default function DutyTypesScreen() {
+function DutyTypesEditor() {
   const { t } = useTranslation();
   const dutyTypes = useDutyTypes();
   const [isAdding, setIsAdding] = useState(false);
@@ -107,5 +108,14 @@ export default function DutyTypesScreen() {
       </Loaded>
       {isAdding && <NewDutyTypeSheet onClose={() => setIsAdding(false)} />}
     </Screen>
+  );
+}
+
+export default function DutyTypesScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('duties.types')}>
+      <DutyTypesEditor />
+    </AdminOnly>
   );
 }

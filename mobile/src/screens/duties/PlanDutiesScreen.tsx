@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApplyDutyPlan, useDutyPlanPreview } from '../../api/duties';
 import { AssigneeCountField } from '../../components/duties/AssigneeCountField';
 import { toDutyTypeOption } from '../../components/duties/DutyIcon';
-import { DutyTypesGate, type DutyTypeChoices } from '../../components/duties/DutyTypesGate';
+import { DutyTypesGuard, type DutyTypeChoices } from '../../components/duties/DutyTypesGuard';
 import { PlannedEventRow } from '../../components/duties/PlannedEventRow';
 import { Field } from '../../components/form/Field';
 import { Button } from '../../components/ui/Button';
@@ -136,8 +136,8 @@ function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
 export default function PlanDutiesScreen() {
   const { t } = useTranslation();
   return (
-    <DutyTypesGate title={t('duties.planTitle')}>
+    <DutyTypesGuard title={t('duties.planTitle')}>
       {choices => <PlanDutiesForm {...choices} />}
-    </DutyTypesGate>
+    </DutyTypesGuard>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateInvite, useInvites } from '../../api/invites';
 import { InviteCard, InviteShareButtons } from '../../components/invites/InviteCard';
 import { InviteRow } from '../../components/invites/InviteRow';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
 import { Hint } from '../../components/ui/Callout';
 import { Empty } from '../../components/ui/Empty';
@@ -15,7 +16,7 @@ import { useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
 /** The team's invite link, or with `memberId` the personal invite of that member. */
-export default function InviteScreen() {
+function InviteOverview() {
   const { t } = useTranslation();
   const { memberId } = useParams<'Invite'>();
   const team = useTeam();
@@ -71,5 +72,14 @@ export default function InviteScreen() {
         <Hint>{t('invites.formerMemberHint')}</Hint>
       )}
     </Screen>
+  );
+}
+
+export default function InviteScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('invites.team.title')}>
+      <InviteOverview />
+    </AdminOnly>
   );
 }

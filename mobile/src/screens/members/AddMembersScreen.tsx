@@ -7,6 +7,7 @@ import { useAddMembers } from '../../api/members';
 import { Field, useField } from '../../components/form/Field';
 import { FormFooter } from '../../components/form/FormFooter';
 import { useWriteForm } from '../../components/form/useWriteForm';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Input } from '../../components/ui/Input';
@@ -17,7 +18,7 @@ import { useTeam } from '../../stores/team';
 
 const VISIBLE_LINE_COUNT = 7;
 
-export default function AddMembersScreen() {
+function AddMembersForm() {
   const { t } = useTranslation();
   const team = useTeam();
   const navigator = useNavigator();
@@ -73,5 +74,14 @@ export default function AddMembersScreen() {
         onPress={() => navigator.navigate('ImportRoster')}
       />
     </Screen>
+  );
+}
+
+export default function AddMembersScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('members.addByName')}>
+      <AddMembersForm />
+    </AdminOnly>
   );
 }

@@ -10,9 +10,9 @@ import { MembershipActions } from '../../components/members/MembershipActions';
 import { NoAccountActions } from '../../components/members/NoAccountActions';
 import { useFiguresFormat } from '../../components/members/useFiguresFormat';
 import { Empty } from '../../components/ui/Empty';
-import { IconTile } from '../../components/ui/Icon';
-import { ListRow, RowGroup } from '../../components/ui/ListRow';
+import { RowGroup } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
+import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
@@ -29,18 +29,18 @@ function MemberDetails({ membership }: { membership: Membership }) {
     <>
       <MemberCard membership={membership} />
       <RowGroup>
-        <ListRow
-          leading={<IconTile icon={Wallet} colour="yellow" />}
+        <MenuRow
+          icon={Wallet}
+          colour="yellow"
           title={formatFigures(membership)}
           detail={t('members.ledger')}
-          chevron
           onPress={() => navigator.navigate('Ledger', { memberId })}
         />
         {member.status === 'active' && mayFine(team.standing, memberId) && (
-          <ListRow
-            leading={<IconTile icon={Gavel} colour="orange" />}
+          <MenuRow
+            icon={Gavel}
+            colour="orange"
             title={t('members.giveFine')}
-            chevron
             onPress={() => navigator.navigate('GiveFine', { memberId })}
           />
         )}

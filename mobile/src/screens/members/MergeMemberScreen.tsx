@@ -5,6 +5,7 @@ import { useMergeMembers, useMergePreview } from '../../api/members';
 import { Field } from '../../components/form/Field';
 import { Select } from '../../components/form/SelectField';
 import { MergeSummary } from '../../components/members/MergeSummary';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -15,7 +16,7 @@ import { useMoney } from '../../i18n/formats';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
-export default function MergeMemberScreen() {
+function MergeMemberForm() {
   const { t } = useTranslation();
   const { memberId } = useParams<'MergeMember'>();
   const team = useTeam();
@@ -85,5 +86,14 @@ export default function MergeMemberScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+export default function MergeMemberScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('members.merge.title')}>
+      <MergeMemberForm />
+    </AdminOnly>
   );
 }

@@ -1,6 +1,7 @@
 import type { DutyType } from '@benchpot/domain/contract/duties';
 import type { ReactNode } from 'react';
 import { useDutyTypes } from '../../api/duties';
+import { AdminOnly } from '../team/AdminOnly';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { NoDutyTypes } from './NoDutyTypes';
@@ -17,18 +18,23 @@ interface Props {
   children: (choices: DutyTypeChoices) => ReactNode;
 }
 
-/** Renders a loading, failed or empty screen until there is a duty type to assign. */
-export function DutyTypesGate({ title, initialTypeId, children }: Props) {
+/** Renders the screen in `children` once the user is an admin with a duty type to assign. */
+export function DutyTypesGuard({ title, initialTypeId, children }: Props) {
   const read = useDutyTypes();
   const allTypes = read.data?.items ?? [];
   const dutyTypes = allTypes.filter(({ id, archived }) => !archived || id === initialTypeId);
   const initialType = dutyTypes.find(({ id }) => id === initialTypeId) ?? dutyTypes[0];
-  if (initialType) return children({ dutyTypes, initialType });
   return (
-    <Screen title={title}>
-      <Loaded read={read} skeleton={{ cards: [48, 48] }}>
-        {() => <NoDutyTypes />}
-      </Loaded>
-    </Screen>
+    <AdminOnly title={title}>
+      {initialType ? (
+        children({ dutyTypes, initialType })
+      ) : (
+        <Screen title={title}>
+          <Loaded read={read} skeleton={{ cards: [48, 48] }}>
+            {() => <NoDutyTypes />}
+          </Loaded>
+        </Screen>
+      )}
+    </AdminOnly>
   );
 }
