@@ -45,7 +45,7 @@ export const costs = {
     submit: 'Start round',
     submitWithAmount: 'Start round · {{memberCount}} × {{amount}}',
     created: 'Round started',
-    remindUnpaid: 'Remind who has not paid',
+    remindUnpaid: 'Send a reminder',
     cancelledMessage: 'This round was cancelled. Everything that was paid has become credit.',
     manage: 'Manage round',
     markPaid: {
@@ -78,7 +78,7 @@ export const costs = {
     close: {
       action: 'Close round',
       detail: 'Move it out of the running rounds',
-      title: 'Close {{title}}?',
+      title: 'Close “{{title}}”?',
       allPaid: 'Everyone has paid. The round brought in {{amount}}.',
       unpaid_one: '{{count}} member still owes {{amount}}. What should happen to that?',
       unpaid_other: '{{count}} members still owe {{amount}}. What should happen to that?',
@@ -92,7 +92,7 @@ export const costs = {
     cancel: {
       action: 'Cancel round',
       detail: 'Give everyone their money back as credit',
-      title: 'Cancel {{title}}?',
+      title: 'Cancel “{{title}}”?',
       message:
         'Every charge in this round is voided, and the {{amount}} that members paid becomes their credit. This cannot be undone.',
       done: 'Round cancelled',
@@ -127,7 +127,7 @@ export const costs = {
     fromPotDetail: 'See the cash book',
     voiding: {
       action: 'Void receipt',
-      title: 'Void {{title}}?',
+      title: 'Void “{{title}}”?',
       message: 'All shares are voided, and {{name}} no longer gets back {{amount}}.',
       messageKitty: 'All shares are voided, and {{amount}} goes back into the pot.',
       done: 'Receipt voided',

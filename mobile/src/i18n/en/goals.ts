@@ -68,13 +68,13 @@ export const goals = {
   deactivate: {
     action: 'Deactivate',
     detail: 'Stop the contributions, keep what is saved',
-    title: 'Deactivate {{name}}?',
+    title: 'Deactivate “{{name}}”?',
     message: 'Nobody is charged until you reactivate it. Open contributions stay owed.',
     done: 'Goal deactivated',
   },
   reactivate: {
     action: 'Reactivate',
-    title: 'Reactivate {{name}}?',
+    title: 'Reactivate “{{name}}”?',
     message: 'Everyone is charged {{amount}} again for each period until the deadline.',
     chargeMissed_one: 'Also charge the missed period',
     chargeMissed_other: 'Also charge the {{count}} missed periods',
@@ -85,7 +85,7 @@ export const goals = {
   cancel: {
     action: 'Cancel goal',
     detail: 'Give everyone their money back as credit',
-    title: 'Cancel {{name}}?',
+    title: 'Cancel “{{name}}”?',
     message:
       'Every contribution is voided, and the {{amount}} that members paid becomes their credit. This cannot be undone.',
     done: 'Goal cancelled',
