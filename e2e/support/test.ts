@@ -24,7 +24,7 @@ type OpenApp = (
 const EXPECTED_NETWORK_ERROR = /^Failed to load resource: (?!.*status of 500)/;
 
 export const test = base.extend<
-  { appUrl: string; openApp: OpenApp },
+  { appUrl: string; consoleErrors: string[]; openApp: OpenApp },
   { server: ScratchServer; demo: Demo }
 >({
   server: [
@@ -48,9 +48,14 @@ export const test = base.extend<
     server.clock.reset();
   },
 
-  openApp: async ({ browser, appUrl }, use) => {
-    const pages: Page[] = [];
+  consoleErrors: async ({}, use) => {
     const consoleErrors: string[] = [];
+    await use(consoleErrors);
+    expect(consoleErrors, 'console errors').toEqual([]);
+  },
+
+  openApp: async ({ browser, appUrl, consoleErrors }, use) => {
+    const pages: Page[] = [];
     await use(async (user, path = '', options = {}) => {
       const origin = user?.url ?? appUrl;
       const context = await browser.newContext({
@@ -70,6 +75,5 @@ export const test = base.extend<
       return page;
     });
     for (const page of pages) await page.context().close();
-    expect(consoleErrors, 'console errors').toEqual([]);
   },
 });

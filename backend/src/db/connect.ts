@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -33,7 +34,7 @@ export function connect(settings: Settings, logger: Logger) {
     logger,
   );
   const ownerDb = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
   return { pool, ownerDb };

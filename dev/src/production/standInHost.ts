@@ -1,6 +1,6 @@
 import { systemClock } from '@benchpot/backend/ports/clock';
 import type { PushMessage } from '@benchpot/domain/contract/notices';
-import express from 'express';
+import express, { type ErrorRequestHandler } from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { startMailbox } from '../standIns/mailbox';
@@ -8,6 +8,11 @@ import { createPaymentsStandIn } from '../standIns/payments';
 import { LINKS_PATH } from '../standIns/paymentsProtocol';
 import { createPushStandIn } from '../standIns/push';
 import { createStoreStandIn } from '../standIns/store';
+
+// Express would also print the error, and undeliverable webhooks are routine in the fault test.
+const sendErrorToCaller: ErrorRequestHandler = (error, _request, response, _next) => {
+  response.status(502).type('text').send(String(error));
+};
 
 /** Hosts the stand-ins as external services, for a production server at `benchpotUrl`. */
 export async function startStandInHost(benchpotUrl: string) {
@@ -35,6 +40,7 @@ export async function startStandInHost(benchpotUrl: string) {
     const { purchaseToken } = request.body as { purchaseToken: string };
     response.json(await store.adapter.verify(purchaseToken));
   });
+  app.use(sendErrorToCaller);
 
   async function stop() {
     httpServer.close().closeAllConnections();

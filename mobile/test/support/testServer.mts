@@ -1,5 +1,8 @@
+import { seedDemo } from '@benchpot/dev/demo/index';
 import { startScratchServer } from '@benchpot/dev/scratchServer';
+import { getPathParams } from '../../../e2e/support/pathParams';
 
 const server = await startScratchServer();
-process.send({ url: server.url });
+const demo = await seedDemo(server);
+process.send({ url: server.url, demoAdmin: demo.admin, pathParams: await getPathParams(demo) });
 process.once('disconnect', () => server.stop());

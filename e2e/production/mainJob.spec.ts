@@ -1,0 +1,92 @@
+import { createTeamWithPlayers, PASSWORD } from '@benchpot/dev/apiClient';
+import type { Page } from '@playwright/test';
+import { giveFine } from '../../backend/test/fines/support';
+import { clickButton, expectText, fillField, getButton } from '../support/locators';
+import { waitForStoredText } from '../support/storedCache';
+import { expect, test } from './support';
+
+async function submitSignUp(page: Page, name: string) {
+  await fillField(page, 'Your name', name);
+  await fillField(page, 'E-mail', `${name}@example.org`);
+  await fillField(page, 'Password', PASSWORD);
+  await clickButton(page, 'Create account');
+}
+
+test('from sign-up to a paid fine', async ({ deployment, openApp }) => {
+  await deployment.startServer();
+  const adminPage = await openApp(null, '/sign-up');
+
+  const teamUrl = await test.step('the treasurer creates a team', async () => {
+    await submitSignUp(adminPage, 'Ada');
+    await clickButton(adminPage, 'Create team');
+    await fillField(adminPage, 'Team name', 'Veterans');
+    await clickButton(adminPage, 'Create team');
+    await expect(getButton(adminPage, 'Veterans, switch team')).toBeVisible();
+    return adminPage.url();
+  });
+
+  await test.step('connects its payment account', async () => {
+    await adminPage.goto(`${teamUrl}/settings/online-payments`);
+    await clickButton(adminPage, 'Connect an account');
+    await fillField(adminPage, 'Account ID', 'acct_veterans');
+    await clickButton(adminPage, 'Send payments to this account');
+    await expectText(adminPage, 'acct_veterans');
+  });
+
+  const memberPage = await test.step('a teammate joins by link', async () => {
+    await adminPage.goto(`${teamUrl}/invite`);
+    await clickButton(adminPage, 'Create invite link');
+    await clickButton(adminPage, 'Copy link');
+    const page = await openApp(null, await adminPage.evaluate(() => navigator.clipboard.readText()));
+    await clickButton(page, 'Create an account to join');
+    await submitSignUp(page, 'Ben');
+    await clickButton(page, 'Join');
+    return page;
+  });
+
+  await test.step('is fined', async () => {
+    await adminPage.goto(`${teamUrl}/fines/new`);
+    await adminPage.getByRole('checkbox', { name: 'Ben' }).click();
+    await fillField(adminPage, 'Reason', 'Late');
+    await fillField(adminPage, 'Amount', '2,50');
+    await clickButton(adminPage, 'Give 1 fine · €2.50');
+  });
+
+  await test.step('and pays by link', async () => {
+    await clickButton(memberPage, 'Pay');
+    await clickButton(memberPage, 'Pay €2.50');
+    await expectText(memberPage, 'Test checkout');
+    await clickButton(memberPage, 'Pay €2.50');
+    await expectText(memberPage, 'Paid');
+  });
+
+  await expect(adminPage.getByRole('main')).toContainText('Collected€2.50');
+  await expect.poll(() => deployment.standIns.mailbox.mailsTo('ben@example.org')).toHaveLength(1);
+});
+
+test('the web app restarts with no network and shows what it has seen', async ({ deployment, openApp }) => {
+  const server = await deployment.startServer();
+  const [ada] = await createTeamWithPlayers(server.url, ['Ada']);
+  await giveFine(ada, ada, { reason: 'Wrong socks' });
+  const page = await openApp(ada, 'fines', { serviceWorkers: 'allow' });
+  await waitForStoredText(page, 'Wrong socks');
+  await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 60_000 }).toBe(true);
+
+  await page.context().setOffline(true);
+  await server.stop();
+  await page.reload();
+
+  await expectText(page, "You're offline");
+  await expectText(page, /Wrong socks/);
+});
+
+test('Chromium finds the web app installable', async ({ deployment, openApp }) => {
+  await deployment.startServer();
+  const page = await openApp(null);
+  const devTools = await page.context().newCDPSession(page);
+  const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+
+  // Playwright's contexts are incognito, where nothing can be installed.
+  expect(installabilityErrors.map(error => error.errorId)).toEqual(['in-incognito']);
+  expect(await devTools.send('Page.getAppManifest')).toMatchObject({ errors: [], manifest: { name: 'Benchpot' } });
+});

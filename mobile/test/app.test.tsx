@@ -1,0 +1,63 @@
+import { createTeamWithPlayers, PASSWORD } from '@benchpot/dev/apiClient';
+import { eventsContract } from '@benchpot/domain/contract/events';
+import { invitesContract } from '@benchpot/domain/contract/invites';
+import { addDays, toDay } from '@benchpot/domain/rules/days';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { listScreenPaths } from '../../e2e/support/screenPaths';
+import { pressControl, renderApp, testServer, typeInto } from './support/renderApp';
+
+const openLink = url => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+const createAdmin = async () => (await createTeamWithPlayers(testServer.url, ['Ada']))[0];
+
+test('from sign-in through a fine, a payment and an answer', async () => {
+  const ada = await createAdmin();
+  const date = addDays(toDay(new Date()), 3);
+  const event = await ada.call(eventsContract.create, { title: 'Derby', type: 'match', startsAt: `${date}T14:00`, endsAt: `${date}T16:00` });
+  await renderApp();
+
+  await typeInto('E-mail', ada.email);
+  await typeInto('Password', PASSWORD);
+  await pressControl('button', 'Sign in');
+  await pressControl('button', /Veterans/);
+
+  await pressControl('tab', 'Fines');
+  await pressControl('button', 'Give fine');
+  await pressControl('checkbox', 'Ada');
+  await typeInto('Reason', 'Late');
+  await typeInto('Amount', '2,50');
+  await pressControl('button', 'Give 1 fine · €2.50');
+
+  await pressControl('tab', 'Kitty');
+  await pressControl('button', 'Pay');
+  await pressControl('button', 'Pay €2.50');
+  await screen.findAllByText('Processing');
+  const [checkoutUrl] = Linking.openURL.mock.lastCall;
+  await fetch(checkoutUrl, { method: 'POST', body: new URLSearchParams({ outcome: 'succeeded' }), redirect: 'manual' });
+  await screen.findAllByText('Paid');
+  await pressControl('button', 'Back to the kitty');
+
+  await pressControl('tab', 'Calendar');
+  await pressControl('radio', /^Yes/);
+  await waitFor(async () => expect(await ada.call(eventsContract.get, { eventId: event.id })).toMatchObject({ counts: { yes: 1 } }));
+});
+
+test('an invite link opens the Join screen from a cold start', async () => {
+  const { url } = await (await createAdmin()).call(invitesContract.create, {});
+  Linking.getInitialURL.mockResolvedValueOnce(url);
+  await renderApp();
+  expect(await screen.findByText('Veterans')).toBeOnTheScreen();
+});
+
+test('every screen opens from a link while the app runs', async () => {
+  await renderApp(testServer.demoAdmin);
+  await screen.findByRole('button', { name: /Veterans/ });
+
+  const failedScreens = [];
+  for (const { name, path } of listScreenPaths(testServer.pathParams)) {
+    await openLink(`benchpot:/${path}`);
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+    if (screen.queryByText(/This screen tripped|Wide of the goal/)) failedScreens.push(name);
+  }
+  expect(failedScreens).toEqual([]);
+});
