@@ -1,13 +1,17 @@
 import { build as buildWithEsbuild } from 'esbuild';
 import { rm } from 'node:fs/promises';
 import { build as buildWithVite, type Plugin } from 'vite';
-import { compression } from 'vite-plugin-compression2';
 import backendPackage from '../backend/package.json' with { type: 'json' };
+import { productionPlugins } from './productionPlugins';
 import { assertNoDevModules } from './assertNoDevModules';
 
 async function buildServer() {
   const { metafile } = await buildWithEsbuild({
-    entryPoints: { server: 'backend/server.ts', grantPremium: 'backend/grantPremium.ts', icsProcess: 'backend/src/services/calendar/icsProcess.js' },
+    entryPoints: {
+      server: 'backend/server.ts',
+      grantPremium: 'backend/grantPremium.ts',
+      icsProcess: 'backend/src/services/calendar/icsProcess.js',
+    },
     outdir: 'dist',
     bundle: true,
     splitting: true,
@@ -32,7 +36,7 @@ await rm('dist', { recursive: true, force: true });
 await buildServer();
 await buildWithVite({
   configFile: 'mobile/web/vite.config.mts',
-  plugins: [devModuleCheck, compression({ algorithms: ['brotliCompress'], include: /^assets\/.*\.(js|css)$/ })],
+  plugins: [devModuleCheck, productionPlugins],
   logLevel: 'warn',
 });
 console.log('Built the server and the web app in dist/.');
