@@ -9,7 +9,9 @@ import type { Action, ActionContext } from './action';
 import { bookkeepingActions } from './bookkeepingActions';
 import { chargeActions } from './chargeActions';
 import { createGoalActions } from './goalActions';
+import { memberActions } from './memberActions';
 import { MoneyModel } from './model';
+import { createPaymentActions } from './paymentActions';
 import { createReceiptActions } from './receiptActions';
 import { createRoundActions } from './roundActions';
 
@@ -26,6 +28,8 @@ const createActions = (): Action[] => [
   ...createReceiptActions(),
   ...createRoundActions(),
   ...createGoalActions(),
+  ...createPaymentActions(),
+  ...memberActions,
 ];
 
 async function createContext(seed: string): Promise<ActionContext> {

@@ -7,6 +7,7 @@ import { DateField } from '../../components/form/DateField';
 import { FormFooter } from '../../components/form/FormFooter';
 import { TextField } from '../../components/form/TextField';
 import { useWriteForm } from '../../components/form/useWriteForm';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Callout } from '../../components/ui/Callout';
 import { Screen } from '../../components/ui/Screen';
 import { showSuccess } from '../../feedback/toasts';
@@ -14,7 +15,7 @@ import { useMoney } from '../../i18n/formats';
 import { useGoBack, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
-export default function NewCashEntryScreen() {
+function CashEntryForm() {
   const { t } = useTranslation();
   const { today } = useTeam();
   const formatMoney = useMoney();
@@ -68,5 +69,14 @@ export default function NewCashEntryScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+export default function NewCashEntryScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('cashBook.title')}>
+      <CashEntryForm />
+    </AdminOnly>
   );
 }

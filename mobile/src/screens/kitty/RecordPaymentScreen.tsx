@@ -13,10 +13,12 @@ import { TextField } from '../../components/form/TextField';
 import { PendingPaymentPrompt } from '../../components/ledger/PendingPaymentPrompt';
 import { useRecordPaymentForm } from '../../components/ledger/useRecordPaymentForm';
 import { METHOD_ICONS } from '../../components/payments/methodIcons';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Avatar } from '../../components/ui/Avatar';
 import { Hint } from '../../components/ui/Callout';
 import { TickRow } from '../../components/ui/Choices';
-import { Loaded, type Read } from '../../components/ui/Loaded';
+import type { Read } from '../../components/ui/Loaded';
+import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
@@ -146,12 +148,12 @@ function RecordPaymentForm({ read, payable }: { read: Read<unknown>; payable: Pa
 export default function RecordPaymentScreen() {
   const { t } = useTranslation();
   const read = usePayableCharges(useParams<'RecordPayment'>().memberId);
-  if (read.data) return <RecordPaymentForm read={read} payable={read.data} />;
+  const title = t('ledger.record.title');
   return (
-    <Screen title={t('ledger.record.title')}>
-      <Loaded read={read} skeleton={{ cards: [36, 68, 68], rows: 3 }}>
-        {() => null}
-      </Loaded>
-    </Screen>
+    <AdminOnly title={title}>
+      <LoadedScreen title={title} read={read} skeleton={{ cards: [36, 68, 68], rows: 3 }}>
+        {payable => <RecordPaymentForm read={read} payable={payable} />}
+      </LoadedScreen>
+    </AdminOnly>
   );
 }
