@@ -70,7 +70,7 @@ export const ledger = {
     amount: 'Amount received',
     method: 'Paid with',
     charges: 'What it pays',
-    paidInFull: '{{date}} · paid in full',
+    paidInFull: '{{date}} · will be paid in full',
     staysOpen: '{{date}} · {{amount}} stays open',
     oldestFirst: 'With nothing ticked, the oldest charges are paid first.',
     nothingOpen: '{{name}} has no open charges, so all of it is credit or a donation.',
