@@ -26,7 +26,7 @@ function PendingPaymentsCallout() {
       message={t('errors.teamHasPendingPayments')}
       action={{
         label: t('teams.delete.showPayments'),
-        onPress: () => navigator.navigate('Payments'),
+        onPress: () => navigator.navigate('ToConfirm'),
       }}
     />
   );
