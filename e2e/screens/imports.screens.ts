@@ -42,7 +42,7 @@ test('statement review', async ({ server, openApp }) => {
   await page.getByRole('radio', { name: 'Set aside (2)' }).click();
   await captureScreen(page, 'import-review-set-aside');
 
-  await page.getByRole('radio', { name: 'Already counted (2)' }).click();
+  await page.getByRole('radio', { name: 'Already in (2)' }).click();
   await captureScreen(page, 'import-review-counted');
   await clickButton(page, /^Referees/);
   await captureScreen(page, 'import-line-duplicate');
@@ -53,7 +53,7 @@ test('statement review', async ({ server, openApp }) => {
   await captureScreen(page, 'import-line-payment');
   await clickButton(page, 'Done');
 
-  await page.getByRole('radio', { name: 'Other lines (1)' }).click();
+  await page.getByRole('radio', { name: 'Other (1)' }).click();
   await clickButton(page, /^Sportshop/);
   await captureScreen(page, 'import-line-cash-book');
   await clickButton(page, 'Done');

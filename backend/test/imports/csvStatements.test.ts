@@ -62,6 +62,11 @@ const KNOWN_LAYOUTS = {
     '2024-03-15;Shop;-48,20',
     'Total;;1201,80',
   ],
+  'tabs inside comma-separated cells': [
+    'Number,Date,Amount,Type,Memo',
+    ',2024-03-04,1250.00,FT,ZOE\tKIT',
+    ',2024-03-15,-48.20,POS,SHOP\tCARD',
+  ],
   'spaces before quoted cells': [
     'Date, Name, Amount',
     '2024-03-04, "Roux, Zoë", 1250',
@@ -101,6 +106,20 @@ test.each(Object.entries(UNKNOWN_LAYOUTS))('guesses and warns for %s', async (_n
   expect(await parseStatement(createCsv(...lines))).toMatchObject({
     transactions: EXPECTED,
     warning: { code: 'statementColumnsUncertain' },
+  });
+});
+
+test('reads a statement of incoming money only', async () => {
+  const statement = await parseStatement(
+    createCsv(
+      'Buchungstag;Buchungstext;Betrag',
+      '04.03.2024;Gutschrift;5,00',
+      '05.03.2024;Dauerauftrag;7,00',
+    ),
+  );
+  expect(statement).toMatchObject({
+    transactions: [{ amountCents: 500 }, { amountCents: 700 }],
+    warning: undefined,
   });
 });
 
@@ -162,6 +181,21 @@ test.each([
   expect(statement).toMatchObject({
     transactions: [{ amountCents: 700 }],
     excludedLines: [{ reason }],
+  });
+});
+
+test('excludes the lines of a second table with other headings', async () => {
+  const statement = await parseStatement(
+    createCsv(
+      'Date,Name,Amount',
+      '2024-03-04,Zoë,7.00',
+      'Date,Amount,Card',
+      '2024-03-05,9.00,4411',
+    ),
+  );
+  expect(statement).toMatchObject({
+    transactions: [{ amountCents: 700 }],
+    excludedLines: [{ reason: 'otherTable' }],
   });
 });
 

@@ -22,12 +22,13 @@ export function createWorkbook(sheetData: string) {
   return Buffer.from(zipSync(Object.fromEntries(entries), { level: 1 }));
 }
 
-type XlsxCell = string | number | { dateSerial: number };
+type XlsxCell = string | number | { dateSerial: number } | { error: string };
 
 function formatCell(value: XlsxCell, address: string) {
   if (typeof value === 'string')
     return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
   if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
+  if ('error' in value) return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
   return `<c r="${address}" s="1"><v>${value.dateSerial}</v></c>`;
 }
 

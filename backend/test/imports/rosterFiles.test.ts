@@ -47,6 +47,16 @@ test('reads an .xlsx roster', async () => {
   expect((await readRoster(workbook, 'EUR')).validRows).toMatchObject(EXPECTED);
 });
 
+test('a formula error in an .xlsx roster is not read as zero', async () => {
+  const workbook = createXlsx([
+    ['Name', 'Owes'],
+    ['Ben Roux', { error: '#REF!' }],
+  ]);
+  expect((await readRoster(workbook, 'EUR')).invalidRows).toMatchObject([
+    { problem: { params: { value: '#REF!' } } },
+  ]);
+});
+
 test('a bare list of names keeps its first name', async () => {
   const { validRows } = await parseRoster('Ismail Owen', 'Ben Roux');
   expect(validRows.map(row => row.name)).toEqual(['Ismail Owen', 'Ben Roux']);

@@ -87,6 +87,7 @@ function buildSections(sources: Sources): ReportTable[][] {
     colour: 'purple',
     rows: listRankingRows(sources),
     emptyText: translate('documents.report.noFines'),
+    hasBars: true,
     totalLabel,
   };
   const credits: ReportTable = {
@@ -98,8 +99,8 @@ function buildSections(sources: Sources): ReportTable[][] {
   return [
     [buildKindTable(sources, 'income'), buildKindTable(sources, 'spending')],
     [buildLargestTable(sources, 'largestIncome'), buildLargestTable(sources, 'largestSpending')],
-    [debts, ranking],
-    [credits],
+    [debts, credits],
+    [ranking],
   ];
 }
 

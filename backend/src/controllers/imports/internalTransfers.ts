@@ -9,7 +9,7 @@ const PROVIDER_PAYOUT = compilePattern(String.raw`
 
 const CASH_DEPOSIT = compilePattern(String.raw`
   \b(cash|atm|contante?n?|kasgeld|bargeld|barkasse|especes|efectivo|contanti|lodgement)\b
-  \b(af|kas)?storting geldmaat sealbag \b(bar|bargeld|sb.)?einzahlung kontant
+  \b(af|kas)?storting(?!.van) geldmaat sealbag \b(bar|bargeld|sb.)?einzahlung kontant
   (branch|counter).(deposit|credit) wplatomat wplata.gotowk vklad.hotovosti`);
 
 const CASH_WITHDRAWAL = compilePattern(String.raw`

@@ -1,7 +1,7 @@
 import { isCurrency } from '@benchpot/domain/rules/currencies';
 import { COLUMN_ROLES, type ColumnRole } from '@benchpot/domain/rules/imports';
 import { invalid } from '../../refusals';
-import { isAmountCell, isMoneyCell, isNegativeCell, parseCurrencyMark } from '../files/amountCells';
+import { isAmountCell, isMoneyCell, isNegativeCell } from '../files/amountCells';
 import { isDateCell, isSerialDate } from '../files/dateCells';
 import { findColumnByHeading, isMajority, toKeyword, type TableColumn } from '../files/tableRows';
 import { findAmountsByHeading, guessAmountsByContent } from './detectAmountColumns';
@@ -47,7 +47,9 @@ function findDirectionColumn(columns: readonly TableColumn[], hasSignedAmounts: 
   );
   const namedColumn = findColumnByHeading(candidates, [vocabulary.DIRECTION_HEADING]);
   if (namedColumn || hasSignedAmounts) return namedColumn;
-  return candidates.find(({ values }) => values.every(parseDirection)) ?? candidates[0];
+  return candidates.find(
+    ({ keyword, values }) => !vocabulary.TEXT_HEADING.test(keyword) && values.every(parseDirection),
+  );
 }
 
 /** Of several currency columns, the one right after the amount belongs to it. */
@@ -55,7 +57,7 @@ function findCurrencyColumn(columns: readonly TableColumn[], amountIndex: number
   const getDistance = ({ index }: TableColumn) => Math.abs(index - amountIndex - 0.5);
   return columns
     .filter(({ keyword }) => !vocabulary.FOREIGN_CURRENCY_HEADING.test(keyword))
-    .filter(({ cells }) => isMajority(cells, cell => parseCurrencyMark(cell) === cell))
+    .filter(({ cells }) => isMajority(cells, cell => isCurrency(cell) || /^\p{Sc}$/u.test(cell)))
     .sort((a, b) => getDistance(a) - getDistance(b))[0];
 }
 
@@ -88,18 +90,18 @@ function findAccountColumn(columns: readonly TableColumn[], nameColumn: TableCol
   candidates.sort(
     (a, b) => Number(b.keyword.includes('iban')) - Number(a.keyword.includes('iban')),
   );
-  // The team's own account is the same on every row, whoever the other party is.
+  const namedColumn = findColumnByHeading(candidates, [
+    vocabulary.COUNTERPARTY_HEADING,
+    ...vocabulary.PAYER_ACCOUNT_HEADINGS,
+  ]);
+  if (namedColumn) return namedColumn;
+
+  // The team's own account is the same on every row, whoever the other party is. Under a heading,
+  // an account without a name beside it is one of the team's own too.
   const hasOneParty = nameColumn && countDistinct(nameColumn.values) === 1;
-  return (
-    findColumnByHeading(candidates, [
-      vocabulary.COUNTERPARTY_HEADING,
-      ...vocabulary.PAYER_ACCOUNT_HEADINGS,
-    ]) ??
-    candidates.find(({ values }) => countDistinct(values) > 1) ??
-    candidates.find(
-      ({ keyword, cells }) => countDistinct(cells) > 1 || (hasOneParty && keyword === 'iban'),
-    )
-  );
+  return candidates
+    .filter(({ heading }) => nameColumn || !heading)
+    .find(({ keyword, cells }) => countDistinct(cells) > 1 || (hasOneParty && keyword === 'iban'));
 }
 
 function findTextColumns(columns: readonly TableColumn[]) {
@@ -112,9 +114,10 @@ function findTextColumns(columns: readonly TableColumn[]) {
   return columns.filter(({ values }) => isMajority(values, isFreeText));
 }
 
-/** True for a column of two alternating words, which may be a direction in an unknown language. */
+/** True for a column with a word for outgoing money, or with two words in an unknown language. */
 const isPossibleDirection = ({ cells }: TableColumn) =>
-  cells.length > 2 && countDistinct(cells) === 2 && cells.every(cell => /^\p{L}+$/u.test(cell));
+  cells.some(cell => cell.length > 1 && parseDirection(cell) === -1) ||
+  (cells.length > 2 && countDistinct(cells) === 2 && cells.every(cell => /^\p{L}+$/u.test(cell)));
 
 /** Assigns a role to each column, by its heading where that is known and else by its contents. */
 export function detectColumnRoles(columns: readonly TableColumn[], currency: string) {

@@ -20,8 +20,9 @@ const isAmountHeading = (keyword: string) =>
 export const isTransactionRow = ({ cells }: TableRow) =>
   cells.some(isDateCell) && cells.some(cell => isAmountCell(cell) && !isDateCell(cell));
 
-export function isHeaderRow({ cells }: TableRow) {
-  if (cells.some(isValueCell)) return false;
+/** True for a header row, unless it repeats `headings`. */
+export function isOtherHeaderRow({ cells }: TableRow, headings: readonly string[]) {
+  if (cells.some(isValueCell) || cells.join() === headings.join()) return false;
   const keywords = cells.map(toKeyword);
   const dateIndex = keywords.findIndex(keyword => DATE_HEADING.test(keyword));
   return (
@@ -43,8 +44,9 @@ function fitsHeadings({ cells }: TableRow, headings: readonly string[]) {
 function findHeaderIndex(rows: readonly TableRow[]) {
   let headerIndex = -1;
   for (const [index, row] of rows.entries()) {
-    if (fitsHeadings(row, rows[headerIndex]?.cells ?? [])) break;
-    if (isHeaderRow(row)) headerIndex = index;
+    const headings = rows[headerIndex]?.cells ?? [];
+    if (fitsHeadings(row, headings)) break;
+    if (isOtherHeaderRow(row, headings)) headerIndex = index;
   }
   return headerIndex;
 }

@@ -12,7 +12,7 @@ import {
 import { parseDateCell } from '../files/dateCells';
 import { cleanText, isMajority, toKeyword, type TableRow } from '../files/tableRows';
 import { parseDirection } from './detectColumnRoles';
-import { isHeaderRow, isTransactionRow, type LocatedTable } from './locateTable';
+import { isOtherHeaderRow, isTransactionRow, type LocatedTable } from './locateTable';
 import type { StatementContext, StatementLine } from './types';
 import { BALANCE_DESCRIPTION, CANCELLED_WORD, PENDING_WORD, SUMMARY_WORD } from './vocabulary';
 
@@ -168,7 +168,7 @@ export function readRows(table: LocatedTable, layout: StatementLayout, context: 
     const previousLine = lines.at(-1);
     if (date || isAmountCell(getAmountCell(row, format)) || isTransactionRow(row)) {
       lines.push(...readRow(row, format, date));
-    } else if (isHeaderRow(row) && row.cells.join() !== table.headings.join()) {
+    } else if (isOtherHeaderRow(row, table.headings)) {
       return [...lines, ...excludeOtherTable(table.rows.slice(index))];
     } else if (previousLine && !dateCell) {
       // Some banks continue a long description on a row of its own.

@@ -64,7 +64,8 @@ export const STATUS_HEADINGS = [compilePattern('status ^(state|statut|estado|sta
 
 export const PENDING_WORD = compilePattern(`
   pending vorgemerkt ^offen ausstehend reserv authori[sz] processing inbehandeling attente pendiente
-  scheduled upcoming uncleared notbooked nichtgebucht noncontabil ^hold ^onhold ^pdng venter prelim`);
+  scheduled upcoming uncleared notbooked nichtgebucht noncontabil ^hold ^onhold ^pdng venter prelim
+  ^varaus autorizzat`);
 
 export const CANCELLED_WORD = compilePattern(`
   declined reverted failed cancel rejected denied storniert abgelehnt geweigerd geannuleerd annul
@@ -108,8 +109,9 @@ export const METADATA_HEADING = compilePattern(`
 export const TEXT_HEADING = compilePattern(`
   desc omschrijving mededeling verwendungszweck ^vwz te(x|ks)t referen kenmerk memo messag meddel
   melding mitteilung beschreibung beskriv libell communication concept causale detail narrat remark
-  particular purpose reason notification ^notes?$ comment motif hist.?ric tytu ^opis zpr.?va pozn.?mk
-  viesti viite k.?zlem.?ny aciklama betreff назначение описание`);
+  particular purpose reason notification ^note ^label$ comment motif hist.?ric tytu ^opis zpr.?va pozn.?mk
+  viesti viite k.?zlem.?ny aciklama betreff rubrik otsikko forklaring selgitus observacion movimiento
+  назначение описание`);
 
 /** The description of a dated row that states a balance. */
 export const BALANCE_DESCRIPTION = compilePattern(`

@@ -1,6 +1,7 @@
 import { MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
 import Papa from 'papaparse';
 import { invalid } from '../../refusals';
+import { groupBy } from '../../support/groupBy';
 import { appendRow, createRowLimitError, createWidthLimitError, type TableRow } from './tableRows';
 
 // Blank lines and line breaks inside cells make a file longer than its row count.
@@ -9,26 +10,31 @@ const MAX_LINE_LENGTH = 20_000;
 // In order of preference: a comma also occurs in the amounts of files that it does not delimit.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LINE_COUNT = 200;
-const MIN_SHARE_OF_BEST_SCORE = 0.6;
+// A delimiter is preferred only if it reaches these fractions of the best delimiter's results.
+const MIN_ROW_COUNT_RATIO = 0.6;
+const MIN_WIDTH_RATIO = 0.5;
 const BINARY_CONTENT = /^%PDF|[\x01-\x06]/;
 const UNSPLIT_QUOTED_CELL = /[,;\t]"|"[,;\t]/;
 
-/** Counts the rows that `delimiter` splits into the most common number of cells. */
-function scoreDelimiter(sample: string, delimiter: string) {
-  const rowCountByWidth = new Map<number, number>();
-  for (const cells of Papa.parse<string[]>(sample, { delimiter, newline: '\n' }).data) {
-    if (cells.length < 2 || cells.some(cell => UNSPLIT_QUOTED_CELL.test(cell))) continue;
-    rowCountByWidth.set(cells.length, (rowCountByWidth.get(cells.length) ?? 0) + 1);
-  }
-  return Math.max(0, ...rowCountByWidth.values());
+/** Finds the most common number of cells into which `delimiter` splits a row. */
+function measureDelimiter(sample: string, delimiter: string) {
+  const splitRows = Papa.parse<string[]>(sample, { delimiter, newline: '\n' }).data.filter(
+    cells => cells.length > 1 && !cells.some(cell => UNSPLIT_QUOTED_CELL.test(cell)),
+  );
+  const [mostCommon] = [...groupBy(splitRows, cells => cells.length)]
+    .map(([width, rows]) => ({ delimiter, width, rowCount: rows.length }))
+    .sort((a, b) => b.rowCount - a.rowCount);
+  return mostCommon;
 }
 
 // Papa Parse guesses from the first ten lines, which in a bank's file can all be preamble.
 function chooseDelimiter(lines: readonly string[]) {
   const sample = lines.slice(0, SAMPLE_LINE_COUNT).join('\n');
-  const scores = DELIMITERS.map(delimiter => scoreDelimiter(sample, delimiter));
-  const minScore = Math.max(...scores) * MIN_SHARE_OF_BEST_SCORE;
-  return DELIMITERS[scores.findIndex(score => score >= minScore)];
+  const results = DELIMITERS.flatMap(delimiter => measureDelimiter(sample, delimiter) ?? []);
+  const minRowCount = Math.max(...results.map(result => result.rowCount)) * MIN_ROW_COUNT_RATIO;
+  const candidates = results.filter(result => result.rowCount >= minRowCount);
+  const minWidth = Math.max(...candidates.map(result => result.width)) * MIN_WIDTH_RATIO;
+  return candidates.find(result => result.width >= minWidth)?.delimiter ?? ',';
 }
 
 function splitLines(text: string) {

@@ -43,9 +43,8 @@ const getColumnNumber = (letters: string) =>
  * read-excel-file allocates every cell up to the farthest address. This drops the cells and rows
  * that only carry formatting, and refuses a sheet whose remaining addresses exceed the limits.
  */
-function limitSheetSize(sheet: Buffer) {
-  const xml = sheet
-    .toString()
+function limitSheetSize(sheetXml: string) {
+  const xml = sheetXml
     .replace(/\sxmlns:r="[^"]*"/g, '')
     .replace(/<c\s[^<>]*\/>/g, '')
     .replace(/<row\s[^<>]*(?:\/>|><\/row>)/g, '');
@@ -55,8 +54,11 @@ function limitSheetSize(sheet: Buffer) {
     if (Number(digits) > MAX_ROW_NUMBER) throw createRowLimitError();
     if (getColumnNumber(letters) > MAX_IMPORT_COLUMNS) throw createWidthLimitError(Number(digits));
   }
-  return Buffer.from(xml);
+  return xml;
 }
+
+/** read-excel-file returns an error such as #REF! as an empty cell, which would count as zero. */
+const convertErrorsToText = (sheetXml: string) => sheetXml.replaceAll(' t="e"', ' t="str"');
 
 async function readFirstSheet(archive: Buffer) {
   // Unpacks nothing, and throws when the directory at the end of the archive is cut off.
@@ -64,7 +66,8 @@ async function readFirstSheet(archive: Buffer) {
   const parts = unzipXmlParts(archive);
   if (!parts.has('xl/workbook.xml')) throw invalid('tableFormatUnsupported');
   for (const [name, part] of parts) {
-    if (part.includes('sheetData')) parts.set(name, limitSheetSize(part));
+    if (!part.includes('sheetData')) continue;
+    parts.set(name, Buffer.from(convertErrorsToText(limitSheetSize(part.toString()))));
   }
   return readSheet(Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 })));
 }

@@ -6,9 +6,9 @@ const HEADER_HEIGHT = 22;
 const ROW_HEIGHT = 19;
 const PADDING = 9;
 const BASELINE = 12.8;
-const BAR_WIDTH = 40;
+const BAR_WIDTH_RATIO = 0.16;
 const RANK_SIZE = 13;
-const MIN_ROWS_BEFORE_BREAK = 6;
+const MIN_ROWS_BEFORE_BREAK = 12;
 const PODIUM_COLOURS: ReportColour[] = ['yellow', 'tint', 'orange'];
 
 interface TableLine {
@@ -24,11 +24,11 @@ interface TableLine {
 function listLines(table: ReportTable, formatAmount: ReportContent['formatAmount']): TableLine[] {
   const { rows, emptyText, totalLabel, hasBars } = table;
   if (rows.length === 0) return emptyText ? [{ label: emptyText }] : [];
-  const positiveCents = sumOf(rows, row => Math.max(0, row.cents));
+  const maxCents = Math.max(...rows.map(row => row.cents));
   const lines = rows.map(({ cents, ...row }) => ({
     ...row,
     amount: formatAmount(cents),
-    share: hasBars && cents > 0 ? cents / positiveCents : undefined,
+    share: hasBars && cents > 0 ? cents / maxCents : undefined,
   }));
   const amount = formatAmount(sumOf(rows, row => row.cents));
   return totalLabel ? [...lines, { label: totalLabel, amount, isTotal: true }] : lines;
@@ -69,10 +69,11 @@ function drawLine(
   );
   right -= column.amountWidth + PADDING;
   if (line.share) {
-    const bar = { x: right - BAR_WIDTH, y: row.y + 7, width: BAR_WIDTH, height: 5 };
+    const barWidth = row.width * BAR_WIDTH_RATIO;
+    const bar = { x: right - barWidth, y: row.y + 7, width: barWidth, height: 5 };
     canvas.drawBox(bar, { fill: 'line' });
-    canvas.drawBox({ ...bar, width: Math.max(1, BAR_WIDTH * line.share) }, { fill: column.colour });
-    right -= BAR_WIDTH + 4;
+    canvas.drawBox({ ...bar, width: Math.max(1, barWidth * line.share) }, { fill: column.colour });
+    right -= barWidth + 6;
   }
   if (line.note) {
     right -=

@@ -51,7 +51,9 @@ export function splitIntoRuns(text: string, fonts: readonly EmbeddedFont[]): Tex
   const printableText = text
     .normalize('NFC')
     .replace(/\s/g, ' ')
-    .replace(/\p{L}/gu, letter => (findFont(letter) ? letter : '?'));
+    .replace(/\p{L}/gu, letter => (findFont(letter) ? letter : '?'))
+    .replace(/\P{L}/gu, symbol => (findFont(symbol) ? symbol : ''))
+    .trim();
   const runs: TextRun[] = [];
   for (const character of printableText) {
     const run = runs.at(-1);

@@ -29,7 +29,7 @@ export interface ReportTable {
   emptyText?: string;
   /** Adds a row with the sum of `rows`. */
   totalLabel?: string;
-  /** Draws each row's share of the total. */
+  /** Draws a bar for each row, relative to the largest. */
   hasBars?: boolean;
 }
 

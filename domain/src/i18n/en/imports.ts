@@ -1,5 +1,5 @@
 export const errors = {
-  tableEmpty: 'That file is empty.',
+  tableEmpty: 'That file, or its first sheet, is empty.',
   tableFormatUnsupported:
     'That kind of file cannot be read. Save it as CSV or .xlsx, and unpack a ZIP file first.',
   tableDamaged: 'That file is damaged or cut off. Save or download it again.',
@@ -10,7 +10,7 @@ export const errors = {
   tableUnpacksTooLarge: 'That spreadsheet is more than {{megabytes}} MB once unpacked.',
 
   statementNotRecognised:
-    'There are no rows with a date and an amount in that file. Download the statement from your bank as CSV or CAMT.053.',
+    'There are no rows with a date and an amount in that file, or on its first sheet. Download the statement from your bank as CSV or CAMT.053.',
   statementAmountUnreadable: 'Row {{row}}: “{{value}}” is not an amount in {{currency}}.',
   statementAmountAmbiguous:
     'Row {{row}}: “{{value}}” can mean thousands or decimals. Write it like the other amounts.',
@@ -35,7 +35,8 @@ export const errors = {
   columnDateMissing: 'Pick the column that holds the date.',
   columnAmountMissing: 'Pick either one amount column, or the columns for money in and money out.',
 
-  rosterNamesMissing: 'There are no names in that file. Put them in a column headed “Name”.',
+  rosterNamesMissing:
+    'There are no names in that file. Put them on the first sheet, in a column headed “Name”.',
   rosterOwesAmbiguous:
     'It is not clear which numbers are what members owe. Add a row of headings, such as “Name” and “Owes”.',
   rosterSenderUnconfirmed:

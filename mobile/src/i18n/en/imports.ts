@@ -49,8 +49,8 @@ export const imports = {
     groups: {
       guessed: 'To check',
       matched: 'Matched',
-      other: 'Other lines',
-      duplicate: 'Already counted',
+      other: 'Other',
+      duplicate: 'Already in',
       excluded: 'Set aside',
     },
     hints: {
@@ -74,7 +74,7 @@ export const imports = {
     tick: 'Record {{name}}, {{amount}}',
     paymentFrom: 'Payment from {{name}}',
     paybackTo: 'Pay-back to {{name}}',
-    confirmsClaim: 'Confirms the {{amount}} that {{name}} announced',
+    confirmsClaim: '{{name}} announced {{amount}}',
     toCashBook: 'Cash book: {{title}}',
     leftOut: 'Left out',
     recordAs: 'Record as',
