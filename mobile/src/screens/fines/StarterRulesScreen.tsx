@@ -4,6 +4,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddFineRules, useFineRules } from '../../api/fines';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
 import { TickRow } from '../../components/ui/Choices';
 import { Empty } from '../../components/ui/Empty';
@@ -16,7 +17,7 @@ import { useMoney } from '../../i18n/formats';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
-export default function StarterRulesScreen() {
+function StarterRulesPicker() {
   const { t } = useTranslation();
   const team = useTeam();
   const navigator = useNavigator();
@@ -30,7 +31,7 @@ export default function StarterRulesScreen() {
     .map(rule => ({ ...rule, name: t(`fines.starter.names.${rule.id}`) }))
     .filter(rule => !existingNames.has(foldText(rule.name)));
   const selectedRules = suggestions.filter(rule => !isExcluded[rule.id]);
-  const canAddRules = team.isAdmin && !!existingRules.data && suggestions.length > 0;
+  const canAddRules = !!existingRules.data && suggestions.length > 0;
 
   function addSelectedRules() {
     addRules.send({ rules: selectedRules }, ({ items }) => {
@@ -75,11 +76,20 @@ export default function StarterRulesScreen() {
               icon={ScrollText}
               colour="orange"
               title={t('fines.starter.emptyTitle')}
-              message={t(team.isAdmin ? 'fines.starter.emptyMessage' : 'errors.forbidden')}
+              message={t('fines.starter.emptyMessage')}
             />
           )
         }
       </Loaded>
     </Screen>
+  );
+}
+
+export default function StarterRulesScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('fines.starter.title')}>
+      <StarterRulesPicker />
+    </AdminOnly>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFineCounts, useFineRules } from '../../../api/fines';
 import { useDates } from '../../../i18n/formats';
 import { useTeam } from '../../../stores/team';
+import { useIsCramped } from '../../../theme/layout';
 import { Chip } from '../../ui/Chip';
 import { IconTile } from '../../ui/Icon';
 import { SearchBox } from '../../ui/Input';
@@ -48,6 +49,8 @@ export function FilterBar(props: FineFilterProps) {
   const { t } = useTranslation();
   const { me, isAdmin } = useTeam();
   const { unpaidCount = 0, contestedCount = 0 } = useFineCounts().data ?? {};
+  const isCramped = useIsCramped();
+  const hasUnpaidCount = unpaidCount > 0 && !isCramped;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const { filter, onFilterChange } = props;
@@ -68,7 +71,7 @@ export function FilterBar(props: FineFilterProps) {
         <Chip
           role="checkbox"
           label={
-            unpaidCount ? t('fines.filter.unpaid', { unpaidCount }) : t('charge.states.unpaid')
+            hasUnpaidCount ? t('fines.filter.unpaid', { unpaidCount }) : t('charge.states.unpaid')
           }
           selected={isUnpaidOnly}
           onPress={() => updateFilter({ status: isUnpaidOnly ? undefined : 'unpaid' })}
