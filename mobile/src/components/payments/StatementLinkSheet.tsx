@@ -6,17 +6,16 @@ import {
   useRevokeStatementLink,
   useStatementLink,
 } from '../../api/statements';
-import { shareText } from '../../feedback/sharing';
+import { copyText, shareText } from '../../feedback/sharing';
 import { useTeam } from '../../stores/team';
 import { SubmitButton } from '../form/FormFooter';
 import { useWriteForm } from '../form/useWriteForm';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { DetailRow } from '../ui/DetailRow';
-import { RowGroup } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { QrCode } from '../ui/QrCode';
 import { Sheet } from '../ui/Sheet';
+import { Inline } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function StatementLinkSheet({
@@ -39,20 +38,26 @@ export function StatementLinkSheet({
 
   const renderLink = (url: string) => (
     <>
-      <QrCode value={url} size={132} label={t('pay.statementLink.qrLabel', { name })} />
-      <RowGroup>
-        <DetailRow label={t('pay.statementLink.link')} value={url} copyValue={url} />
-      </RowGroup>
+      <QrCode value={url} label={t('pay.statementLink.qrLabel', { name })} />
       <Button
         icon={Share2}
         label={t('pay.statementLink.share')}
         onPress={() => shareText(t('pay.statementLink.message', { name, team: team.name, url }))}
       />
-      <Button
-        look="plain"
-        label={t('pay.statementLink.revoke')}
-        onPress={() => setIsRevoking(true)}
-      />
+      <Inline wrap>
+        <Button
+          grow
+          look="plain"
+          label={t('pay.statementLink.copy')}
+          onPress={() => copyText(url)}
+        />
+        <Button
+          grow
+          look="plain"
+          label={t('pay.statementLink.revoke')}
+          onPress={() => setIsRevoking(true)}
+        />
+      </Inline>
     </>
   );
 

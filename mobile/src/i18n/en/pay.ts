@@ -230,7 +230,7 @@ export const pay = {
     description:
       'With this private link {{name}} sees and pays their own charges, with no app and no account. Send it only to them.',
     create: 'Create link',
-    link: 'Link',
+    copy: 'Copy link',
     qrLabel: 'QR code of the statement link for {{name}}',
     share: 'Share link',
     message: 'Hi {{name}}, here you can see and pay what you owe {{team}}: {{url}}',
