@@ -22,7 +22,7 @@ function Visit({ userId, isFirst }: { userId: string | undefined; isFirst: boole
   return (
     <PersistQueryClientProvider {...cache}>
       {!!userId && <Background />}
-      <RootNavigator startsAfresh={!isFirst} />
+      <RootNavigator ignoresLaunchUrl={!isFirst} />
     </PersistQueryClientProvider>
   );
 }

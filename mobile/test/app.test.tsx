@@ -5,7 +5,13 @@ import { addDays, toDay } from '@benchpot/domain/rules/days';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { listScreenPaths } from '../../e2e/support/screenPaths';
-import { pressControl, renderApp, testServer, typeInto } from './support/renderApp';
+import {
+  hasStringOutsideText,
+  pressControl,
+  renderApp,
+  testServer,
+  typeInto,
+} from './support/renderApp';
 
 const openLink = url => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
 const createAdmin = async () => (await createTeamWithPlayers(testServer.url, ['Ada']))[0];
@@ -13,7 +19,12 @@ const createAdmin = async () => (await createTeamWithPlayers(testServer.url, ['A
 test('from sign-in through a fine, a payment and an answer', async () => {
   const ada = await createAdmin();
   const date = addDays(toDay(new Date()), 3);
-  const event = await ada.call(eventsContract.create, { title: 'Derby', type: 'match', startsAt: `${date}T14:00`, endsAt: `${date}T16:00` });
+  const event = await ada.call(eventsContract.create, {
+    title: 'Derby',
+    type: 'match',
+    startsAt: `${date}T14:00`,
+    endsAt: `${date}T16:00`,
+  });
   await renderApp();
 
   await typeInto('E-mail', ada.email);
@@ -33,13 +44,21 @@ test('from sign-in through a fine, a payment and an answer', async () => {
   await pressControl('button', 'Pay €2.50');
   await screen.findAllByText('Processing');
   const [checkoutUrl] = Linking.openURL.mock.lastCall;
-  await fetch(checkoutUrl, { method: 'POST', body: new URLSearchParams({ outcome: 'succeeded' }), redirect: 'manual' });
+  await fetch(checkoutUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ outcome: 'succeeded' }),
+    redirect: 'manual',
+  });
   await screen.findAllByText('Paid');
   await pressControl('button', 'Back to the kitty');
 
   await pressControl('tab', 'Calendar');
   await pressControl('radio', /^Yes/);
-  await waitFor(async () => expect(await ada.call(eventsContract.get, { eventId: event.id })).toMatchObject({ counts: { yes: 1 } }));
+  await waitFor(async () =>
+    expect(await ada.call(eventsContract.get, { eventId: event.id })).toMatchObject({
+      counts: { yes: 1 },
+    }),
+  );
 });
 
 test('an invite link opens the Join screen from a cold start', async () => {
@@ -57,7 +76,8 @@ test('every screen opens from a link while the app runs', async () => {
   for (const { name, path } of listScreenPaths(testServer.pathParams)) {
     await openLink(`benchpot:/${path}`);
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
-    if (screen.queryByText(/This screen tripped|Wide of the goal/)) failedScreens.push(name);
+    if (screen.queryByText(/This screen tripped|Wide of the goal/) || hasStringOutsideText())
+      failedScreens.push(name);
   }
   expect(failedScreens).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { teamsContract } from '@benchpot/domain/contract/teams';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -11,6 +12,12 @@ export function useOpenTeam(teamId: string) {
   const { t } = useTranslation();
   const client = useQueryClient();
   const { data, error, refetch } = useQuery(readOptions(teamsContract.get, {}, teamId));
+  // The Kitty mounts only once the team has loaded; requesting both at once saves a round trip.
+  useQuery({
+    ...readOptions(kittyContract.get, {}, teamId),
+    enabled: !data,
+    notifyOnChangeProps: [],
+  });
   const isGone = isRefusal(error, 'notFound');
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { useSession } from '../stores/session';
 import { palette } from '../theme';
 import { openPath, useRequestedPath } from './container';
 import { preload, screensOf } from './lazyScreen';
-import { createLinking, stateAt } from './linking';
+import { createLinking, getStateForPath } from './linking';
 import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } from './routes';
 import { TeamNavigator } from './TeamNavigator';
 
@@ -43,17 +43,18 @@ function usePreloadedScreens() {
       ...signedOutRoutes,
     });
     // A screen that cannot be fetched now says so when it is opened.
+    void Promise.allSettled([preload(tabRoutes.Kitty)]);
     const timer = setTimeout(() => void Promise.allSettled(routes.map(preload)), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 }
 
-/** @param startsAfresh After a sign-in or sign-out, the address that opened the app no longer counts. */
-export function RootNavigator({ startsAfresh }: { startsAfresh: boolean }) {
+/** @param ignoresLaunchUrl True after a sign-in or sign-out, when that URL is outdated. */
+export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean }) {
   const isSignedIn = useSession(state => !!state.session);
   const destination = useDestination(state => state.path);
   const requestedPath = useRequestedPath(state => state.path);
-  const [linking] = useState(createLinking);
+  const [linking] = useState(() => createLinking(() => ignoresLaunchUrl && !container.isReady()));
   const [isReady, setReady] = useState(false);
   usePreloadedScreens();
 
@@ -66,7 +67,7 @@ export function RootNavigator({ startsAfresh }: { startsAfresh: boolean }) {
   useEffect(() => {
     if (!isReady || !requestedPath) return;
     useRequestedPath.setState({ path: null });
-    container.resetRoot(stateAt(requestedPath));
+    container.resetRoot(getStateForPath(requestedPath));
   }, [isReady, requestedPath]);
 
   return (
@@ -75,7 +76,6 @@ export function RootNavigator({ startsAfresh }: { startsAfresh: boolean }) {
       theme={theme}
       linking={linking}
       documentTitle={documentTitle}
-      initialState={startsAfresh ? stateAt('/') : undefined}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -24,7 +24,7 @@ const config = {
 } as LinkingOptions<ParamListBase>['config'];
 
 /** The screen at an address, on top of the start screen. One that needs a sign-in waits for it. */
-export function stateAt(path: string) {
+export function getStateForPath(path: string) {
   const isSignedIn = !!useSession.getState().session;
   const start = { name: isSignedIn ? 'Teams' : 'SignIn' };
   const target = getStateFromPath(path, config)?.routes.at(-1);
@@ -36,10 +36,11 @@ export function stateAt(path: string) {
   return { routes: isReachable ? [start, target] : [start] };
 }
 
-export const createLinking = (): LinkingOptions<ParamListBase> => ({
+/** While `isUrlIgnored` returns true, every URL leads to the start screen. */
+export const createLinking = (isUrlIgnored: () => boolean): LinkingOptions<ParamListBase> => ({
   prefixes: [platform().serverUrl, 'benchpot://'],
   config,
-  getStateFromPath: stateAt,
+  getStateFromPath: path => getStateForPath(isUrlIgnored() ? '/' : path),
   // A link replaces what is open, so that one team's screens never end up inside another's.
   getActionFromState: () => undefined,
 });

@@ -8,4 +8,4 @@ export interface Route {
 }
 
 /** Parameters travel in the address, so they are all text. */
-export type RouteTable<Params> = Partial<Record<keyof Params, Route>>;
+export type RouteTable<Params> = Record<keyof Params, Route>;
