@@ -88,3 +88,15 @@ test('a match that the league cancels is cancelled', async () => {
     { title: 'Away at Northside', isCancelled: true },
   ]);
 });
+
+test('a match entered by hand that a file confirms is moved by a later file', async () => {
+  const { admin } = await createCalendarTeam(server);
+  await createEvent(admin, {
+    startsAt: '2030-03-09T15:00',
+    endsAt: '2030-03-09T16:30',
+    location: 'Park',
+  });
+  await importMatches(admin, AWAY_MATCH);
+  await importMatches(admin, buildMatchLines('1', 'Away at Northside', '2030-03-23T12:00'));
+  expect(await listStarts(admin)).toEqual(['2030-03-23T12:00']);
+});

@@ -36,6 +36,16 @@ const WEIGHTED_PRESENCES: Presence[] = [
   'absent',
 ];
 
+/** At the two latest events, everyone else answered Yes and was present. */
+const RECENT_EXCEPTIONS: Record<string, [Answer | null, Presence]> = {
+  'Jonas Kramer': ['yes', 'late'],
+  'Rui Nunes': ['yes', 'late'],
+  'Gus Whelan': ['yes', 'absent'],
+  'Kees Mulder': ['no', 'absent'],
+  'Arno Claes': ['no', 'absent'],
+  'Hugo Marchand': [null, 'absent'],
+};
+
 /** The first Saturday after today. */
 const getMatchDay = ({ getDate }: Demo) => addDays(getWeekStart(getDate(2)), 5);
 
@@ -131,16 +141,19 @@ async function takeRollCalls(demo: Demo) {
   const pastEvents = (await listEvents(demo)).filter(event => event.hasEnded);
   for (const event of pastEvents) {
     const eventId = event.id;
-    const entries = demo.players.map(({ memberId }) => ({
-      memberId,
-      presence: demo.pickRandom(WEIGHTED_PRESENCES),
-    }));
+    const isRecent = pastEvents.slice(-2).includes(event);
+    const entries = demo.players.map(({ memberId, name }) => {
+      const [answer, presence] = RECENT_EXCEPTIONS[name] ?? (['yes', 'present'] as const);
+      return {
+        memberId,
+        answer,
+        presence: isRecent ? presence : demo.pickRandom(WEIGHTED_PRESENCES),
+      };
+    });
     await demo.admin.call(attendanceContract.saveRollCall, { eventId, entries });
-    if (!pastEvents.slice(-2).includes(event)) continue;
-    for (const { memberId, presence } of entries.slice(0, -1)) {
-      const answer = presence === 'absent' ? demo.pickRandom<Answer>(['no', 'no', 'yes']) : 'yes';
+    if (!isRecent) continue;
+    for (const { memberId, answer } of entries)
       await demo.admin.call(attendanceContract.answer, { eventId, memberId, answer });
-    }
   }
 }
 

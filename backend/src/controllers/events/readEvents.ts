@@ -29,11 +29,12 @@ const countAnswers = (scope: MemberScope) => sql<AnswerCounts>`(
   from rsvps where event_id = events.id
     and member_id not in ${selectRemovedMemberIds(scope)})`;
 
-const selectAttendeeIds = (scope: MemberScope) => sql<string[]>`array(
-  select member_id from roll_call_entries where event_id = events.id and presence <> 'absent'
-  union select member_id from rsvps
-    where event_id = events.id and answer = 'yes' and not events.has_roll_call
-  except ${selectRemovedMemberIds(scope)})`;
+const selectAttendeeIds = (scope: MemberScope) => sql<string[]>`to_json(array(
+  select member_id from (
+    select member_id from roll_call_entries where event_id = events.id and presence <> 'absent'
+    union all select member_id from rsvps
+      where event_id = events.id and answer = 'yes' and not events.has_roll_call
+  ) as attendees where member_id not in ${selectRemovedMemberIds(scope)}))`;
 
 const ATTENDED_COUNT = sql<number | null>`case when has_roll_call then (
   select count(*) from roll_call_entries where event_id = events.id and presence <> 'absent') end`;

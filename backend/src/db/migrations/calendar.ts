@@ -61,7 +61,7 @@ export const calendar = `
     reason text,
     absence_id uuid,
     updated_at timestamptz not null,
-    primary key (event_id, member_id),
+    primary key (event_id, member_id) include (team_id, answer),
     ${sameTeam('absence_id', 'absences')} on delete set null (absence_id)
   );
   create index on rsvps (team_id, member_id);
@@ -70,7 +70,7 @@ export const calendar = `
   create table roll_call_entries (
     ${EVENT_AND_MEMBER},
     presence text not null check (presence in ('present', 'late', 'absent')),
-    primary key (event_id, member_id)
+    primary key (event_id, member_id) include (team_id, presence)
   );
   create index on roll_call_entries (team_id, member_id);
   ${openTo('roll_call_entries', IN_MY_TEAMS)}

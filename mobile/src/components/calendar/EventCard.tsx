@@ -23,6 +23,8 @@ interface Props {
   isFeatured?: boolean;
 }
 
+const joinParts = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
+
 function StatusPill({ event }: Props) {
   const { t } = useTranslation();
   const { myAnswer } = event;
@@ -45,15 +47,13 @@ function EventDetailLine({ event, isFeatured }: Props) {
     );
   }
 
-  const parts = [
-    formatTimes(event.schedule),
-    isFeatured && meetTime && t('calendar.meetAt', { time: meetTime }),
-    event.location,
-    !isFeatured && !event.isCancelled && formatTurnout(),
-  ];
+  const times = formatTimes(event.schedule);
+  const lines = isFeatured
+    ? [joinParts(times, meetTime && t('calendar.meetAt', { time: meetTime })), event.location]
+    : [joinParts(times, event.location, !event.isCancelled && formatTurnout())];
   return (
     <Text variant="detail" numberOfLines={3}>
-      {event.cancellationReason ?? parts.filter(Boolean).join(' · ')}
+      {event.cancellationReason ?? lines.filter(Boolean).join('\n')}
     </Text>
   );
 }
@@ -68,7 +68,6 @@ export function EventCard({ event, isFeatured }: Props) {
   const hasAnswerBar = event.acceptsAnswers && (isFeatured || wasUnanswered || !event.myAnswer);
   const statusPill = !(isFeatured && hasAnswerBar) && <StatusPill event={event} />;
   const missingCount = isFeatured ? countMissingPlayers(event) : 0;
-  const countsText = t('calendar.counts', event.counts);
 
   return (
     <Panel flush raised={isFeatured}>
@@ -78,16 +77,12 @@ export function EventCard({ event, isFeatured }: Props) {
       >
         <Inline>
           <DateTile day={event.startsOn} colour={EVENT_TYPE_COLOURS[event.type]} />
-          <Stack gap={1} align="flex-start" grow>
-            <Text
-              variant={isFeatured ? 'heading' : 'strong'}
-              struck={event.isCancelled}
-              style={styles.title}
-            >
+          <Stack gap={1} grow>
+            <Text variant={isFeatured ? 'heading' : 'strong'} struck={event.isCancelled}>
               {event.title}
             </Text>
             <EventDetailLine event={event} isFeatured={isFeatured} />
-            {isCramped && statusPill}
+            {isCramped && <Inline>{statusPill}</Inline>}
           </Stack>
           {!isCramped && statusPill}
         </Inline>
@@ -105,7 +100,7 @@ export function EventCard({ event, isFeatured }: Props) {
           <Inline gap={6} wrap>
             {isFeatured && (
               <Text variant="small" style={styles.counts}>
-                {countsText}
+                {t('calendar.counts', event.counts)}
               </Text>
             )}
             {missingCount > 0 && (
@@ -132,7 +127,6 @@ export function EventCard({ event, isFeatured }: Props) {
 
 const styles = StyleSheet.create({
   summary: { padding: 14, gap: 10 },
-  title: { maxWidth: '100%' },
   counts: { flexGrow: 1 },
   answerBar: { paddingHorizontal: 14, paddingBottom: 14 },
 });

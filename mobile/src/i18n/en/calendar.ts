@@ -8,7 +8,7 @@ export const calendar = {
   cancelled: 'Cancelled',
   allDay: 'All day',
   until: 'Until {{day}}',
-  meetAt: 'meet {{time}}',
+  meetAt: 'meet\u00a0{{time}}',
   going_one: '{{count}} going',
   going_other: '{{count}} going',
   saidYes_one: '{{count}} said yes',

@@ -9,9 +9,9 @@ import { Hint } from '../../components/ui/Callout';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { DetailRow } from '../../components/ui/DetailRow';
 import { Empty } from '../../components/ui/Empty';
-import { IconTile } from '../../components/ui/Icon';
-import { ListRow, RowGroup } from '../../components/ui/ListRow';
+import { RowGroup } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
+import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Inline } from '../../components/ui/Stack';
@@ -47,12 +47,12 @@ function ActiveFeed({ url }: { url: string }) {
       <Section title={t('calendar.feed.subscribe')}>
         <RowGroup>
           {listSubscriptionLinks(url, name).map(link => (
-            <ListRow
+            <MenuRow
               key={link.app}
               title={t(`calendar.feed.apps.${link.app}`)}
-              leading={<IconTile icon={CalendarPlus} colour={link.colour} />}
+              icon={CalendarPlus}
+              colour={link.colour}
               onPress={() => void Linking.openURL(link.url).catch(showFailure)}
-              chevron
             />
           ))}
         </RowGroup>

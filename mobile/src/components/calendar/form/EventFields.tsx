@@ -47,12 +47,14 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
   const form = props.form as unknown as WriteForm<EventInput>;
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  const [type, startsAt, answerBy] = useWatch({
+  const [type, startsAt, meetTime, answerBy] = useWatch({
     control: form.control,
-    name: ['type', 'startsAt', 'answerBy'],
+    name: ['type', 'startsAt', 'meetTime', 'answerBy'],
   });
-  const clearAnswerBy = () =>
-    form.setValue('answerBy', null, { shouldDirty: true, shouldValidate: true });
+  const createClearAction = (name: 'meetTime' | 'answerBy') => ({
+    label: t('calendar.form.clear'),
+    onPress: () => form.setValue(name, null, { shouldDirty: true, shouldValidate: true }),
+  });
   return (
     <>
       <ChoiceField
@@ -86,7 +88,7 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
           name="meetTime"
           mode="time"
           label={t('calendar.form.meetTime')}
-          clearable
+          action={!!meetTime && createClearAction('meetTime')}
         />
         <PlayersNeededField form={form} />
       </FieldRow>
@@ -96,7 +98,7 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
         label={t('calendar.form.answerBy')}
         hint={t('calendar.form.answerByHint')}
         defaultTime={startsAt ? getTimePart(startsAt) : undefined}
-        action={!!answerBy && { label: t('calendar.form.clear'), onPress: clearAnswerBy }}
+        action={!!answerBy && createClearAction('answerBy')}
       />
       <TextField
         form={form}

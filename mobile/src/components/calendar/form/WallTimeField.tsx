@@ -63,5 +63,5 @@ export function WallTimeField({
 
 const styles = StyleSheet.create({
   date: { flexGrow: 1, flexBasis: 160 },
-  time: { flexGrow: 1, flexBasis: 120 },
+  time: { flexGrow: 1, flexBasis: 140 },
 });
