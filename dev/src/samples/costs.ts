@@ -43,21 +43,45 @@ export async function createGoal(fixture: Fixture) {
 }
 
 export const costSamples = [
-  ...defineEmptyInputs(receiptsContract.list, roundsContract.list, goalsContract.list),
+  ...defineEmptyInputs(
+    receiptsContract.list,
+    roundsContract.list,
+    goalsContract.list,
+    premiumContract.getAvailability,
+  ),
   defineInput(receiptsContract.create, buildReceipt),
   defineInput(receiptsContract.get, createReceipt),
   defineInput(receiptsContract.void, createReceipt),
   defineInput(receiptsContract.deletePhoto, createReceipt),
-  defineInput(receiptsContract.update, async fixture => ({ ...buildReceipt(fixture), ...(await createReceipt(fixture)), totalCents: 9000 })),
-  defineRequest(receiptsContract.setPhoto, async fixture => ({ input: await createReceipt(fixture), file: await createPhotoFile() })),
+  defineInput(receiptsContract.update, async fixture => ({
+    ...buildReceipt(fixture),
+    ...(await createReceipt(fixture)),
+    totalCents: 9000,
+  })),
+  defineRequest(receiptsContract.setPhoto, async fixture => ({
+    input: await createReceipt(fixture),
+    file: await createPhotoFile(),
+  })),
 
   defineInput(roundsContract.create, buildRound),
   defineInput(roundsContract.get, createRound),
   defineInput(roundsContract.cancel, createRound),
-  defineInput(roundsContract.update, async fixture => ({ ...(await createRound(fixture)), title: 'Away kit' })),
-  defineInput(roundsContract.addMembers, async fixture => ({ ...(await createRound(fixture)), memberIds: [fixture.admin.memberId] })),
-  defineInput(roundsContract.excuseMember, async fixture => ({ ...(await createRound(fixture)), memberId: fixture.member.memberId })),
-  defineInput(roundsContract.close, async fixture => ({ ...(await createRound(fixture)), unpaid: 'void' as const })),
+  defineInput(roundsContract.update, async fixture => ({
+    ...(await createRound(fixture)),
+    title: 'Away kit',
+  })),
+  defineInput(roundsContract.addMembers, async fixture => ({
+    ...(await createRound(fixture)),
+    memberIds: [fixture.admin.memberId],
+  })),
+  defineInput(roundsContract.excuseMember, async fixture => ({
+    ...(await createRound(fixture)),
+    memberId: fixture.member.memberId,
+  })),
+  defineInput(roundsContract.close, async fixture => ({
+    ...(await createRound(fixture)),
+    unpaid: 'void' as const,
+  })),
   defineInput(roundsContract.reopen, async fixture => {
     const round = await createRound(fixture);
     await fixture.admin.call(roundsContract.close, { ...round, unpaid: 'keep' });
@@ -68,7 +92,11 @@ export const costSamples = [
   defineInput(goalsContract.get, createGoal),
   defineInput(goalsContract.deactivate, createGoal),
   defineInput(goalsContract.cancel, createGoal),
-  defineInput(goalsContract.update, async fixture => ({ ...buildGoal(fixture), ...(await createGoal(fixture)), name: 'Tour' })),
+  defineInput(goalsContract.update, async fixture => ({
+    ...buildGoal(fixture),
+    ...(await createGoal(fixture)),
+    name: 'Tour',
+  })),
   defineInput(goalsContract.reactivate, async fixture => {
     const goal = await createGoal(fixture);
     await fixture.admin.call(goalsContract.deactivate, goal);
