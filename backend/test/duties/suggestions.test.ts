@@ -32,6 +32,7 @@ describe('the candidates for a duty', () => {
     (await ada.call(dutiesContract.listCandidates, { dutyTypeId, ...occasion })).items;
 
   test('have their turns counted from 90 days ago onward, planned ones included', async () => {
+    server.clock.set(`${getDate(0)}T11:00:00Z`);
     for (const dayOffset of [-91, -90, 200]) {
       await assignDuty(ada, { dutyTypeId, date: getDate(dayOffset) }, [ada.memberId]);
     }
@@ -64,7 +65,7 @@ describe('the candidates for a duty', () => {
   });
 
   test('end with a member who is away on the date', async () => {
-    await ada.call(attendanceContract.createAbsence, { startsOn: getDate(5), endsOn: getDate(9) });
+    await ada.call(attendanceContract.createAbsence, { from: getDate(5), to: getDate(9) });
     const candidates = await listCandidates({ date: getDate(7) });
     expect(candidates.at(-1)).toMatchObject({ memberId: ada.memberId, availability: 'declined' });
   });

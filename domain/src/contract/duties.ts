@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { AVAILABILITIES, DUTY_ICON_NAMES, MAX_ASSIGNEE_COUNT } from '../rules/duties';
 import { teamEndpoint } from './endpoint';
-import { created, day, id, idList, listOf, nothing, problem, text } from './fields';
+import { created, day, id, idList, listOf, nothing, text } from './fields';
 
 export const MAX_PLANNED_EVENTS = 200;
 export const PLANNABLE_EVENT_TYPES = ['match', 'training'] as const;
