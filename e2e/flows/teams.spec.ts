@@ -7,7 +7,7 @@ test('acceptance check 1: creating a team opens its home with me as admin', asyn
   server,
   openApp,
 }) => {
-  const page = await openApp(await server.signUp('Ada'));
+  const page = await openApp(await server.signUp('Ada'), '/');
   await expectText(page, 'No team yet');
   await clickButton(page, 'Create team');
   await fillField(page, 'Team name', 'Veterans');

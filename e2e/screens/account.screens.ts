@@ -39,7 +39,7 @@ test('password reset', async ({ server, openApp }) => {
 
 test('a new account', async ({ server, openApp }) => {
   const account = await server.signUp('Vera Smit', 'vera@example.org');
-  const page = await openApp(account);
+  const page = await openApp(account, '/');
   await captureWhenShown(page, 'No team yet', 'teams-empty');
   await clickButton(page, 'Create team');
   await captureWhenShown(page, 'EUR · Euro', 'create-team');

@@ -42,10 +42,11 @@ export function TeamCard({ team, onPress }: { team: TeamSummary; onPress: () => 
       </Inline>
       <Inline
         wrap
+        gap={2}
         justify="space-between"
         style={[styles.balance, fill(team.balanceCents > 0 ? 'orange' : 'green')]}
       >
-        <Stack gap={0} shrink>
+        <Stack gap={0} shrink style={styles.amounts}>
           <Text variant="strong">
             {t('teams.youOwe', { amount: formatMoney(team.balanceCents) })}
           </Text>
@@ -66,9 +67,9 @@ const styles = StyleSheet.create({
   balance: {
     paddingHorizontal: 14,
     paddingVertical: 9,
-    rowGap: 2,
     borderTopWidth: sizes.outline,
     borderTopColor: palette.ink,
   },
+  amounts: { marginRight: 8 },
   nextEvent: { flexShrink: 1 },
 });
