@@ -70,7 +70,7 @@ test('a pending link and its outcomes', async ({ server, openApp }) => {
   const link = await payer.call(paymentsContract.createLink, { chargeIds });
   const page = await openApp(payer, 'pay');
   await captureWithText(page, 'pay-pending', 'Continue');
-  await clickButton(page, /Your payment is not finished/);
+  await clickButton(page, /Payment in progress/);
   await captureWithText(page, 'payment-pending', 'Waiting for the payment');
   await clickButton(page, 'Cancel payment');
   await captureWithText(page, 'payment-cancel', 'Cancel this payment?');
