@@ -8,7 +8,6 @@ import { useIsCramped } from '../../../theme/layout';
 import { ChoiceField } from '../../form/ChoiceFields';
 import { DateField } from '../../form/DateField';
 import { Field, useField } from '../../form/Field';
-import { FieldRow } from '../../form/FieldRow';
 import { TextField } from '../../form/TextField';
 import type { WriteForm } from '../../form/useWriteForm';
 import { Input } from '../../ui/Input';
@@ -82,16 +81,14 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
         label={t('calendar.form.location')}
         placeholder={t('calendar.form.locationPlaceholder')}
       />
-      <FieldRow>
-        <DateField
-          form={form}
-          name="meetTime"
-          mode="time"
-          label={t('calendar.form.meetTime')}
-          action={!!meetTime && createClearAction('meetTime')}
-        />
-        <PlayersNeededField form={form} />
-      </FieldRow>
+      <DateField
+        form={form}
+        name="meetTime"
+        mode="time"
+        label={t('calendar.form.meetTime')}
+        action={!!meetTime && createClearAction('meetTime')}
+      />
+      <PlayersNeededField form={form} />
       <WallTimeField
         form={form}
         name="answerBy"
