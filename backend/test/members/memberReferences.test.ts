@@ -16,11 +16,12 @@ const MEMBER_FOREIGN_KEYS = `
   from pg_constraint join pg_attribute on attrelid = conrelid and attnum = any(conkey)
   where contype = 'f' and confrelid = 'members'::regclass and attname <> 'team_id'`;
 
+// `indkey` also lists an index's `include` columns, after its `indnkeyatts` key columns.
 const UNIQUE_KEY_COLUMNS = `
   select distinct other.attname as name
-  from pg_index
-  join pg_attribute own on own.attrelid = indrelid and own.attnum = any(indkey)
-  join pg_attribute other on other.attrelid = indrelid and other.attnum = any(indkey)
+  from (select *, (indkey::smallint[])[0:indnkeyatts - 1] as key_columns from pg_index) as indexes
+  join pg_attribute own on own.attrelid = indrelid and own.attnum = any(key_columns)
+  join pg_attribute other on other.attrelid = indrelid and other.attnum = any(key_columns)
   where indisunique and indrelid = $1::regclass and own.attname = $2 and other.attname <> 'team_id'`;
 
 async function queryNames(query: string, values: string[] = []) {

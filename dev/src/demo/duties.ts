@@ -2,12 +2,11 @@ import { dutiesContract, type DutyKey } from '@benchpot/domain/contract/duties';
 import type { InputOf } from '@benchpot/domain/contract/endpoint';
 import { eventsContract } from '@benchpot/domain/contract/events';
 import { pickCandidates } from '@benchpot/domain/rules/duties';
-import type { Player } from '../apiClient';
 import type { Demo, SeedStep } from './seedStep';
 
 /** Creates a duty type, assigns it fairly at each of `occasions` and returns its id. */
 async function createDuty(
-  admin: Player,
+  { admin, players }: Demo,
   dutyType: Required<InputOf<typeof dutiesContract.createType>>,
   occasions: Omit<DutyKey, 'dutyTypeId'>[],
 ) {
@@ -15,25 +14,29 @@ async function createDuty(
   for (const occasion of occasions) {
     const key = { dutyTypeId, ...occasion };
     const candidates = await admin.call(dutiesContract.listCandidates, key);
-    const assignees = pickCandidates(candidates.items, dutyType.assigneeCount);
+    const foundingMembers = candidates.items.filter(({ memberId }) =>
+      players.some(player => player.memberId === memberId),
+    );
+    const assignees = pickCandidates(foundingMembers, dutyType.assigneeCount);
     const memberIds = assignees.map(assignee => assignee.memberId);
     await admin.call(dutiesContract.assign, { ...key, memberIds });
   }
   return dutyTypeId;
 }
 
-async function createRoster({ admin, getDate }: Demo) {
+async function createRoster(demo: Demo) {
+  const { admin, getDate } = demo;
   const events = await admin.call(eventsContract.list, { from: getDate(-70), to: getDate(24) });
   const matches = events.items
     .filter(event => event.type === 'match' && !event.isCancelled)
     .map(event => ({ eventId: event.id }));
   const barDates = [-45, -17, 11].map(dayOffset => ({ date: getDate(dayOffset) }));
 
-  await createDuty(admin, { name: 'Driving', icon: 'car', assigneeCount: 3 }, matches);
-  await createDuty(admin, { name: 'Kit wash', icon: 'shirt', assigneeCount: 1 }, matches);
-  await createDuty(admin, { name: 'Bar duty', icon: 'drinks', assigneeCount: 2 }, barDates);
+  await createDuty(demo, { name: 'Driving', icon: 'car', assigneeCount: 3 }, matches);
+  await createDuty(demo, { name: 'Kit wash', icon: 'shirt', assigneeCount: 1 }, matches);
+  await createDuty(demo, { name: 'Bar duty', icon: 'drinks', assigneeCount: 2 }, barDates);
   const dutyTypeId = await createDuty(
-    admin,
+    demo,
     { name: 'Linesman', icon: 'flag', assigneeCount: 1 },
     [],
   );
