@@ -2,7 +2,12 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['domain/**/*.test.ts', 'backend/**/*.test.ts', 'dev/**/*.test.ts'],
+    include: [
+      'domain/**/*.test.ts',
+      'backend/**/*.test.ts',
+      'dev/**/*.test.ts',
+      'mobile/src/i18n/*.test.ts',
+    ],
     // Each file runs a server with its own connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
     isolate: false,

@@ -1,4 +1,3 @@
-import { chooseLanguage } from '@benchpot/domain/i18n/languages';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -58,6 +57,5 @@ export function createApp(platform: Platform) {
   installPlatform(platform);
   listenForPushes();
   platform.watchConnection(hasNetwork => useConnection.setState({ hasNetwork }));
-  void translator.changeLanguage(chooseLanguage(platform.locales()));
   return App;
 }

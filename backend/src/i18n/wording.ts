@@ -1,15 +1,12 @@
-import { errors } from '@benchpot/domain/i18n/en/errors';
-import { notices } from '@benchpot/domain/i18n/en/notices';
 import type { Language } from '@benchpot/domain/i18n/languages';
-import { createTranslator, type MessageParams } from '@benchpot/domain/i18n/translator';
-import { accountMail } from './en/accountMail';
-import { documents } from './en/documents';
-import { feed } from './en/feed';
-import { general } from './en/general';
-import { inviteMail } from './en/inviteMail';
-import { teamMail } from './en/teamMail';
-
-const en = { errors, notices, general, accountMail, inviteMail, teamMail, feed, documents };
+import {
+  addTranslation,
+  createTranslator,
+  type MessageParams,
+} from '@benchpot/domain/i18n/translator';
+import * as de from './de';
+import { en } from './en';
+import * as nl from './nl';
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 type KeysOf<Texts> = {
@@ -21,6 +18,8 @@ type KeysOf<Texts> = {
 export type Wording = (key: KeysOf<typeof en>, params?: MessageParams) => string;
 
 const translator = createTranslator({ en: { translation: en } });
+addTranslation(translator, 'nl', nl);
+addTranslation(translator, 'de', de);
 
 /** The server's texts in one language: errors, notices, mails and documents. */
 export const wordingIn =

@@ -1,14 +1,11 @@
 import { format } from 'date-fns/format';
-import { de } from 'date-fns/locale/de';
+import type { Locale } from 'date-fns/locale';
 import { enUS } from 'date-fns/locale/en-US';
-import { nl } from 'date-fns/locale/nl';
 import { decimalsOf } from '../rules/currencies';
 import { toDate } from '../rules/days';
 import type { Language } from './languages';
 
-const DATE_LOCALES = { en: enUS, nl, de };
-
-const DAY_PATTERNS = {
+const ENGLISH_DAY_PATTERNS = {
   short: 'd MMM',
   withWeekday: 'EEE d MMM',
   withYear: 'd MMM yyyy',
@@ -19,12 +16,33 @@ const DAY_PATTERNS = {
   shortMonth: 'LLL',
   monthAndYear: 'LLLL yyyy',
 };
-export type DayStyle = keyof typeof DAY_PATTERNS;
+export type DayStyle = keyof typeof ENGLISH_DAY_PATTERNS;
 
+const DAY_PATTERNS: Record<Language, Record<DayStyle, string>> = {
+  en: ENGLISH_DAY_PATTERNS,
+  nl: { ...ENGLISH_DAY_PATTERNS, withWeekday: 'EEEEEE d MMM', shortWeekday: 'EEEEEE' },
+  de: {
+    ...ENGLISH_DAY_PATTERNS,
+    short: 'd. MMM',
+    withWeekday: 'EEEEEE, d. MMM',
+    withYear: 'd. MMM yyyy',
+    long: 'EEEE, d. MMMM',
+    shortWeekday: 'EEEEEE',
+  },
+};
+
+const dateLocales = new Map<Language, Locale>([['en', enUS]]);
+
+/** Locales other than English are registered with their texts, which keeps them out of the web app's first download. */
+export function addDateLocale(language: Language, locale: Locale) {
+  dateLocales.set(language, locale);
+}
+
+/** Omits the period of an abbreviated month ("9 jan", not "9 jan."), so that a date can end a sentence. */
 export function formatDay(day: string, language: Language, style: DayStyle = 'short'): string {
-  const pattern =
-    language === 'de' ? DAY_PATTERNS[style].replace('d ', 'd. ') : DAY_PATTERNS[style];
-  return format(toDate(day), pattern, { locale: DATE_LOCALES[language] });
+  const locale = dateLocales.get(language);
+  if (!locale) throw new Error(`No date locale is registered for language "${language}".`);
+  return format(toDate(day), DAY_PATTERNS[language][style], { locale }).replace(/(\D)\./, '$1');
 }
 
 const moneyFormats = new Map<string, Intl.NumberFormat>();

@@ -1,8 +1,14 @@
-import { createInstance, type Resource } from 'i18next';
-import { formatDay, formatMoney } from './formats';
-import { chooseLanguage } from './languages';
+import type { Locale } from 'date-fns/locale';
+import { createInstance, type i18n, type Resource } from 'i18next';
+import { addDateLocale, formatDay, formatMoney } from './formats';
+import { chooseLanguage, type Language } from './languages';
 
 export type MessageParams = Record<string, string | number>;
+
+export interface Translation {
+  texts: object;
+  dateLocale: Locale;
+}
 
 /** An i18next whose texts can say `{{amount, money}}` (given a `currency`) and `{{date, day}}`. */
 export function createTranslator(resources: Resource) {
@@ -22,4 +28,13 @@ export function createTranslator(resources: Resource) {
     formatDay(day, chooseLanguage([locale]), 'withWeekday'),
   );
   return translator;
+}
+
+export function addTranslation(
+  translator: i18n,
+  language: Language,
+  { texts, dateLocale }: Translation,
+) {
+  addDateLocale(language, dateLocale);
+  translator.addResourceBundle(language, 'translation', texts);
 }

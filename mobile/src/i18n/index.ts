@@ -1,6 +1,6 @@
-import { chooseLanguage } from '@benchpot/domain/i18n/languages';
+import { chooseLanguage, type Language } from '@benchpot/domain/i18n/languages';
 import type { Problem } from '@benchpot/domain/i18n/problems';
-import { createTranslator } from '@benchpot/domain/i18n/translator';
+import { addTranslation, createTranslator } from '@benchpot/domain/i18n/translator';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -10,6 +10,17 @@ declare module 'i18next' {
 }
 
 export const translator = createTranslator({ en: { translation: en } });
+
+// English is part of the first download. On the web, each of these is a chunk of its own.
+const TRANSLATION_LOADERS = { nl: () => import('./nl'), de: () => import('./de') };
+
+/** Loads the texts of `language`, then switches to it. If loading fails, the language is unchanged. */
+export async function activateLanguage(language: Language) {
+  if (language === translator.language) return;
+  if (language !== 'en')
+    addTranslation(translator, language, await TRANSLATION_LOADERS[language]());
+  await translator.changeLanguage(language);
+}
 
 export const currentLanguage = () => chooseLanguage([translator.language]);
 

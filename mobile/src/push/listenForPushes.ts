@@ -1,6 +1,7 @@
 import { showFailure } from '../feedback/toasts';
 import { openPath } from '../navigation/container';
 import { platform } from '../platform';
+import { restoreLanguage } from '../stores/language';
 import { useSession } from '../stores/session';
 
 /** Call at startup, outside React: a background message or press runs with no component mounted. */
@@ -10,9 +11,10 @@ export function listenForPushes() {
   notifications.onPress(openPath).catch(showFailure);
 
   push.onMessage(async message => {
-    // `session` is undefined in a background launch, which does not read the secure store.
-    const isSignedOut = useSession.getState().session === null;
-    if (!isSignedOut) await notifications.show(message).catch(showFailure);
+    // `session` is undefined in a background launch, which restores neither it nor the language.
+    const { session } = useSession.getState();
+    if (session === undefined) await restoreLanguage().catch(showFailure);
+    if (session !== null) await notifications.show(message).catch(showFailure);
   });
 
   useSession.subscribe(({ session }, previous) => {

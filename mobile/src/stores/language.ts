@@ -1,17 +1,18 @@
 import { chooseLanguage, type Language } from '@benchpot/domain/i18n/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { translator } from '../i18n';
+import { activateLanguage } from '../i18n';
+import { platform } from '../platform';
 
 const STORAGE_KEY = 'benchpot.language';
 
 /** Switches the app to `language`, and stores it for the next start. */
 export async function setLanguage(language: Language) {
-  if (language !== translator.language) await translator.changeLanguage(language);
+  await activateLanguage(language);
   await AsyncStorage.setItem(STORAGE_KEY, language);
 }
 
-/** Applies the stored language. Without one, the app stays in the device's language. */
+/** Activates the stored language, or the device's language if none is stored. */
 export async function restoreLanguage() {
-  const language = await AsyncStorage.getItem(STORAGE_KEY);
-  if (language) await translator.changeLanguage(chooseLanguage([language]));
+  const storedLanguage = await AsyncStorage.getItem(STORAGE_KEY);
+  await activateLanguage(chooseLanguage(storedLanguage ? [storedLanguage] : platform().locales()));
 }

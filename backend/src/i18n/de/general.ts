@@ -1,0 +1,4 @@
+export const general = {
+  formerMember: 'Ehemaliges Mitglied',
+  tagline: 'Die Mannschaftskasse, die sich selbst führt.',
+};

@@ -1,0 +1,4 @@
+export const general = {
+  formerMember: 'Oud-lid',
+  tagline: 'De teamkas die zichzelf bijhoudt.',
+};

@@ -1,0 +1,63 @@
+export const errors = {
+  tableEmpty: 'Dat bestand, of het eerste werkblad ervan, is leeg.',
+  tableFormatUnsupported:
+    'Dit soort bestand kunnen we niet lezen. Sla het op als CSV of .xlsx, en pak een ZIP-bestand eerst uit.',
+  tableDamaged:
+    'Dat bestand is beschadigd of onvolledig. Sla het opnieuw op of download het opnieuw.',
+  tableQuoteUnclosed:
+    'In rij {{row}} wordt een aanhalingsteken niet gesloten. Misschien is het bestand onvolledig.',
+  tableTooManyRows:
+    'Dat bestand heeft meer dan {{max, number}} rijen. Splits het in kleinere bestanden.',
+  tableTooWide: 'Rij {{row}} is te lang of heeft meer dan {{max}} kolommen.',
+  tableUnpacksTooLarge: 'Die spreadsheet is uitgepakt groter dan {{megabytes}} MB.',
+
+  statementNotRecognised:
+    'In dat bestand, of op het eerste werkblad, staan geen rijen met een datum en een bedrag. Download het afschrift bij je bank als CSV of CAMT.053.',
+  statementAmountUnreadable: 'Rij {{row}}: “{{value}}” is geen bedrag in {{currency}}.',
+  statementAmountAmbiguous:
+    'Rij {{row}}: “{{value}}” kan duizendtallen of decimalen betekenen. Schrijf het zoals de andere bedragen.',
+  statementDateUnreadable:
+    'Rij {{row}}: “{{value}}” is geen datum, of is anders geschreven dan de andere datums.',
+  statementDirectionUnreadable:
+    'Rij {{row}}: uit “{{value}}” blijkt niet of er geld bij kwam of af ging. Gebruik “Bij” of “Af”.',
+  statementRowMisaligned:
+    'Rij {{row}} heeft {{cellCount}} cellen onder {{headingCount}} koppen. De rij is onvolledig, of een waarde bevat een scheidingsteken.',
+  statementColumnsUncertain: 'Uit de koppen in dit bestand blijkt niet wat er in elke kolom staat.',
+  statementDatesUncertain: 'In een datum als “{{value}}” kunnen dag en maand omgewisseld zijn.',
+  statementAmountsUncertain: 'Een bedrag als “{{value}}” kan duizendtallen of decimalen betekenen.',
+  statementPreviewStale:
+    'Een van deze bedragen is ingevoerd terwijl jij aan het controleren was. Er is niets geboekt. Bekijk de lijst opnieuw.',
+  statementPaybackTooLarge:
+    '{{name}} krijgt maar {{credit, money}} terug. Vink die terugbetaling uit.',
+  statementLineTooLarge:
+    'Een kasboekregel is hooguit {{limit, money}}. Vink de {{amount, money}} van {{date, day}} uit en voer het bedrag in delen in.',
+  camtDamaged: 'Dat XML-bestand is onvolledig, beschadigd of geen CAMT.053-afschrift.',
+  camtEntryUnreadable:
+    'Boeking {{entry}} van dat afschrift heeft geen leesbaar element {{element}}.',
+  columnRoleRepeated:
+    'Twee kolommen betekenen hetzelfde. Alleen de omschrijving mag in meerdere staan.',
+  columnDateMissing: 'Kies de kolom met de datum.',
+  columnAmountMissing: 'Kies één kolom met het bedrag, of de kolommen voor bij en af.',
+
+  rosterNamesMissing:
+    'Er staan geen namen in dat bestand. Zet ze op het eerste werkblad, in een kolom met de kop “Naam”.',
+  rosterOwesAmbiguous:
+    'Het is niet duidelijk welke getallen de schulden zijn. Voeg een rij met koppen toe, zoals “Naam” en “Schuld”.',
+  rosterSenderUnconfirmed:
+    'Bevestig eerst je eigen adres onder Account om uitnodigingen te kunnen mailen.',
+  rosterNameMissing: 'De naam ontbreekt.',
+  rosterNameInvalid: '“{{value}}” lijkt geen naam.',
+  rosterNameTooLong: 'De naam is langer dan {{max}} tekens.',
+  rosterEmailInvalid: '“{{value}}” is geen e-mailadres.',
+  rosterRowRepeated: 'Rij {{row}} heeft dezelfde naam en hetzelfde e-mailadres.',
+  rosterRowMisaligned:
+    'De rij heeft meer cellen dan er koppen zijn. Misschien bevat een waarde een scheidingsteken.',
+  rosterAmountUnreadable: '“{{value}}” is geen bedrag in {{currency}}.',
+  rosterAmountAmbiguous:
+    '“{{value}}” kan duizendtallen of decimalen betekenen. Schrijf het met twee decimalen.',
+  rosterAmountNegative:
+    '“{{value}}” is lager dan nul. Schrijf de schuld als positief bedrag, of 0.',
+  rosterAmountTooLarge: '“{{value}}” is meer dan het maximum van {{limit, money}}.',
+};
+
+export const notices = {};

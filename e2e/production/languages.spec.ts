@@ -1,0 +1,26 @@
+import { createTeamWithPlayers } from '@benchpot/dev/apiClient';
+import { clickButton, expectText } from '../support/locators';
+import { waitForStoredText } from '../support/storedCache';
+import { expect, test } from './support';
+
+test('the chosen language is kept when the web app restarts with no network', async ({
+  deployment,
+  openApp,
+}) => {
+  const server = await deployment.startServer();
+  const [ada] = await createTeamWithPlayers(server.url, ['Ada']);
+  const page = await openApp(ada, '/account', { serviceWorkers: 'allow' });
+  await clickButton(page, /^Language/);
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await expectText(page, 'Sprache');
+  await waitForStoredText(page, ada.email);
+  await expect
+    .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 60_000 })
+    .toBe(true);
+
+  await page.context().setOffline(true);
+  await server.stop();
+  await page.reload();
+
+  await expectText(page, 'Du bist offline');
+});

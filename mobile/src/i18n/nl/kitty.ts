@@ -1,0 +1,99 @@
+export const kitty = {
+  mine: {
+    title: 'Jij moet betalen',
+    pay: 'Betalen',
+    openLedger: 'Mijn overzicht',
+    settled: 'Niets open. Houden zo!',
+    credit: 'Je krijgt {{amount}} terug',
+    counts: {
+      fine_one: '{{count}} boete',
+      fine_other: '{{count}} boetes',
+      round_one: '{{count}} ronde',
+      round_other: '{{count}} rondes',
+      receipt_share_one: '{{count}} bon',
+      receipt_share_other: '{{count}} bonnen',
+      contribution_one: '{{count}} bijdrage',
+      contribution_other: '{{count}} bijdragen',
+      owed_back_one: '{{count}} terugvordering',
+      owed_back_other: '{{count}} terugvorderingen',
+    },
+    dueOn: '{{charges}}, uiterlijk {{day}}',
+    dueToday: '{{charges}}, uiterlijk vandaag',
+    overdue_one: '{{charges}}, {{count}} dag te laat',
+    overdue_other: '{{charges}}, {{count}} dagen te laat',
+  },
+  figures: {
+    collected: {
+      title: 'Opgehaald',
+      description:
+        'Alles wat is betaald aan boetes, rondes en bijdragen. Delen van bonnen gaan naar wie de bon betaalde en tellen dus niet mee.',
+      emptyTitle: 'Nog niets opgehaald',
+      emptyMessage: 'Elke betaalde boete, ronde en bijdrage komt hier te staan.',
+    },
+    outstanding: {
+      title: 'Openstaand',
+      description:
+        'Alles wat nog moet worden betaald, ook als de betaling onderweg is. Tegoed is er niet van afgetrokken.',
+      emptyTitle: 'Een schone lei',
+      emptyMessage: 'Niemand is de teamkas iets schuldig.',
+    },
+  },
+  kinds: {
+    fine: 'Boetes',
+    round: 'Rondes',
+    receipt_share: 'Bonnen',
+    contribution: 'Bijdragen',
+    owed_back: 'Terugvorderingen',
+  },
+  filterByKind: 'Soort post',
+  inThePot: '{{amount}} in de pot',
+  spent: '{{amount}} uitgegeven · naar het kasboek',
+  seeCashBook: 'Bekijk het kasboek',
+  whoOwesWhat: 'Wie moet wat',
+  openCharges_one: '{{count}} open post',
+  openCharges_other: '{{count}} open posten',
+  getsBack: 'Krijgt {{amount}} terug',
+  allPaid: 'Alles betaald',
+  daysOverdue_one: '{{count}} dag te laat',
+  daysOverdue_other: '{{count}} dagen te laat',
+  formerMembers: 'Oud-leden',
+  formerMembersCredit: 'Ze krijgen {{amount}} terug',
+  showMore: 'Meer leden tonen',
+  sort: 'Sorteren',
+  sortBy: 'Sorteren op',
+  orders: { amount: 'Hoogste bedrag', overdue: 'Langst te laat', name: 'Naam' },
+  share: {
+    message:
+      'Teamkas {{team}}, {{date}}\n\n{{lines}}\n\nOpenstaand: {{outstanding}}\nIn de pot: {{pot}}\n\nBetaal jouw deel: {{url}}',
+    settledMessage:
+      'Teamkas {{team}}, {{date}}\n\nIedereen heeft betaald. Bedankt!\n\nIn de pot: {{pot}}',
+    line: '• {{name}}: {{amount}}',
+    overdueLine: '• {{name}}: {{amount}} (te laat)',
+    processingLine: '• {{name}}: {{amount}} (onderweg)',
+  },
+  setup: {
+    title: 'Maak de teamkas wedstrijdfit',
+    message:
+      'Je bent beheerder van {{team}}. Doe deze stappen in elke volgorde, of sla er een paar over.',
+    progress: '{{done}} van {{total}} gedaan',
+    steps: {
+      invite: { title: 'Nodig je teamgenoten uit', detail: 'Eén link voor de groepsapp' },
+      openingBalance: {
+        title: 'Voer het beginsaldo in',
+        detail: 'Wat er nu op de bank en in het potje zit',
+      },
+      bankDetails: {
+        title: 'Voeg de bankgegevens toe',
+        detail: 'Zodat iedereen kan overmaken',
+      },
+      fineRules: {
+        title: 'Spreek de boeteregels af',
+        detail: 'Te laat, spullen vergeten, eigen goal…',
+      },
+      firstFine: {
+        title: 'Geef de eerste boete',
+        detail: 'Een ronde of een bon kan ook',
+      },
+    },
+  },
+};

@@ -1,0 +1,36 @@
+export const premium = {
+  title: 'Premium',
+  free: 'Gratis versie',
+  activeUntil: 'Actief tot {{date}}',
+  endedOn: 'Premium is afgelopen op {{date}}',
+  pitch: 'Eén spaardoel tegelijk',
+  reasons: {
+    goals: 'Een tweede actief spaardoel hoort bij Premium. Daarna ga je meteen terug.',
+    photos: 'Foto’s van bonnen horen bij Premium. Daarna ga je meteen terug.',
+  },
+  included: 'Met Premium',
+  goalsTitle: 'Zoveel spaardoelen als je wilt',
+  goalsDetail: 'Gratis teams hebben er één tegelijk',
+  photosTitle: 'Een foto bij elke bon',
+  photosDetail: 'Alleen je team kan ze zien',
+  alwaysFree: 'Altijd gratis',
+  freeTitle: 'Al het andere',
+  freeDetail: 'De teamkas, boetes, bonnen, rondes, betaallinks, de agenda en taken',
+  lapseHint:
+    'Als Premium afloopt, blijft alles zichtbaar, ook de foto’s. Jullie oudste doel loopt door en de andere worden gepauzeerd.',
+  priceHint: 'Eén abonnement geldt voor het hele team. De store toont de prijs voordat je betaalt.',
+  cancelHint: 'Een abonnement loopt vanzelf door tot je het in de store opzegt.',
+  notConnectedTitle: 'Premium is hier niet te koop',
+  notConnected:
+    'Hier is geen store gekoppeld, dus je team blijft zoals het is. Wie je Benchpot-server beheert, kan Premium aanzetten.',
+  adminsOnly: 'Alleen een beheerder kan Premium voor het team nemen.',
+  unapplied: 'De store heeft een abonnement voor dit team. Zet het aan met “Aankoop herstellen”.',
+  purchase: 'Premium nemen',
+  restore: 'Aankoop herstellen',
+  activated: 'Premium staat aan',
+  nothingToRestore: 'De store heeft geen abonnement voor dit team.',
+  results: {
+    cancelled: 'Geannuleerd. Je team blijft zoals het is.',
+    failed: 'De store kon dat niet afronden. Je team blijft zoals het is.',
+  },
+};
