@@ -117,7 +117,7 @@ test("a reversal appears in the charge's history with its reason", async ({ serv
     amountCents: 500,
   });
   const page = await openApp(admin, `charges/${chargeIds[0]}`);
-  await clickButton(page, /^Ada recorded cash from Ben/);
+  await clickButton(page, /^Ben paid in cash.*recorded by Ada/);
   await clickButton(page, 'Reverse payment');
   await fillField(getDialog(page), 'Reason', 'It was Cem');
   await clickButton(page, 'Reverse €5.00');

@@ -58,7 +58,7 @@ test('part-paid charge', async ({ demo, openApp }) => {
   await expectText(page, 'The story so far');
   await captureScreen(page, 'charge');
   await captureSheet(page, 'Correct amount', 'charge-correct');
-  await clickButton(page, /recorded cash.*€5\.00$/);
+  await clickButton(page, /paid in cash.*€5\.00$/);
   await captureSheet(page, 'Reverse payment', 'payment-reverse');
 });
 

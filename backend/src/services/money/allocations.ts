@@ -3,7 +3,7 @@ import { allocate } from '@benchpot/domain/rules/charges';
 import { sql } from 'kysely';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow, PaymentRow } from '../../db/tables/money';
-import { notifyReachedTargets } from '../goals/targets';
+import { insertAllocations } from './insertAllocations';
 
 /** Allocates `payment` to `charges` in their order, and returns the unallocated amount. */
 export async function allocatePayment(
@@ -11,24 +11,11 @@ export async function allocatePayment(
   payment: PaymentRow,
   charges: readonly ChargeRow[],
 ) {
-  const { db, team, now } = scope;
   const { parts, leftoverCents } = allocate(payment.amountCents, charges);
-  const chargeIds = parts.map(part => part.charge.id);
-  const amounts = parts.map(part => part.amountCents);
-  const isFullyPaid = sql`paid_cents + part.amount_cents = charges.amount_cents`;
-  await sql`
-    with part as (
-      insert into allocations (team_id, payment_id, charge_id, amount_cents)
-      select ${team.id}, ${payment.id}, * from unnest(${chargeIds}::uuid[], ${amounts}::integer[])
-      returning charge_id, amount_cents
-    )
-    update charges set
-      paid_cents = paid_cents + part.amount_cents,
-      status = case when ${isFullyPaid} then 'paid' else 'open' end,
-      paid_at = case when ${isFullyPaid} then ${now}::timestamptz end,
-      contest = case when not ${isFullyPaid} then contest end
-    from part where charges.id = part.charge_id`.execute(db);
-  if (parts.some(part => part.charge.kind === 'contribution')) await notifyReachedTargets(scope);
+  await insertAllocations(
+    scope,
+    parts.map(part => ({ ...part, paymentId: payment.id })),
+  );
   return leftoverCents;
 }
 

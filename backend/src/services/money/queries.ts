@@ -32,8 +32,9 @@ export const selectActivities = ({ db, team }: TeamScope) =>
   db
     .selectFrom('activities')
     .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom('payments')
+    .select(builder =>
+      builder
+        .selectFrom('payments')
         .select('method')
         .whereRef('payments.id', '=', 'activities.subjectId')
         .as('method'),

@@ -45,6 +45,9 @@ export function ActivityRow({ activity, currentChargeId }: Props) {
 
   const details = [
     dates.moment(activity.createdAt),
+    action === 'payment_received' &&
+      createdBy &&
+      t('cashBook.activity.recordedBy', { actor: team.member(createdBy).shortName }),
     !currentChargeId && activity.subject,
     previousCents !== null &&
       t('cashBook.activity.previousAmount', { amount: formatMoney(previousCents) }),

@@ -8,9 +8,8 @@ import { useDates, useMoney } from '../../i18n/formats';
 import { useSignedMoney } from '../../i18n/useSignedMoney';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
-import { SubmitButton } from '../form/FormFooter';
-import { TextField } from '../form/TextField';
 import { useWriteForm } from '../form/useWriteForm';
+import { ReversalSheet } from '../ledger/ReversalSheet';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Callout';
 import { DetailRow } from '../ui/DetailRow';
@@ -88,18 +87,13 @@ export function CashEntrySheet({ entry, onClose }: Props) {
   const params = { title, amount: formatMoney(Math.abs(entry.amountCents)) };
   const effect = entry.kind === 'payback' || entry.kind === 'spending' ? entry.kind : 'income';
   return (
-    <Sheet
+    <ReversalSheet
       title={t('cashBook.reverse.title')}
+      form={form}
+      amount={params.amount}
       onClose={onClose}
-      footer={<SubmitButton form={form} look="danger" label={t('ledger.reverse.submit', params)} />}
     >
       <Text>{t(`cashBook.reverse.effects.${effect}`, params)}</Text>
-      <TextField
-        form={form}
-        name="reason"
-        label={t('ledger.reverse.reason')}
-        hint={t('ledger.reverse.reasonHint')}
-      />
-    </Sheet>
+    </ReversalSheet>
   );
 }

@@ -9,7 +9,6 @@ import { useTeam } from '../../stores/team';
 import { AmountField } from '../form/AmountField';
 import { Field, useField, type FieldProps } from '../form/Field';
 import { SubmitButton } from '../form/FormFooter';
-import { TextField } from '../form/TextField';
 import { useWriteForm } from '../form/useWriteForm';
 import { TickRow } from '../ui/Choices';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -17,6 +16,7 @@ import { RowGroup } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { chargeTitle } from './chargeLook';
+import { NoteField } from './NoteField';
 
 interface Props {
   charge: Charge;
@@ -82,12 +82,7 @@ export function VoidChargeSheet({ charge, onClose }: Props) {
       {charge.payeeId !== null && (
         <BearerField form={form} name="bearer" payeeId={charge.payeeId} />
       )}
-      <TextField
-        form={form}
-        name="note"
-        label={t('charge.note')}
-        placeholder={t('common.optional')}
-      />
+      <NoteField form={form} name="note" />
     </Sheet>
   );
 }
@@ -123,12 +118,7 @@ export function CorrectChargeSheet({ charge, onClose }: Props) {
       {charge.payeeId !== null && (
         <BearerField form={form} name="bearer" payeeId={charge.payeeId} />
       )}
-      <TextField
-        form={form}
-        name="note"
-        label={t('charge.note')}
-        placeholder={t('common.optional')}
-      />
+      <NoteField form={form} name="note" />
     </Sheet>
   );
 }

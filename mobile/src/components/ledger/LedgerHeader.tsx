@@ -9,10 +9,10 @@ import { useTeam } from '../../stores/team';
 import { useIsCramped } from '../../theme/layout';
 import { BalancePill } from '../kitty/BalanceRow';
 import { Avatar } from '../ui/Avatar';
-import { ChipGroup } from '../ui/Chip';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CreditPanel } from './CreditPanel';
+import { FilterChips } from './FilterChips';
 
 interface Props {
   balance: LedgerBalance;
@@ -44,7 +44,7 @@ export function LedgerHeader({ balance, filter, onFilterChange }: Props) {
         <BalancePill balance={balance} showsDayCount />
       </Inline>
       {hasCredit && <CreditPanel balance={balance} />}
-      <ChipGroup
+      <FilterChips
         label={t('ledger.filter')}
         options={filterOptions}
         value={filter}

@@ -4,11 +4,9 @@ import { useReversePayment } from '../../api/bookkeeping';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
-import { SubmitButton } from '../form/FormFooter';
-import { TextField } from '../form/TextField';
 import { useWriteForm } from '../form/useWriteForm';
+import { ReversalSheet } from '../ledger/ReversalSheet';
 import { Hint } from '../ui/Callout';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -34,20 +32,14 @@ export function ReversePaymentSheet({ payment, onClose }: Props) {
   };
   const effect = method === 'credit' || method === 'direct' ? method : 'pot';
   return (
-    <Sheet
+    <ReversalSheet
       title={t('ledger.reverse.title')}
+      form={form}
+      amount={params.amount}
       onClose={onClose}
-      footer={<SubmitButton form={form} look="danger" label={t('ledger.reverse.submit', params)} />}
     >
       <Text>{t(`ledger.reverse.effects.${effect}`, params)}</Text>
       {method === 'link' && <Hint>{t('ledger.reverse.refundHint')}</Hint>}
-      <TextField
-        form={form}
-        name="reason"
-        label={t('ledger.reverse.reason')}
-        hint={t('ledger.reverse.reasonHint')}
-        onSubmitEditing={form.submit}
-      />
-    </Sheet>
+    </ReversalSheet>
   );
 }

@@ -82,7 +82,8 @@ export const cashBook = {
     emptyMessage: 'Every charge, payment and correction shows up here, with who made it.',
     previousAmount: 'was {{amount}}',
     paidByLink: '{{member}} paid by link',
-    paidInCash: '{{actor}} recorded cash from {{member}}',
+    paidInCash: '{{member}} paid in cash',
+    recordedBy: 'recorded by {{actor}}',
     actions: {
       charged_one: '{{actor}} charged {{member}}',
       charged_other: '{{actor}} charged {{count}} members',
@@ -90,7 +91,7 @@ export const cashBook = {
       charge_corrected: '{{actor}} corrected {{member}}’s charge',
       fine_contested: '{{member}} contested the fine',
       fine_upheld: '{{actor}} upheld {{member}}’s fine',
-      payment_received: '{{actor}} recorded a transfer from {{member}}',
+      payment_received: '{{member}} paid by transfer',
       payment_rejected: '{{actor}} rejected {{member}}’s transfer',
       payment_reversed: '{{actor}} reversed {{member}}’s payment',
       credit_used: '{{actor}} used {{member}}’s credit',

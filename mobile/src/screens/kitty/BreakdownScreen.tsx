@@ -9,9 +9,9 @@ import { chargeTitle, KIND_LOOKS } from '../../components/charges/chargeLook';
 import { ChargeStatePill } from '../../components/charges/ChargeStatePill';
 import { FormerMembersRow } from '../../components/kitty/BalanceRow';
 import { FIGURE_ICONS } from '../../components/kitty/TeamFigures';
+import { FilterChips } from '../../components/ledger/FilterChips';
 import { useMonthHeading } from '../../components/ledger/useMonthHeading';
 import { Avatar } from '../../components/ui/Avatar';
-import { ChipGroup } from '../../components/ui/Chip';
 import { Empty } from '../../components/ui/Empty';
 import { HeroPanel } from '../../components/ui/HeroPanel';
 import { IconTile } from '../../components/ui/Icon';
@@ -82,7 +82,7 @@ export default function BreakdownScreen() {
         ))}
       </RowGroup>
       {(totals.length > 1 || kind) && (
-        <ChipGroup
+        <FilterChips
           label={t('kitty.filterByKind')}
           options={[{ value: undefined, label: t('common.all') }, ...kindOptions]}
           value={kind}

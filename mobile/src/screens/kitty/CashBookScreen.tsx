@@ -13,9 +13,9 @@ import { useCashEntries, useCashSummary } from '../../api/cashBook';
 import { CashEntryRow } from '../../components/cashBook/CashEntryRow';
 import { CashEntrySheet } from '../../components/cashBook/CashEntrySheet';
 import { PotSummary } from '../../components/cashBook/PotSummary';
+import { FilterChips } from '../../components/ledger/FilterChips';
 import { useMonthHeading } from '../../components/ledger/useMonthHeading';
 import { Button, IconButton } from '../../components/ui/Button';
-import { ChipGroup } from '../../components/ui/Chip';
 import { Empty } from '../../components/ui/Empty';
 import { Loaded } from '../../components/ui/Loaded';
 import { PagedList } from '../../components/ui/PagedList';
@@ -45,7 +45,7 @@ export default function CashBookScreen() {
       <Loaded read={summary} skeleton={{ cards: [320], rows: 0 }}>
         {data => <PotSummary summary={data} />}
       </Loaded>
-      <ChipGroup
+      <FilterChips
         label={t('ledger.filter')}
         options={CASH_BOOK_FILTERS.map(value => ({ value, label: t(`cashBook.filters.${value}`) }))}
         value={filter}

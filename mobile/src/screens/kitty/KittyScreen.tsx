@@ -1,3 +1,4 @@
+import type { Kitty } from '@benchpot/domain/contract/kitty';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKitty } from '../../api/kitty';
@@ -15,7 +16,6 @@ import { Inline, Stack } from '../../components/ui/Stack';
 import { useTeam } from '../../stores/team';
 import { sizes } from '../../theme';
 import { useIsWide } from '../../theme/layout';
-import type { Kitty } from '@benchpot/domain/contract/kitty';
 
 function renderSections(kitty: Kitty | undefined, isAdmin: boolean) {
   if (!kitty) {
@@ -45,31 +45,30 @@ function KittyLayout({ kitty }: { kitty: Kitty | undefined }) {
   const isWide = useIsWide();
   const { summary, figures, balances } = renderSections(kitty, useTeam().isAdmin);
   const activityLink = kitty?.setup === null && <ActivityLink />;
-  if (!isWide) {
-    return (
-      <>
-        {summary}
-        <PendingPaymentsBanner />
-        {figures}
-        <GoalsSection />
-        {balances}
-        {activityLink}
-      </>
-    );
-  }
+  // Both layouts share one tree, so the list keeps its search and order when a tablet rotates.
   return (
     <Inline align="flex-start" gap={24}>
       <Stack gap={sizes.gutter} style={styles.mainColumn}>
         {summary}
+        {!isWide && (
+          <>
+            <PendingPaymentsBanner />
+            {figures}
+            <GoalsSection />
+          </>
+        )}
         {balances}
+        {!isWide && activityLink}
       </Stack>
-      <Stack gap={sizes.gutter} style={styles.sideColumn}>
-        {figures}
-        <PendingPaymentsBanner />
-        <GoalsSection />
-        <NextEventCard />
-        {activityLink}
-      </Stack>
+      {isWide && (
+        <Stack gap={sizes.gutter} style={styles.sideColumn}>
+          {figures}
+          <PendingPaymentsBanner />
+          <GoalsSection />
+          <NextEventCard />
+          {activityLink}
+        </Stack>
+      )}
     </Inline>
   );
 }

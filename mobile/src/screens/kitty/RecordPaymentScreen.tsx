@@ -5,11 +5,11 @@ import { LEFTOVER_USES } from '@benchpot/domain/rules/payments';
 import { useTranslation } from 'react-i18next';
 import { usePayableCharges } from '../../api/ledger';
 import { chargeTitle } from '../../components/charges/chargeLook';
+import { NoteField } from '../../components/charges/NoteField';
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateField';
 import { FormFooter } from '../../components/form/FormFooter';
-import { TextField } from '../../components/form/TextField';
 import { PendingPaymentPrompt } from '../../components/ledger/PendingPaymentPrompt';
 import { useRecordPaymentForm } from '../../components/ledger/useRecordPaymentForm';
 import { METHOD_ICONS } from '../../components/payments/methodIcons';
@@ -107,12 +107,7 @@ function RecordPaymentForm({ read, payable }: { read: Read<unknown>; payable: Pa
         }))}
       />
       <DateField form={form} name="paidOn" label={t('cashBook.date')} max={team.today} />
-      <TextField
-        form={form}
-        name="note"
-        label={t('charge.note')}
-        placeholder={t('common.optional')}
-      />
+      <NoteField form={form} name="note" />
       <Section
         title={t('ledger.record.charges')}
         action={
