@@ -40,6 +40,7 @@ test('transfers to confirm', async ({ demo, openApp }) => {
   await fillField(page, 'Amount that arrived', '250');
   await captureWithText(page, 'to-confirm-amount', 'A donation');
   await clickButton(getDialog(page), 'Close');
+  await clickButton(getDialog(page), 'Leave');
   await getButton(page, /^Reject the transfer/)
     .first()
     .click();

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { ApiError } from '../api/client';
 import { translator } from '../i18n';
 
@@ -10,10 +10,27 @@ export function describeFailure(error: unknown): string {
   });
 }
 
+let visibleToast: ToastShowParams | undefined;
+
+function showToast(toast: ToastShowParams) {
+  visibleToast = toast;
+  Toast.show({
+    ...toast,
+    onHide() {
+      if (visibleToast === toast) visibleToast = undefined;
+    },
+  });
+}
+
+/** Moves the visible toast to the topmost remaining host. Called after a host has unmounted. */
+export function restoreToast() {
+  if (visibleToast) showToast(visibleToast);
+}
+
 export const showSuccess = (message: string) =>
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
+  showToast({ type: 'success', text1: message, visibilityTime: 2500 });
 
 export const showProblem = (message: string) =>
-  Toast.show({ type: 'error', text1: message, visibilityTime: 5000 });
+  showToast({ type: 'error', text1: message, visibilityTime: 5000 });
 
 export const showFailure = (error: unknown) => showProblem(describeFailure(error));

@@ -1,14 +1,32 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
-/** Asks before its screen is left, for as long as it is rendered. For edits outside a form. */
-export function DiscardGuard() {
+interface Props {
+  isDirty: boolean;
+  /** Evaluated on removal, because a save navigates before `isDirty` is rendered again. */
+  hasUnsavedChanges?: () => boolean;
+}
+
+/** Asks for confirmation before its screen is removed while `isDirty`. */
+export function DiscardGuard({ isDirty, hasUnsavedChanges }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
-  usePreventRemove(true, ({ data }) => setPendingAction(data.action));
+
+  // `beforeRemove` cannot cancel the iOS back gesture, so the gesture is disabled instead.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isDirty }), [navigation, isDirty]);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (!isDirty || hasUnsavedChanges?.() === false) return;
+        event.preventDefault();
+        setPendingAction(event.data.action);
+      }),
+    [navigation, isDirty, hasUnsavedChanges],
+  );
+
   if (!pendingAction) return null;
   return (
     <ConfirmSheet

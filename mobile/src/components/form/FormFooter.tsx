@@ -1,10 +1,9 @@
-import { useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonLook } from '../ui/Button';
 import { ErrorText } from '../ui/Callout';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { useSheetDiscardGuard } from '../ui/Sheet';
+import { DiscardGuard } from './DiscardGuard';
 import type { WriteForm } from './useWriteForm';
 
 interface Props<Values extends FieldValues> {
@@ -14,9 +13,10 @@ interface Props<Values extends FieldValues> {
   look?: ButtonLook;
 }
 
-/** The button that sends a form, under whatever went wrong. */
+/** Submits `form` and shows its error. In a sheet, it also guards the form against dismissal. */
 export function SubmitButton<Values extends FieldValues>({ form, label, look }: Props<Values>) {
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, isDirty } = useFormState({ control: form.control });
+  useSheetDiscardGuard(isDirty);
   return (
     <>
       <ErrorText message={form.failure} />
@@ -25,42 +25,18 @@ export function SubmitButton<Values extends FieldValues>({ form, label, look }: 
   );
 }
 
-/** The footer of a form that fills a screen. It also asks before what was typed is left behind. */
+/** The footer of a full-screen form. Asks for confirmation before unsaved input is discarded. */
 export function FormFooter<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { control, failure, hasUnsavedChanges } = props.form;
   const { errors, isDirty } = useFormState({ control });
-  const [leaving, setLeaving] = useState<NavigationAction>();
-
-  // A swipe back on iOS cannot be held up for a question, so it waits until nothing is at stake.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isDirty }), [navigation, isDirty]);
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', event => {
-        if (!isDirty || !hasUnsavedChanges()) return;
-        event.preventDefault();
-        setLeaving(event.data.action);
-      }),
-    [navigation, isDirty, hasUnsavedChanges],
-  );
-
   return (
     <>
       {!failure && Object.keys(errors).length > 0 && (
         <ErrorText message={t('errors.invalidInput')} />
       )}
       <SubmitButton {...props} />
-      {leaving && (
-        <ConfirmSheet
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
-          look="danger"
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
+      <DiscardGuard isDirty={isDirty} hasUnsavedChanges={hasUnsavedChanges} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { Callout, Hint } from '../ui/Callout';
 import { Input } from '../ui/Input';
 import { Segmented } from '../ui/Segmented';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, useSheetDiscardGuard } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useDefaultTitles } from './useDefaultTitles';
@@ -54,11 +54,13 @@ function MemberSelect({ value, onChange, error }: MemberSelectProps) {
 interface TitleInputProps {
   transaction: StatementTransaction;
   value: string;
+  isDirty: boolean;
   onChange: (title: string) => void;
 }
 
-function TitleInput({ transaction, value, onChange }: TitleInputProps) {
+function TitleInput({ transaction, value, isDirty, onChange }: TitleInputProps) {
   const { t } = useTranslation();
+  useSheetDiscardGuard(isDirty);
   const defaultTitles = useDefaultTitles();
   const label = t('imports.line.cashTitle');
   const bankName = transaction.name.slice(0, MAX_LINE_TITLE_LENGTH);
@@ -158,7 +160,12 @@ export function TransactionSheet({ transaction, decision, onChange, onClose }: P
             />
           )}
           {target === 'cashBook' && (
-            <TitleInput transaction={transaction} value={title} onChange={setTitle} />
+            <TitleInput
+              transaction={transaction}
+              value={title}
+              isDirty={title !== decision.title}
+              onChange={setTitle}
+            />
           )}
           {target === 'skip' && <Hint>{t('imports.line.skipHint')}</Hint>}
         </>

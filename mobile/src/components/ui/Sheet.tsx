@@ -1,14 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { restoreToast } from '../../feedback/toasts';
 import { platform } from '../../platform';
 import { hardShadow, outline, palette, sizes } from '../../theme';
 import { useIsWide } from '../../theme/layout';
-import { IconButton } from './Button';
-import { Inline } from './Stack';
+import { Button, IconButton } from './Button';
+import { Panel } from './Panel';
+import { Inline, Stack } from './Stack';
 import { Text } from './Text';
+import { Toasts } from './Toasts';
 
 export interface SheetProps {
   title: string;
@@ -17,12 +20,45 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** Open for as long as it is rendered: at the bottom of a phone, in the middle of a wide window. */
+const SetDirtyContext = createContext<((isDirty: boolean) => void) | null>(null);
+
+/** While `isDirty`, the enclosing sheet, if any, asks for confirmation before it is dismissed. */
+export function useSheetDiscardGuard(isDirty: boolean) {
+  const setIsDirty = use(SetDirtyContext);
+  useEffect(() => {
+    setIsDirty?.(isDirty);
+    return () => setIsDirty?.(false);
+  }, [setIsDirty, isDirty]);
+}
+
+/** Rendered inline, so that discarding does not dismiss two native modals in one commit. */
+function DiscardPrompt({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Panel colour="yellow" style={styles.prompt}>
+      <Stack role="alert" gap={2}>
+        <Text variant="strong">{t('common.discardTitle')}</Text>
+        <Text>{t('common.discardMessage')}</Text>
+      </Stack>
+      <Inline wrap>
+        <Button grow look="plain" label={t('common.notNow')} onPress={onCancel} />
+        <Button grow look="danger" label={t('common.discard')} onPress={onDiscard} />
+      </Inline>
+    </Panel>
+  );
+}
+
+/** Visible while it is mounted: a bottom sheet on a phone, a centred dialog in a wide window. */
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [dragOffset, setDragOffset] = useState(0);
+  const [isDirty, setIsDirty] = useState(false);
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  useEffect(() => restoreToast, []);
+
+  const requestClose = () => (isDirty ? setIsPromptVisible(true) : onClose());
   const { SheetDragHandle } = platform();
   const position = { paddingBottom: insets.bottom, transform: [{ translateY: dragOffset }] };
   const titleRow = (
@@ -30,7 +66,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       <Text variant="title" role="heading" aria-level={2} grow>
         {title}
       </Text>
-      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
     </Inline>
   );
   return (
@@ -39,7 +75,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -47,15 +83,33 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       >
         <View style={[styles.sheet, isWide && styles.dialog, position]}>
           {SheetDragHandle ? (
-            <SheetDragHandle onDrag={setDragOffset} onDismiss={onClose}>{titleRow}</SheetDragHandle>
-          ) : titleRow}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {!!footer && <View style={styles.content}>{footer}</View>}
+            <SheetDragHandle onDrag={setDragOffset} onDismiss={requestClose}>
+              {titleRow}
+            </SheetDragHandle>
+          ) : (
+            titleRow
+          )}
+          <SetDirtyContext value={setIsDirty}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {!!footer && (
+              <View style={[styles.content, isPromptVisible && styles.hidden]}>{footer}</View>
+            )}
+          </SetDirtyContext>
+          {isPromptVisible && (
+            <DiscardPrompt onDiscard={onClose} onCancel={() => setIsPromptVisible(false)} />
+          )}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardAvoidingView>
+      {/* A native modal covers the app's root toast host. */}
+      <Toasts />
     </Modal>
   );
 }
@@ -79,4 +133,6 @@ const styles = StyleSheet.create({
   dialog: { ...outline, ...hardShadow(), maxWidth: 480, marginBottom: 24 },
   titleRow: { paddingLeft: sizes.gutter, paddingRight: 6, paddingVertical: 8 },
   content: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 18, gap: 14 },
+  hidden: { display: 'none' },
+  prompt: { marginHorizontal: sizes.gutter, marginBottom: 18 },
 });

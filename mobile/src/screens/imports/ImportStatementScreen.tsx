@@ -108,7 +108,7 @@ export default function ImportStatementScreen() {
   return (
     <AdminOnly title={t('imports.statement.title')}>
       {renderStep()}
-      {decisions.hasEdits && <DiscardGuard />}
+      <DiscardGuard isDirty={decisions.hasEdits} />
     </AdminOnly>
   );
 }
