@@ -23,7 +23,7 @@ async function listTeamIdsWithDuePeriods({ db, now }: Scope) {
   return [...new Set(dueGoals.map(goal => goal.teamId))];
 }
 
-export const contributionsJob = onSchedule('contributions', '5 * * * *', async runtime => {
+export const contributionsJob = onSchedule('charge_contributions', '5 * * * *', async runtime => {
   const teamIds = await asSystem(runtime, listTeamIdsWithDuePeriods);
   await forEachDespiteFailures(teamIds, teamId =>
     asSystemInTeam(runtime, teamId, chargeDueContributions),

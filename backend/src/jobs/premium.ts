@@ -1,11 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { asSystem, asSystemInTeam } from '../db/asSystem';
+import type { Scope } from '../db/scope';
 import type { Runtime } from '../runtime';
 import { applyPurchase, processPremiumLapse } from '../services/premium';
 import { forEachDespiteFailures, onSchedule } from './job';
 
 // The stores retry a failed renewal payment for up to 60 days.
 const RENEWAL_RETRY_DAYS = 60;
+const STORE_OUTAGE_GRACE_DAYS = 7;
 
 /** Every run within a day of the expiry, then daily until `RENEWAL_RETRY_DAYS` after it. */
 const listPurchasesToVerify = (runtime: Runtime) =>
@@ -41,15 +43,24 @@ async function verifyRenewals(runtime: Runtime) {
   });
 }
 
+/** Teams whose purchase expired within the grace period and could not be verified since. */
+const selectTeamIdsInGracePeriod = ({ db, now }: Scope) =>
+  db
+    .selectFrom('purchases')
+    .select('purchases.teamId')
+    .whereRef('verifiedAt', '<', 'expiresAt')
+    .where('expiresAt', '>', addDays(now, -STORE_OUTAGE_GRACE_DAYS).toISOString());
+
 async function processLapses(runtime: Runtime) {
-  const teams = await asSystem(runtime, ({ db, now }) =>
-    db
+  const teams = await asSystem(runtime, scope =>
+    scope.db
       .selectFrom('teams')
       .leftJoin('premiumLapses', join =>
         join.onRef('teamId', '=', 'teams.id').onRef('processedAt', '>=', 'premiumUntil'),
       )
       .select('teams.id')
-      .where('premiumUntil', '<=', now.toISOString())
+      .where('premiumUntil', '<=', scope.now.toISOString())
+      .where('teams.id', 'not in', selectTeamIdsInGracePeriod(scope))
       .where('processedAt', 'is', null)
       .where('deletedAt', 'is', null)
       .execute(),
@@ -57,6 +68,6 @@ async function processLapses(runtime: Runtime) {
   await forEachDespiteFailures(teams, ({ id }) => asSystemInTeam(runtime, id, processPremiumLapse));
 }
 
-export const premiumJob = onSchedule('premium', '20 * * * *', runtime =>
+export const premiumJob = onSchedule('verify_premium', '20 * * * *', runtime =>
   forEachDespiteFailures([verifyRenewals, processLapses], runStep => runStep(runtime)),
 );

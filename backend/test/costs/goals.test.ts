@@ -22,7 +22,7 @@ beforeEach(async () => {
   [ada, ben] = await server.createTeam(['Ada', 'Ben']);
 });
 
-const runJob = () => server.runJob('contributions');
+const runJob = () => server.runJob('charge_contributions');
 
 function runJobAfterDays(days: number) {
   server.clock.advance({ days });

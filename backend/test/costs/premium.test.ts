@@ -99,25 +99,67 @@ describe('at the end of the subscription of a team with two goals', () => {
 
   test('a renewal keeps both goals active', async () => {
     server.store.renewSubscription(subscription);
-    await server.runJob('premium');
+    await server.runJob('verify_premium');
     expect(await getTeam()).toMatchObject({ isPremium: true });
     expect(await listGoalStatuses()).toEqual(['active', 'active']);
   });
 
   test('without a renewal only the oldest goal stays active', async () => {
-    await server.runJob('premium');
+    await server.runJob('verify_premium');
     expect(await listGoalStatuses()).toEqual(['active', 'inactive']);
   });
 
   test('the admins are notified of the lapse once', async () => {
-    await Promise.all([server.runJob('premium'), server.runJob('premium')]);
+    await Promise.all([server.runJob('verify_premium'), server.runJob('verify_premium')]);
     expect(await listNoticeTitles(ada, /Premium/)).toEqual(['Premium has ended for Veterans']);
   });
 
   test('the second goal is not charged for periods after the lapse', async () => {
-    await server.runJob('contributions');
+    await server.runJob('charge_contributions');
     const { chargedCents } = await ada.call(goalsContract.get, { goalId: secondGoalId });
     expect(chargedCents).toBe(5 * 500);
+  });
+});
+
+describe('when the store is unreachable at the end of a subscription', () => {
+  let subscription: Awaited<ReturnType<typeof server.store.buyPremium>>;
+  let secondGoalId: string;
+  const runFailingJob = () =>
+    expect(server.runJob('verify_premium')).rejects.toThrow(/store outcome/);
+
+  beforeEach(async () => {
+    subscription = await server.store.buyPremium(ada);
+    await createGoal(ada);
+    secondGoalId = await createGoal(ada, { name: 'Kit' });
+    server.store.setOutcome('failed');
+    server.clock.advance({ days: 36 });
+    await runFailingJob();
+  });
+
+  test('both goals stay active during the grace period', async () => {
+    expect(await listGoalStatuses()).toEqual(['active', 'active']);
+  });
+
+  test('the second goal is deactivated after the grace period', async () => {
+    server.clock.advance({ days: 2 });
+    await runFailingJob();
+    expect(await listGoalStatuses()).toEqual(['active', 'inactive']);
+  });
+
+  test('the second goal is deactivated once the store reports no renewal', async () => {
+    server.store.setOutcome('succeeded');
+    await server.runJob('verify_premium');
+    expect(await listGoalStatuses()).toEqual(['active', 'inactive']);
+  });
+
+  test('a renewal charges the period that started during the outage', async () => {
+    await server.runJob('charge_contributions');
+    server.store.setOutcome('succeeded');
+    server.store.renewSubscription(subscription);
+    await server.runJob('verify_premium');
+    await server.runJob('charge_contributions');
+    const { chargedCents } = await ada.call(goalsContract.get, { goalId: secondGoalId });
+    expect(chargedCents).toBe(6 * 500);
   });
 });
 

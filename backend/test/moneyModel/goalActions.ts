@@ -43,7 +43,7 @@ export function createGoalActions() {
       async run({ server, model }) {
         server.clock.advance({ days: 7 });
         model.today = server.clock.now().toISOString().slice(0, 10);
-        await server.runJob('contributions');
+        await server.runJob('charge_contributions');
         for (const goal of goals) {
           if (goal.isActive) addContributions(model, goal, model.today);
           else goal.missedDays.push(model.today);

@@ -6,7 +6,7 @@ import type {
   PaymentMethod,
   PaymentStatus,
 } from '@benchpot/domain/rules/payments';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Timestamp } from './columns';
 
 interface Line {
@@ -37,6 +37,13 @@ interface Charges extends Line {
   /** The reserved or pending payment that holds it. */
   heldBy: string | null;
   paidAt: Timestamp | null;
+  /** Counts automatic reminders only. */
+  reminderCount: Generated<number>;
+  remindedOn: string | null;
+  /** Null while the charge gets no automatic reminder. */
+  nextReminderOn: GeneratedAlways<string | null>;
+  /** The day on which the admins were last notified of `contest`. */
+  adminsNotifiedOn: string | null;
 }
 
 interface Payments extends Line {
@@ -61,6 +68,8 @@ interface Payments extends Line {
   reversedBy: string | null;
   /** Why it was rejected or reversed. */
   reason: string | null;
+  /** The day on which the admins were last reminded of this pending transfer. */
+  adminsNotifiedOn: string | null;
 }
 
 interface CreditEntries extends Line {
