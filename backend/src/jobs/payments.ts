@@ -1,4 +1,3 @@
-import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { NotNull } from 'kysely';
 import { asSystem, asSystemInTeam } from '../db/asSystem';
@@ -11,7 +10,7 @@ import { findLinkPayment } from '../services/payments/webhooks';
 import { forEachDespiteFailures, onQueue, onSchedule } from './job';
 
 const RESERVATION_LIFETIME_MINUTES = 1;
-const EARLY_WEBHOOK_RETENTION_DAYS = 1;
+const EXPIRY_RUN_TIMEOUT_MS = 60_000;
 
 async function getExpiryOutcome(
   { paymentProvider, logger }: Runtime,
@@ -30,7 +29,9 @@ async function getExpiryOutcome(
   }
 }
 
+/** After its timeout a run leaves the remaining links to the next, so runs never overlap. */
 async function expireLinks(runtime: Runtime) {
+  const timeout = AbortSignal.timeout(EXPIRY_RUN_TIMEOUT_MS);
   const links = await asSystem(runtime, ({ db, now }) =>
     db
       .selectFrom('payments')
@@ -41,6 +42,7 @@ async function expireLinks(runtime: Runtime) {
       .execute(),
   );
   await forEachDespiteFailures(links, async link => {
+    if (timeout.aborted) return;
     const outcome = await getExpiryOutcome(runtime, link);
     await asSystemInTeam(runtime, link.teamId, scope => applyOutcome(scope, link.id, outcome));
   });
@@ -61,15 +63,6 @@ async function deleteStaleReservations(runtime: Runtime) {
   );
 }
 
-async function pruneEarlyWebhooks(runtime: Runtime) {
-  await asSystem(runtime, ({ db, now }) =>
-    db
-      .deleteFrom('earlyWebhooks')
-      .where('receivedAt', '<', subDays(now, EARLY_WEBHOOK_RETENTION_DAYS).toISOString())
-      .execute(),
-  );
-}
-
 async function cancelLink(runtime: Runtime, { providerRef }: { providerRef: string }) {
   const provider = runtime.paymentProvider;
   const payment = await asSystem(runtime, scope => findLinkPayment(scope, providerRef));
@@ -84,8 +77,7 @@ async function cancelLink(runtime: Runtime, { providerRef }: { providerRef: stri
 }
 
 export const paymentsJobs = [
-  onSchedule('expirePaymentLinks', '*/5 * * * *', expireLinks),
-  onSchedule('deleteStaleReservations', '* * * * *', deleteStaleReservations),
-  onSchedule('pruneEarlyWebhooks', '40 3 * * *', pruneEarlyWebhooks),
+  onSchedule('expire_payment_links', '*/5 * * * *', expireLinks),
+  onSchedule('delete_stale_reservations', '* * * * *', deleteStaleReservations),
   onQueue(cancelLinkQueue, cancelLink),
 ];

@@ -1,9 +1,13 @@
 import { parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import type { Runtime } from '../runtime';
+import { HIGH_PRIORITY } from '../services/queue';
 import { queueLogger } from '../support/queueLogger';
 import { jobs } from '.';
 
 const CONCURRENCY = 4;
+
+// A scheduled job is not retried, because its next run processes whatever is still due.
+const SCHEDULED_JOB_OPTIONS = { maxAttempts: 1, priority: HIGH_PRIORITY };
 
 const optionsFor = (runtime: Runtime): RunnerOptions => ({
   connectionString: runtime.settings.DATABASE_URL,
@@ -15,10 +19,10 @@ const optionsFor = (runtime: Runtime): RunnerOptions => ({
   ),
 });
 
-/** Works through the queue until stopped, and starts the scheduled jobs unless told not to. */
+/** Runs queued jobs until it is stopped, and scheduled jobs too if `scheduled` is true. */
 export function startWorker(runtime: Runtime, { scheduled = true } = {}) {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
-    scheduled && schedule ? { task: name, match: schedule, options: { maxAttempts: 1 } } : [],
+    scheduled && schedule ? { task: name, match: schedule, options: SCHEDULED_JOB_OPTIONS } : [],
   );
   return run({
     ...optionsFor(runtime),

@@ -1,14 +1,18 @@
 import { createTeam, PASSWORD, type Account, type Player } from '@benchpot/dev/apiClient';
 import { accountContract } from '@benchpot/domain/contract/account';
+import { attendanceContract } from '@benchpot/domain/contract/attendance';
 import { authContract } from '@benchpot/domain/contract/auth';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { eventsContract } from '@benchpot/domain/contract/events';
 import { finesContract } from '@benchpot/domain/contract/fines';
 import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { teamsContract } from '@benchpot/domain/contract/teams';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
+import { addDays } from '@benchpot/domain/rules/days';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { listNotices } from '../notices/support';
 import { useServer } from '../support/server';
 import { createEmail, expectSignedOut, getAccount, signIn } from './support';
 
@@ -128,6 +132,31 @@ describe('account deletion', () => {
     expect(await getMember(ada, ben)).toMatchObject({ name: 'Ben' });
     await recordPayment(ada, ben, 250);
     expect(await getMember(ada, ben)).toMatchObject({ name: null });
+  });
+
+  test("replaces the name in teammates' notices, but not that of a namesake", async () => {
+    const [ada, sam, otherSam] = await server.createTeam(['Ada', 'Sam', 'Sam']);
+    await giveFine(sam, ada, 250);
+    await giveFine(otherSam, ada, 250);
+    await deleteAccount(sam);
+    expect((await listNotices(ada)).slice(0, 2)).toMatchObject([
+      { body: 'Late, from Sam.' },
+      { body: 'Late, from Former member.' },
+    ]);
+  });
+
+  test('erases the reasons given for not coming', async () => {
+    const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+    const day = addDays((await ada.call(teamsContract.get, {})).today, 7);
+    const times = { startsAt: `${day}T19:00`, endsAt: `${day}T20:00` };
+    await ada.call(eventsContract.create, { title: 'Training', type: 'training', ...times });
+    await ben.call(attendanceContract.createAbsence, { from: day, to: day, reason: 'Knee' });
+    await deleteAccount(ben);
+    const { rows } = await server.runtime.pool.query(
+      'select reason from rsvps where member_id = $1 union select reason from absences where member_id = $1',
+      [ben.memberId],
+    );
+    expect(rows).toEqual([{ reason: null }]);
   });
 
   test('requires the current password', async () => {

@@ -40,7 +40,9 @@ test('50 simultaneous Pay requests on two servers create one payment and one lin
   const results = await Promise.allSettled(
     Array.from({ length: 50 }, (_, index) => clients[index % 2].call(createLink, { chargeIds })),
   );
-  const errorCodes = results.flatMap(result => (result.status === 'rejected' ? result.reason.code : []));
+  const errorCodes = results.flatMap(result =>
+    result.status === 'rejected' ? result.reason.code : [],
+  );
   expect(errorCodes).toEqual(Array(49).fill('chargeHeldByLink'));
   expect(await countPaymentRows(server, payer)).toBe(1);
   expect(spies.flatMap(spy => spy.mock.calls)).toHaveLength(1);
@@ -73,7 +75,9 @@ test('of confirm and withdraw, exactly one succeeds', async () => {
   const chargeIds = await giveFines(admin, payer.memberId, Array(RACE_COUNT).fill(100));
   const expectedStatuses = [];
   for (const [index, chargeId] of chargeIds.entries()) {
-    const { id: paymentId } = await payer.call(paymentsContract.claimTransfer, { chargeIds: [chargeId] });
+    const { id: paymentId } = await payer.call(paymentsContract.claimTransfer, {
+      chargeIds: [chargeId],
+    });
     const succeeded = await runRace(index, {
       confirm: () => admin.call(paymentsContract.confirmTransfer, { paymentId }),
       withdraw: () => payer.call(paymentsContract.cancel, { paymentId }),
@@ -92,9 +96,9 @@ test('success webhooks that race the expiry job are each counted once', async ()
   const links = await Promise.all(chargeIds.map(id => payer.call(createLink, { chargeIds: [id] })));
   server.clock.advance({ hours: 25 });
   await Promise.all([
-    server.runJob('expirePaymentLinks'),
+    server.runJob('expire_payment_links'),
     ...links.map(link => submitCheckout(link.url, 'succeeded')),
-    server.runJob('expirePaymentLinks'),
+    server.runJob('expire_payment_links'),
   ]);
   expect(await getTotals(admin)).toEqual(PAID_TOTALS);
 });
@@ -106,7 +110,7 @@ test("a success between the expiry job's status request and its write is kept", 
     return 'pending';
   });
   server.clock.advance({ hours: 25 });
-  await server.runJob('expirePaymentLinks');
+  await server.runJob('expire_payment_links');
   expect(await getPayment(payer, link)).toMatchObject({ status: 'succeeded' });
 });
 
@@ -122,16 +126,21 @@ describe('every order of up to three webhooks', () => {
     account = await server.signUp('Ada');
   });
 
-  test.each(sequences.map(outcomes => [outcomes.join(', '), outcomes]))('%s', async (_name, outcomes) => {
-    const admin = await createTeam(account);
-    const link = await admin.call(createLink, { chargeIds: await giveFines(admin, admin.memberId, [500]) });
-    for (const outcome of outcomes) await submitCheckout(link.url, outcome);
+  test.each(sequences.map(outcomes => [outcomes.join(', '), outcomes]))(
+    '%s',
+    async (_name, outcomes) => {
+      const admin = await createTeam(account);
+      const link = await admin.call(createLink, {
+        chargeIds: await giveFines(admin, admin.memberId, [500]),
+      });
+      for (const outcome of outcomes) await submitCheckout(link.url, outcome);
 
-    const isPaid = outcomes.includes('succeeded');
-    expect(await getTotals(admin)).toEqual(isPaid ? PAID_TOTALS : UNPAID_TOTALS);
-    expect(await getPayment(admin, link)).toMatchObject({
-      status: isPaid ? 'succeeded' : outcomes[0],
-      charges: [{ status: isPaid ? 'paid' : 'open' }],
-    });
-  });
+      const isPaid = outcomes.includes('succeeded');
+      expect(await getTotals(admin)).toEqual(isPaid ? PAID_TOTALS : UNPAID_TOTALS);
+      expect(await getPayment(admin, link)).toMatchObject({
+        status: isPaid ? 'succeeded' : outcomes[0],
+        charges: [{ status: isPaid ? 'paid' : 'open' }],
+      });
+    },
+  );
 });

@@ -32,23 +32,29 @@ describe('creating a link', () => {
   test.each([
     { currency: 'EUR', amountCents: 1999, expectedText: 'Pay €19.99' },
     { currency: 'JPY', amountCents: 300, expectedText: 'Pay ¥300' },
-  ])('the provider is asked for $amountCents in $currency', async ({ currency, amountCents, expectedText }) => {
-    const [admin] = await server.createTeam(['Ada'], { currency });
-    const chargeIds = await giveFines(admin, admin.memberId, [amountCents]);
-    const createLinkSpy = spyOnProvider(server, 'createLink');
-    const link = await admin.call(createLink, { chargeIds });
-    expect(createLinkSpy).toHaveBeenCalledExactlyOnceWith(
-      chargeIds,
-      amountCents,
-      currency,
-      expect.objectContaining({ idempotencyKey: link.id }),
-    );
-    expect(await (await fetch(link.url)).text()).toContain(expectedText);
-  });
+  ])(
+    'the provider is asked for $amountCents in $currency',
+    async ({ currency, amountCents, expectedText }) => {
+      const [admin] = await server.createTeam(['Ada'], { currency });
+      const chargeIds = await giveFines(admin, admin.memberId, [amountCents]);
+      const createLinkSpy = spyOnProvider(server, 'createLink');
+      const link = await admin.call(createLink, { chargeIds });
+      expect(createLinkSpy).toHaveBeenCalledExactlyOnceWith(
+        chargeIds,
+        amountCents,
+        currency,
+        expect.objectContaining({ idempotencyKey: link.id }),
+      );
+      expect(await (await fetch(link.url)).text()).toContain(expectedText);
+    },
+  );
 
   test('a part-paid charge counts for its remainder', async () => {
     const { admin, payer, chargeIds } = await createFinedTeam(server);
-    await admin.call(bookkeepingContract.recordPayment, { memberId: payer.memberId, amountCents: 50 });
+    await admin.call(bookkeepingContract.recordPayment, {
+      memberId: payer.memberId,
+      amountCents: 50,
+    });
     const link = await payer.call(createLink, { chargeIds });
     expect(await getPayment(payer, link)).toMatchObject({
       amountCents: 450,
@@ -93,7 +99,9 @@ describe('a slow or failing provider', () => {
   test('a failure creates no payment', async () => {
     const { payer, chargeIds } = await createFinedTeam(server);
     spyOnProvider(server, 'createLink').mockRejectedValue(new Error('Service unavailable'));
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({ code: 'providerUnavailable' });
+    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
+      code: 'providerUnavailable',
+    });
     expect(await countPaymentRows(server, payer)).toBe(0);
   });
 
@@ -109,13 +117,17 @@ describe('a slow or failing provider', () => {
     const { payer, chargeIds } = await createFinedTeam(server);
     const link = { url: 'not a url', providerRef: 'pay_1', expiresAt: new Date() };
     spyOnProvider(server, 'createLink').mockResolvedValue(link);
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({ code: 'providerUnavailable' });
+    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
+      code: 'providerUnavailable',
+    });
   });
 
   test('a call that never returns times out and creates no payment', async () => {
     const { payer, chargeIds } = await createFinedTeam(server);
     spyOnProvider(server, 'createLink').mockReturnValue(new Promise(() => {}));
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({ code: 'providerUnavailable' });
+    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
+      code: 'providerUnavailable',
+    });
     expect(await countPaymentRows(server, payer)).toBe(0);
   });
 
@@ -150,14 +162,16 @@ describe('a slow or failing provider', () => {
     const { payer, chargeIds } = await createFinedTeam(server);
     interceptNextLink(server, () => {
       server.clock.advance({ minutes: 2 });
-      return server.runJob('deleteStaleReservations');
+      return server.runJob('delete_stale_reservations');
     });
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({ code: 'reservationReleased' });
+    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
+      code: 'reservationReleased',
+    });
     expect(await countPaymentRows(server, payer)).toBe(0);
   });
 
   test('the job keeps a recent reservation', async () => {
-    interceptNextLink(server, () => server.runJob('deleteStaleReservations'));
+    interceptNextLink(server, () => server.runJob('delete_stale_reservations'));
     const { payer, link } = await createTeamWithLink(server);
     expect(await getPayment(payer, link)).toMatchObject({ status: 'pending' });
   });
@@ -186,6 +200,8 @@ describe('cancelling a link', () => {
   test('a teammate who is not an admin is refused', async () => {
     const { admin, link } = await createTeamWithLink(server);
     const teammate = await joinTeam(admin, await server.signUp('Cem'));
-    await expect(teammate.call(cancel, { paymentId: link.id })).rejects.toMatchObject({ status: 403 });
+    await expect(teammate.call(cancel, { paymentId: link.id })).rejects.toMatchObject({
+      status: 403,
+    });
   });
 });

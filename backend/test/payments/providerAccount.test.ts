@@ -34,7 +34,7 @@ test('a pending link keeps the account that it was created for', async () => {
   await admin.call(connectProviderAccount, { account: 'acct_new' });
   const getStatusSpy = spyOnProvider(server, 'getStatus');
   server.clock.advance({ hours: 25 });
-  await server.runJob('expirePaymentLinks');
+  await server.runJob('expire_payment_links');
   expect(getStatusSpy).toHaveBeenCalledWith(`pay_${link.id}`, account);
 });
 

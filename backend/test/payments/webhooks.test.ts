@@ -31,7 +31,10 @@ async function createTeamWithFailedLink() {
 describe('verification', () => {
   test('an unsigned webhook is refused and changes nothing', async () => {
     const { payer, link } = await createTeamWithLink(server);
-    const response = await postUnsignedWebhook({ type: 'payment.succeeded', providerRef: `pay_${link.id}` });
+    const response = await postUnsignedWebhook({
+      type: 'payment.succeeded',
+      providerRef: `pay_${link.id}`,
+    });
     expect(response.status).toBe(400);
     expect(await getPayment(payer, link)).toMatchObject({ status: 'pending' });
   });
@@ -61,7 +64,10 @@ describe('verification', () => {
 describe('duplicate webhooks', () => {
   test('a success sent twice at once and again a day later counts and notifies once', async () => {
     const { admin, payer, link } = await createTeamWithLink(server);
-    await Promise.all([submitCheckout(link.url, 'succeeded'), submitCheckout(link.url, 'succeeded')]);
+    await Promise.all([
+      submitCheckout(link.url, 'succeeded'),
+      submitCheckout(link.url, 'succeeded'),
+    ]);
     server.clock.advance({ days: 1 });
     await submitCheckout(link.url, 'succeeded');
     expect(await getTotals(admin)).toEqual(PAID_TOTALS);
@@ -71,7 +77,10 @@ describe('duplicate webhooks', () => {
   test('a repeated success does not undo a reversal', async () => {
     const { admin, link } = await createTeamWithLink(server);
     await submitCheckout(link.url, 'succeeded');
-    await admin.call(bookkeepingContract.reversePayment, { paymentId: link.id, reason: 'Chargeback' });
+    await admin.call(bookkeepingContract.reversePayment, {
+      paymentId: link.id,
+      reason: 'Chargeback',
+    });
     await submitCheckout(link.url, 'succeeded');
     expect(await getTotals(admin)).toEqual(UNPAID_TOTALS);
   });
@@ -126,7 +135,11 @@ describe('a late success', () => {
     const { admin, chargeIds, link } = await createTeamWithFailedLink();
     await admin.call(chargesContract.void, { chargeId: chargeIds[0] });
     await submitCheckout(link.url, 'succeeded');
-    expect(await getTotals(admin)).toEqual({ ...PAID_TOTALS, collectedCents: 300, creditCents: 200 });
+    expect(await getTotals(admin)).toEqual({
+      ...PAID_TOTALS,
+      collectedCents: 300,
+      creditCents: 200,
+    });
   });
 
   test('the whole amount becomes credit when a second link paid the charges', async () => {
@@ -141,7 +154,7 @@ describe('a late success', () => {
 describe('the expiry job', () => {
   function runExpiryJobAfter(hours: number) {
     server.clock.advance({ hours });
-    return server.runJob('expirePaymentLinks');
+    return server.runJob('expire_payment_links');
   }
 
   test('a link of 23 hours stays pending', async () => {

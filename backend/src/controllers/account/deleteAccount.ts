@@ -2,12 +2,27 @@ import type { accountContract } from '@benchpot/domain/contract/account';
 import type { ParsedInputOf } from '@benchpot/domain/contract/endpoint';
 import { isLastAdmin } from '@benchpot/domain/rules/members';
 import { withSystemRights } from '../../db/asSystem';
-import type { AccountScope } from '../../db/scope';
+import type { AccountScope, TeamScope } from '../../db/scope';
 import { conflict } from '../../refusals';
 import { requireCurrentPassword } from '../../services/accounts/passwords';
 import { activeMembers } from '../../services/members';
 import { removeMember } from '../../services/membership';
+import { eraseMemberName } from '../../services/notices/eraseMemberName';
 import { lockMemberships } from './memberships';
+
+/** A reason for not coming is often about health, and no figure depends on it. */
+async function eraseAbsenceReasons({ db, team }: TeamScope, memberId: string) {
+  const filter = { teamId: team.id, memberId };
+  await db
+    .deleteFrom('absences')
+    .where(builder => builder.and(filter))
+    .execute();
+  await db
+    .updateTable('rsvps')
+    .set({ reason: null })
+    .where(builder => builder.and(filter))
+    .execute();
+}
 
 /** Ends each membership but keeps its row, which the team's money lines reference. */
 async function eraseMemberships(scope: AccountScope) {
@@ -19,6 +34,8 @@ async function eraseMemberships(scope: AccountScope) {
       throw conflict('accountIsLastAdmin', { team: team.name });
     }
     await removeMember(membership, member);
+    await eraseMemberName(membership, member.id);
+    await eraseAbsenceReasons(membership, member.id);
   }
   await scope.db
     .updateTable('members')

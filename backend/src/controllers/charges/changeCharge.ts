@@ -11,7 +11,11 @@ import { handle } from '../handler';
 const notifyChargeChange = (
   scope: TeamScope,
   charge: ChargeRow,
-  { kind, params, to = [charge.memberId] }: Pick<Notice, 'kind' | 'params'> & { to?: string[] },
+  {
+    kind,
+    params,
+    to = [charge.memberId],
+  }: Pick<Notice, 'kind' | 'params' | 'namedMembers'> & { to?: string[] },
 ) =>
   notify(scope, {
     kind,
@@ -51,7 +55,8 @@ export const payShareDirectly = handle(chargesContract.payDirectly, async (scope
   await notifyChargeChange(scope, share, {
     kind: 'sharePaidDirectly',
     to: [member.id, payee.id],
-    params: { amount: payment.amountCents, member: member.name, payee: payee.name },
+    params: { amount: payment.amountCents },
+    namedMembers: { member, payee },
   });
   return payment;
 });

@@ -11,7 +11,8 @@ const selectMyNotices = ({ db, team, user }: MemberScope) =>
 export const inboxHandlers = [
   handle(noticesContract.list, async (scope, { cursor }) => {
     const rows = await selectMyNotices(scope)
-      .select(['id', 'seq', 'teamId', 'kind', 'category', 'params', 'path', 'createdAt', 'readAt'])
+      .select(['id', 'seq', 'teamId', 'kind', 'category', 'path', 'createdAt', 'readAt'])
+      .select(['params', 'memberIdsByParam'])
       .where(afterCursor(cursor, 'seq'))
       .orderBy('seq', 'desc')
       .limit(PAGE_LIMIT)

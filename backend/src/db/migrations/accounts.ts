@@ -77,10 +77,10 @@ export const accounts = `
   );
   ${closed('rate_limits')}
 
-  create function enqueue_job(task text, payload json) returns void
+  create function enqueue_job(task text, payload json, priority integer default 0) returns void
   language plpgsql security definer set search_path = public, pg_temp as $$
   begin
-    perform graphile_worker.add_job(task, payload, max_attempts => 12);
+    perform graphile_worker.add_job(task, payload, max_attempts => 12, priority => priority);
   end $$;
   revoke execute on function enqueue_job from public;
   grant execute on function enqueue_job to ${REQUEST_ROLE};

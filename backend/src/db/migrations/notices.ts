@@ -18,6 +18,7 @@ export const notices = `
     category text,
     important boolean not null,
     params jsonb not null,
+    member_ids_by_param jsonb not null default '{}',
     path text not null,
     charge_ids uuid[],
     created_at timestamptz not null,

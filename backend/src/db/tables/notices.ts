@@ -14,6 +14,8 @@ export interface NoticesTables {
     category: NoticeCategory | null;
     important: boolean;
     params: MessageParams;
+    /** For each key of `params` that holds a member's name, the id of that member. */
+    memberIdsByParam: Generated<Record<string, string>>;
     path: string;
     /** The charges that a reminder is about. */
     chargeIds: string[] | null;

@@ -1,4 +1,4 @@
 import type { Mail } from '../../ports/mailer';
-import { defineQueue } from '../queue';
+import { defineQueue, HIGH_PRIORITY } from '../queue';
 
-export const mailQueue = defineQueue<Mail>('send_mail');
+export const mailQueue = defineQueue<Mail>('send_mail', { priority: HIGH_PRIORITY });

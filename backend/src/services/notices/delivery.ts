@@ -2,10 +2,13 @@ import { isMailEnabled, isPushEnabled } from '@benchpot/domain/rules/notices';
 import { asSystem, viewTeam } from '../../db/asSystem';
 import type { Scope } from '../../db/scope';
 import type { Runtime } from '../../runtime';
+import { enforceTimeout } from '../../support/timeout';
 import { defineQueue } from '../queue';
 import { findDeliverableNotice, type DeliverableNotice } from './deliverableNotice';
 import { composeNoticeMail } from './noticeMail';
 import { renderNotice } from './renderNotice';
+
+const PUSH_TIMEOUT_MS = 8000;
 
 interface MailDelivery {
   noticeId: string;
@@ -46,7 +49,8 @@ export async function deliverByPush(runtime: Runtime, { noticeId, deviceId }: Pu
   if (device && runtime.pushSender) {
     const { id, teamName, language } = notice;
     const message = { id, teamName, ...renderNotice(notice, language) };
-    if ((await runtime.pushSender.send(device.token, message)) === 'sent') return;
+    const sendCall = runtime.pushSender.send(device.token, message);
+    if ((await enforceTimeout(sendCall, PUSH_TIMEOUT_MS, 'pushSender')) !== 'dead') return;
   }
 
   // The deletion commits first, so the last of two concurrent jobs sees that no device is left.

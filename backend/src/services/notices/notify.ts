@@ -3,6 +3,7 @@ import type { MessageParams } from '@benchpot/domain/i18n/translator';
 import type { NoticeCategory } from '@benchpot/domain/rules/notices';
 import { sql } from 'kysely';
 import type { TeamScope } from '../../db/scope';
+import type { MemberRow } from '../../db/tables/teams';
 
 export interface Notice {
   kind: NoticeKind;
@@ -14,33 +15,46 @@ export interface Notice {
   important?: boolean;
   /** Interpolation values, in addition to `actor`, `team` and `currency`. */
   params?: MessageParams;
+  /** Interpolation values that are members' names. Deleting an account erases them. */
+  namedMembers?: Record<string, MemberRow>;
   /** The screen that it opens, relative to the team's path: `charges/…`. */
   path: string;
   /** For a reminder: the charges that its mail lists. */
   chargeIds?: readonly string[];
 }
 
+function toRecord({ team, actor }: TeamScope, notice: Notice) {
+  const { kind, to, category, important = false, params, namedMembers, path, chargeIds } = notice;
+  const members = Object.entries({ ...(actor && { actor }), ...namedMembers });
+  const names = Object.fromEntries(members.map(([param, member]) => [param, member.name]));
+  return {
+    kind,
+    category,
+    important,
+    path,
+    params: { actor: '', team: team.name, currency: team.currency, ...params, ...names },
+    member_ids_by_param: Object.fromEntries(members.map(([param, member]) => [param, member.id])),
+    charge_ids: chargeIds,
+    ...(typeof to === 'string' ? { audience: to } : { member_ids: to }),
+  };
+}
+
 /**
  * Inserts one row per notice and recipient, skipping the actor and members without an account.
  * The table's trigger enqueues the deliveries in the same statement.
  */
-export async function notify({ db, team, actor, now }: TeamScope, ...notices: Notice[]) {
+export async function notify(scope: TeamScope, ...notices: Notice[]) {
   if (notices.length === 0) return;
-  const commonParams = { actor: actor?.name ?? '', team: team.name, currency: team.currency };
-  const records = notices.map(({ to, important = false, params, chargeIds, ...notice }) => ({
-    ...notice,
-    important,
-    params: { ...commonParams, ...params },
-    charge_ids: chargeIds,
-    ...(typeof to === 'string' ? { audience: to } : { member_ids: to }),
-  }));
+  const { db, team, actor, now } = scope;
+  const records = notices.map(notice => toRecord(scope, notice));
+  const columns = sql`
+    team_id, user_id, kind, category, important, params, member_ids_by_param, path, charge_ids`;
   await sql`
-    insert into notices
-      (team_id, user_id, kind, category, important, params, path, charge_ids, created_at)
-    select team_id, user_id, kind, category, important, params, path, charge_ids, ${now}
+    insert into notices (${columns}, created_at)
+    select ${columns}, ${now}
     from jsonb_to_recordset(${JSON.stringify(records)}) as notice (
-      kind text, category text, important boolean, params jsonb, path text, charge_ids uuid[],
-      audience text, member_ids uuid[])
+      kind text, category text, important boolean, params jsonb, member_ids_by_param jsonb,
+      path text, charge_ids uuid[], audience text, member_ids uuid[])
     join members on members.id = any(member_ids)
       or audience = 'everyone' or (audience = 'admins' and role = 'admin')
     where team_id = ${team.id} and status = 'active' and user_id is not null

@@ -4,10 +4,15 @@ import { wordingIn } from '../../i18n/wording';
 
 /** Returns the notice's text in `language`, and the absolute path of the screen that it opens. */
 export function renderNotice(
-  { kind, params, teamId, path }: Pick<NoticeRow, 'kind' | 'params' | 'teamId' | 'path'>,
+  notice: Pick<NoticeRow, 'kind' | 'params' | 'memberIdsByParam' | 'teamId' | 'path'>,
   language: Language,
 ) {
   const translate = wordingIn(language);
+  const { kind, teamId, path } = notice;
+  const params = { ...notice.params };
+  for (const param of Object.keys(notice.memberIdsByParam)) {
+    params[param] ??= translate('general.formerMember');
+  }
   return {
     title: translate(`notices.${kind}.title`, params),
     body: translate(`notices.${kind}.body`, params),

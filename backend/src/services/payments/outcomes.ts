@@ -15,10 +15,10 @@ async function applySuccess(scope: TeamScope, payment: PaymentRow) {
   ];
   const isLate = payment.status !== 'pending';
   if (isLate) {
-    const { name } = await findMember(scope, payment.memberId);
+    const payer = await findMember(scope, payment.memberId);
     const kind = leftoverCents > 0 ? 'latePaymentCredited' : 'latePaymentReceived';
-    const notice = createPayerNotice(kind, payment, { name, credit: leftoverCents });
-    notices.push({ ...notice, to: 'admins', important: true });
+    const notice = createPayerNotice(kind, payment, { credit: leftoverCents });
+    notices.push({ ...notice, to: 'admins', important: true, namedMembers: { name: payer } });
   }
   await notify(scope, ...notices);
 }
