@@ -4,6 +4,10 @@ import { amountLimit } from './currencies';
 export const PAYMENT_METHODS = ['link', 'transfer', 'cash', 'credit', 'direct'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+/** The methods of a payment that an admin records. */
+export const RECORDED_METHODS = ['cash', 'transfer'] as const;
+export type RecordedMethod = (typeof RECORDED_METHODS)[number];
+
 export const reachesThePot = (method: PaymentMethod) => method !== 'credit' && method !== 'direct';
 
 export const PAYMENT_STATUSES = [

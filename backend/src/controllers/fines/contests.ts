@@ -1,6 +1,5 @@
 import { finesContract } from '@benchpot/domain/contract/fines';
 import { canContestFine } from '@benchpot/domain/rules/fines';
-import { sql } from 'kysely';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow } from '../../db/tables/money';
 import { conflict, forbidden } from '../../refusals';
@@ -33,8 +32,11 @@ export const contestFine = handle(finesContract.contest, async (scope, { chargeI
   if (!canContestFine(fine, scope.actor.id)) throw conflict('fineNotContestable');
   if (await wasUpheld(scope, chargeId)) throw conflict('fineAlreadyUpheld');
 
-  await sql`update charges set contest = ${message}, admins_notified_on = ${scope.today}
-    where id = ${chargeId}`.execute(scope.db);
+  await scope.db
+    .updateTable('charges')
+    .set({ contest: message, adminsNotifiedOn: scope.today })
+    .where('id', '=', chargeId)
+    .execute();
   await logActivity(scope, { ...toActivityFields(fine), action: 'fine_contested', note: message });
   await notify(scope, {
     kind: 'fineContested',

@@ -11,7 +11,7 @@ export function FormerMembersRow({ total }: { total: NonNullable<FormerMembersTo
   return (
     <ListRow
       leading={<IconTile icon={UserMinus} colour="tint" />}
-      title={t('costs.shares.formerMembers')}
+      title={t('kitty.formerMembers')}
       detail={t('charge.partPaid', {
         paid: formatMoney(total.paidCents),
         amount: formatMoney(total.amountCents),

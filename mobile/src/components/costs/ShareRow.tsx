@@ -2,6 +2,7 @@ import type { Share } from '@benchpot/domain/contract/shares';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
+import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { useIsCramped } from '../../theme/layout';
@@ -20,6 +21,7 @@ export function ShareRow({ share, control }: Props) {
   const navigator = useNavigator();
   const team = useTeam();
   const formatMoney = useMoney();
+  const formatMemberLabel = useMemberLabel();
   const isCramped = useIsCramped();
   const member = team.member(share.memberId);
   const amount = formatMoney(share.amountCents);
@@ -37,7 +39,7 @@ export function ShareRow({ share, control }: Props) {
   return (
     <ListRow
       leading={!(control && isCramped) && <Avatar of={member} />}
-      title={member.id === team.me.id ? t('common.you', { name: member.label }) : member.label}
+      title={formatMemberLabel(member)}
       detail={getDetail()}
       badge={!control && <ChargeStatePill charge={share} today={team.today} whenOpen="unpaid" />}
       amount={control ? undefined : amount}

@@ -3,6 +3,7 @@ import { byName } from '@benchpot/domain/rules/names';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
+import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { FormerMembersRow } from '../costs/FormerMembersRow';
@@ -25,13 +26,14 @@ function ContributorRow({ contributor }: { contributor: Contributor }) {
   const navigator = useNavigator();
   const team = useTeam();
   const formatMoney = useMoney();
+  const formatMemberLabel = useMemberLabel();
   const member = team.member(contributor.memberId);
   const owedCents = getOwedCents(contributor);
   const status = getStatus(contributor);
   return (
     <ListRow
       leading={<Avatar of={member} />}
-      title={member.id === team.me.id ? t('common.you', { name: member.label }) : member.label}
+      title={formatMemberLabel(member)}
       detail={
         owedCents > 0
           ? t('charge.partPaid', {

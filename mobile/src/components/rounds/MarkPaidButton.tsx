@@ -1,5 +1,6 @@
 import type { Share } from '@benchpot/domain/contract/shares';
 import { unpaidCents } from '@benchpot/domain/rules/charges';
+import type { RecordedMethod } from '@benchpot/domain/rules/payments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordPayment } from '../../api/bookkeeping';
@@ -8,19 +9,16 @@ import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
 import { Button } from '../ui/Button';
 
-export const MARK_PAID_METHODS = ['cash', 'transfer'] as const;
-export type MarkPaidMethod = (typeof MARK_PAID_METHODS)[number];
-
 export interface RecordedPayment {
   id: string;
   memberId: string;
   amountCents: number;
-  method: MarkPaidMethod;
+  method: RecordedMethod;
 }
 
 interface Props {
   share: Share;
-  method: MarkPaidMethod;
+  method: RecordedMethod;
   onRecorded: (payment: RecordedPayment) => void;
 }
 

@@ -1,10 +1,11 @@
 import type { Round } from '@benchpot/domain/contract/rounds';
 import type { Share } from '@benchpot/domain/contract/shares';
+import { RECORDED_METHODS, type RecordedMethod } from '@benchpot/domain/rules/payments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
-import { RemindUnpaidButton } from '../costs/RemindUnpaidButton';
+import { UnpaidReminder } from '../costs/UnpaidReminder';
 import { ShareList } from '../costs/ShareList';
 import { ShareMeter } from '../costs/ShareMeter';
 import { ReversePaymentSheet } from '../payments/ReversePaymentSheet';
@@ -14,12 +15,7 @@ import { ChipGroup } from '../ui/Chip';
 import { HeroPanel } from '../ui/HeroPanel';
 import { Inline } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import {
-  MARK_PAID_METHODS,
-  MarkPaidButton,
-  type MarkPaidMethod,
-  type RecordedPayment,
-} from './MarkPaidButton';
+import { MarkPaidButton, type RecordedPayment } from './MarkPaidButton';
 import { RoundStatusPill } from './RoundStatusPill';
 import { useRoundTerms } from './useRoundTerms';
 
@@ -29,7 +25,7 @@ export function RoundShares({ round }: { round: Round }) {
   const team = useTeam();
   const formatMoney = useMoney();
   const terms = useRoundTerms(round);
-  const [method, setMethod] = useState<MarkPaidMethod>('cash');
+  const [method, setMethod] = useState<RecordedMethod>('cash');
   const [paymentsByShareId, setPaymentsByShareId] = useState<Record<string, RecordedPayment>>({});
   const [paymentToReverse, setPaymentToReverse] = useState<RecordedPayment>();
 
@@ -70,15 +66,15 @@ export function RoundShares({ round }: { round: Round }) {
         <ShareMeter progress={round.progress} hasCaption />
       </HeroPanel>
       {round.status === 'cancelled' && <Callout message={t('costs.rounds.cancelledMessage')} />}
-      <RemindUnpaidButton shares={round.shares} />
+      <UnpaidReminder unpaid={round.shares.filter(share => share.status === 'open')} />
       {team.isAdmin && round.shares.some(share => share.status === 'open') && (
         <Inline wrap justify="space-between">
           <Text variant="label">{t('costs.rounds.markPaid.method')}</Text>
           <ChipGroup
             label={t('costs.rounds.markPaid.method')}
-            options={MARK_PAID_METHODS.map(value => ({
+            options={RECORDED_METHODS.map(value => ({
               value,
-              label: t(`costs.rounds.markPaid.${value}`),
+              label: t(`pay.methods.${value}`),
             }))}
             value={method}
             onChange={setMethod}

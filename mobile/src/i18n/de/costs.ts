@@ -7,7 +7,6 @@ export const costs = {
     unpaid: 'Noch offen',
     paid: 'Bezahlt',
     void: 'Zahlt nicht mit',
-    formerMembers: 'Ehemalige',
     paidAmount: '{{amount}} bezahlt',
     open: '{{amount}} offen',
     overdue: '{{amount}} überfällig',
@@ -46,14 +45,16 @@ export const costs = {
     submitWithAmount: 'Starten · {{memberCount}} × {{amount}}',
     created: 'Umlage gestartet',
     remindUnpaid: 'Erinnerung senden',
+    withoutAccount_one:
+      '{{count}} Mitglied hat kein Konto und bekommt keine Erinnerungen. Schick ihm seinen Übersichtslink.',
+    withoutAccount_other:
+      '{{count}} Mitglieder haben kein Konto und bekommen keine Erinnerungen. Schick ihnen ihre Übersichtslinks.',
     cancelledMessage: 'Diese Umlage wurde abgebrochen. Alles Bezahlte ist jetzt Guthaben.',
     manage: 'Umlage verwalten',
     markPaid: {
       action: 'Abhaken',
       spoken: 'Als bezahlt abhaken: {{name}}',
       method: 'Abhaken als',
-      cash: 'Bar',
-      transfer: 'Überweisung',
       done: '{{name}} hat {{amount}} gezahlt',
       undo: 'Rückgängig',
       undoSpoken: 'Zahlung von {{name}} rückgängig machen',

@@ -7,7 +7,6 @@ export const costs = {
     unpaid: 'Still to pay',
     paid: 'Paid',
     void: 'Not paying',
-    formerMembers: 'Former members',
     paidAmount: 'Paid {{amount}}',
     open: '{{amount}} to pay',
     overdue: '{{amount}} overdue',
@@ -46,14 +45,16 @@ export const costs = {
     submitWithAmount: 'Start round · {{memberCount}} × {{amount}}',
     created: 'Round started',
     remindUnpaid: 'Send a reminder',
+    withoutAccount_one:
+      '{{count}} member has no account and gets no reminders. Share the statement link from their ledger.',
+    withoutAccount_other:
+      '{{count}} members have no account and get no reminders. Share the statement links from their ledgers.',
     cancelledMessage: 'This round was cancelled. Everything that was paid has become credit.',
     manage: 'Manage round',
     markPaid: {
       action: 'Mark paid',
       spoken: 'Mark paid: {{name}}',
       method: 'Mark paid as',
-      cash: 'Cash',
-      transfer: 'Transfer',
       done: '{{name}} paid {{amount}}',
       undo: 'Undo',
       undoSpoken: 'Undo the payment of {{name}}',

@@ -7,7 +7,6 @@ export const costs = {
     unpaid: 'Nog te betalen',
     paid: 'Betaald',
     void: 'Betaalt niet mee',
-    formerMembers: 'Oud-leden',
     paidAmount: '{{amount}} betaald',
     open: '{{amount}} open',
     overdue: '{{amount}} te laat',
@@ -46,14 +45,16 @@ export const costs = {
     submitWithAmount: 'Start ronde · {{memberCount}} × {{amount}}',
     created: 'Ronde gestart',
     remindUnpaid: 'Herinnering sturen',
+    withoutAccount_one:
+      '{{count}} lid heeft geen account en krijgt geen herinneringen. Deel de overzichtslink met dit lid.',
+    withoutAccount_other:
+      '{{count}} leden hebben geen account en krijgen geen herinneringen. Deel hun overzichtslinks met hen.',
     cancelledMessage: 'Deze ronde is geannuleerd. Alles wat was betaald, is tegoed geworden.',
     manage: 'Ronde beheren',
     markPaid: {
       action: 'Afvinken',
       spoken: 'Afvinken als betaald: {{name}}',
       method: 'Afvinken als',
-      cash: 'Contant',
-      transfer: 'Overboeking',
       done: '{{name}} betaalde {{amount}}',
       undo: 'Herstel',
       undoSpoken: 'Herstel: draai de betaling van {{name}} terug',

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReceipt, useVoidReceipt } from '../../api/receipts';
 import { findPayableShare, PayShareButton } from '../../components/costs/PayShareButton';
-import { RemindUnpaidButton } from '../../components/costs/RemindUnpaidButton';
+import { UnpaidReminder } from '../../components/costs/UnpaidReminder';
 import { ShareList } from '../../components/costs/ShareList';
 import { ShareMeter } from '../../components/costs/ShareMeter';
 import { PayerRow } from '../../components/receipts/PayerRow';
@@ -72,7 +72,7 @@ function ReceiptHeader({ receipt, canChange }: { receipt: Receipt; canChange: bo
         </RowGroup>
       )}
       <ReceiptPhoto receipt={receipt} canChange={canChange} />
-      <RemindUnpaidButton shares={receipt.shares} />
+      <UnpaidReminder unpaid={receipt.shares.filter(share => share.status === 'open')} />
       {receipt.splitMode === 'kitty' && !receipt.isVoid && (
         <Hint>{t('costs.form.kittyCovers')}</Hint>
       )}

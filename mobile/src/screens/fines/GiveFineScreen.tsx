@@ -5,13 +5,13 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 import { useGiveFine } from '../../api/fines';
 import { EventField } from '../../components/calendar/EventField';
+import { NoteField } from '../../components/charges/NoteField';
 import { ReasonField } from '../../components/fines/ReasonField';
 import { AmountField } from '../../components/form/AmountField';
 import { StepperField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { FormFooter } from '../../components/form/FormFooter';
-import { TextField } from '../../components/form/TextField';
 import { useWriteForm } from '../../components/form/useWriteForm';
 import { MemberGridField } from '../../components/team/MemberGrid';
 import { Empty } from '../../components/ui/Empty';
@@ -70,12 +70,7 @@ function GiveFineForm() {
           max={MAX_FINE_TIMES}
         />
       </FieldRow>
-      <TextField
-        form={form}
-        name="note"
-        label={t('fines.form.note')}
-        placeholder={t('common.optional')}
-      />
+      <NoteField form={form} name="note" />
       <EventField form={form} name="eventId" label={t('fines.form.event')} onPick={copyEventDate} />
       <DateField form={form} name="chargedOn" label={t('fines.form.date')} max={team.today} />
     </Screen>

@@ -6,6 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoal } from '../../api/goals';
+import { UnpaidReminder } from '../../components/costs/UnpaidReminder';
 import { ContributorList, getOwedCents } from '../../components/goals/ContributorList';
 import { GoalOutlook } from '../../components/goals/GoalOutlook';
 import { ManageGoalSheet, ReactivateGoalSheet } from '../../components/goals/GoalSheets';
@@ -57,6 +58,7 @@ function GoalHeader({ goal }: { goal: Goal }) {
           />
         </RowGroup>
       )}
+      <UnpaidReminder unpaid={goal.contributors.filter(row => getOwedCents(row) > 0)} />
     </>
   );
 }

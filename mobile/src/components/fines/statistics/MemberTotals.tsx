@@ -67,7 +67,7 @@ export function MemberTotals({ ranking, formerMembers, onMemberPress }: Props) {
         />
       ))}
       {!hasHiddenEntries && formerMembers.fineCount > 0 && (
-        <TotalsRow totals={formerMembers} title={t('fines.statistics.formerMembers')} />
+        <TotalsRow totals={formerMembers} title={t('kitty.formerMembers')} />
       )}
       {hasHiddenEntries && (
         <Press onPress={() => setIsExpanded(true)} style={styles.expandButton}>
