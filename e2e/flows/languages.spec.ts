@@ -69,7 +69,7 @@ test('changing the language changes texts, plurals and amounts without a reload'
 
   await clickButton(page, 'Zurück');
   await page.getByRole('tab', { name: 'Kasse' }).click();
-  await expectText(page, /^2 Strafen/);
+  await expectText(page, /^2\sStrafen/);
   await expectText(page, /^5,00\s€$/);
   await expect(page.locator('html')).toHaveAttribute('lang', 'de');
 });

@@ -1,5 +1,5 @@
 import { authContract, type SignInResult } from '@benchpot/domain/contract/auth';
-import { showProblem } from '../feedback/toasts';
+import { showFailure, showProblem } from '../feedback/toasts';
 import { translator } from '../i18n';
 import { setDestination, useDestination } from '../stores/destination';
 import { setLanguage } from '../stores/language';
@@ -33,7 +33,8 @@ export async function signOut() {
 /** Starts the session, in place of any current one, and opens the pending destination. */
 export async function completeSignIn(result: SignInResult) {
   if (useSession.getState().session) await signOut();
-  await setLanguage(result.language);
+  // A translation that fails to download must not cost the session.
+  await setLanguage(result.language).catch(showFailure);
   setDestination(result.destination ?? useDestination.getState().path);
   await beginSession(result);
   if (result.isPasswordRemoved) showProblem(translator.t('auth.passwordRemoved'));

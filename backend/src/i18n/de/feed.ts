@@ -6,7 +6,7 @@ export const feed = {
   answers: {
     yes: 'Deine Antwort: Ja',
     no: 'Deine Antwort: Nein',
-    maybe: 'Deine Antwort: Vielleicht',
+    maybe: 'Deine Antwort: Eventuell',
     none: 'Du hast noch nicht geantwortet',
   },
   defaultRuleNames: { late: 'Zu spät', noShow: 'Nicht erschienen', noAnswer: 'Nicht geantwortet' },

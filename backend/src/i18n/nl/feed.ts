@@ -6,7 +6,7 @@ export const feed = {
   answers: {
     yes: 'Je antwoord: Ja',
     no: 'Je antwoord: Nee',
-    maybe: 'Je antwoord: Misschien',
+    maybe: 'Je antwoord: Twijfel',
     none: 'Je hebt nog niet geantwoord',
   },
   defaultRuleNames: { late: 'Te laat', noShow: 'Niet komen opdagen', noAnswer: 'Niet geantwoord' },

@@ -20,6 +20,7 @@ export function TransferReviewButtons({ payment }: Pick<PaymentSheetProps, 'paym
       <Inline>
         <Button
           grow
+          compact
           look="plain"
           icon={X}
           label={t('pay.toConfirm.reject')}
@@ -28,6 +29,7 @@ export function TransferReviewButtons({ payment }: Pick<PaymentSheetProps, 'paym
         />
         <Button
           grow
+          compact
           look="confirm"
           icon={Check}
           label={t('pay.toConfirm.confirm')}

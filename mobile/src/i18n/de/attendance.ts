@@ -20,7 +20,7 @@ export const attendance = {
   shortMessage: 'Zusagen: {{yes}} von {{needed}} benötigten.',
   answerForOthers: 'Für andere antworten',
   answerForOthersHint: 'Jedes Tippen wird sofort gespeichert.',
-  answered: { yes: 'Zugesagt', no: 'Abgesagt', maybe: 'Vielleicht', none: 'Keine Antwort' },
+  answered: { yes: 'Zugesagt', no: 'Abgesagt', maybe: 'Eventuell', none: 'Keine Antwort' },
   presences: { present: 'Da', late: 'Zu spät', absent: 'Fehlt' },
   offences: {
     late: 'Kam zu spät',

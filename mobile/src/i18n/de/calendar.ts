@@ -1,7 +1,7 @@
 export const calendar = {
   types: { match: 'Spiel', training: 'Training', social: 'Feier', other: 'Anderes' },
-  answers: { yes: 'Ja', no: 'Nein', maybe: 'Vielleicht' },
-  counts: 'Ja {{yes}} / Nein {{no}} / Vielleicht {{maybe}}',
+  answers: { yes: 'Ja', no: 'Nein', maybe: 'Evtl.' },
+  counts: 'Ja {{yes}} / Nein {{no}} / Evtl. {{maybe}}',
   answersSoFar: 'Bisherige Antworten',
   answerPrompt: 'Antworten',
   myAnswerFor: 'Deine Antwort für {{title}}, {{day, day}}',
@@ -67,8 +67,8 @@ export const calendar = {
   appliesTo: {
     label: 'Gilt für',
     one: 'Nur diesen',
-    following_one: 'Diesen und den nächsten',
-    following_other: 'Diesen und {{count}} weitere',
+    following_one: 'Plus nächsten',
+    following_other: 'Plus {{count}} weitere',
   },
   cancel: {
     title: 'Termin absagen',

@@ -19,7 +19,7 @@ export const cashBook = {
   kinds: { spending: 'Ausgabe', income: 'Einnahme', opening: 'Bestand' },
   totals: {
     opening: 'Anfangsbestand',
-    payment: 'Von Mitgliedern gezahlt',
+    payment: 'Von Mitgliedern',
     donation: 'Spenden',
     income: 'Sonstige Einnahmen',
     spending: 'Ausgaben',
@@ -27,7 +27,7 @@ export const cashBook = {
   },
   entryTitles: {
     opening: 'Anfangsbestand',
-    payment: '{{name}} hat gezahlt',
+    payment: '{{name}} zahlte',
     donation: 'Spende von {{name}}',
     income: 'Einnahme',
     spending: 'Ausgabe',
@@ -82,7 +82,8 @@ export const cashBook = {
     emptyMessage: 'Jeder Posten, jede Zahlung und jede Korrektur steht hier, samt Namen.',
     previousAmount: 'vorher {{amount}}',
     paidByLink: '{{member}} hat per Link gezahlt',
-    paidInCash: '{{actor}} hat Bargeld von {{member}} gebucht',
+    paidInCash: '{{member}} hat bar gezahlt',
+    recordedBy: 'gebucht von {{actor}}',
     actions: {
       charged_one: '{{actor}} hat einen Posten für {{member}} gebucht',
       charged_other: '{{actor}} hat einen Posten für {{count}} Mitglieder gebucht',
@@ -90,7 +91,7 @@ export const cashBook = {
       charge_corrected: '{{actor}} hat einen Posten von {{member}} korrigiert',
       fine_contested: '{{member}} hat Einspruch eingelegt',
       fine_upheld: '{{actor}} hat die Strafe von {{member}} bestätigt',
-      payment_received: '{{actor}} hat eine Überweisung von {{member}} gebucht',
+      payment_received: '{{member}} hat überwiesen',
       payment_rejected: '{{actor}} hat die Überweisung von {{member}} abgelehnt',
       payment_reversed: '{{actor}} hat die Zahlung von {{member}} storniert',
       credit_used: '{{actor}} hat Guthaben von {{member}} verrechnet',

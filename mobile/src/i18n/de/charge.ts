@@ -62,7 +62,7 @@ export const charge = {
   },
   states: {
     open: 'Offen',
-    unpaid: 'Unbezahlt',
+    unpaid: 'Offen',
     overdue: 'Überfällig',
     contested: 'Einspruch',
     processing: 'Unterwegs',

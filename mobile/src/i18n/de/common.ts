@@ -31,7 +31,7 @@ export const common = {
   everyone: 'Alle',
   nobody: 'Niemand',
   selected: '{{label}} · {{count}} gewählt',
-  findMember: 'Mitglied suchen',
+  findMember: 'Suchen',
   formerMember: 'Ehemaliges Mitglied',
   you: '{{name}} (du)',
   roles: { admin: 'Admin', member: 'Mitglied' },

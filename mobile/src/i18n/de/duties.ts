@@ -31,7 +31,7 @@ export const duties = {
   unassigned: 'Dienst entfernt',
 
   assign: 'Dienst einteilen',
-  assignFairly: 'Fair einteilen',
+  assignFairly: 'Fair wählen',
   duty: 'Dienst',
   event: 'Termin',
   date: 'Datum',

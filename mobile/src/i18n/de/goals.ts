@@ -21,7 +21,7 @@ export const goals = {
   percentSaved: '{{percent}}\u00a0% gespart',
   statuses: { inactive: 'Pausiert', ended: 'Beendet', cancelled: 'Abgebrochen' },
   periods: { weekly: 'Wöchentlich', monthly: 'Monatlich' },
-  rates: { weekly: 'je {{amount}} pro Woche', monthly: 'je {{amount}} pro Monat' },
+  rates: { weekly: 'Je {{amount}} pro Woche', monthly: 'Je {{amount}} pro Monat' },
   form: {
     name: 'Name',
     namePlaceholder: 'Mannschaftsfahrt',

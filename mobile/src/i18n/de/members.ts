@@ -19,7 +19,7 @@ export const members = {
   unknownMessage: 'Dieses Mitglied ist ausgetreten oder wurde mit einem anderen zusammengeführt.',
   showAll: 'Alle Mitglieder',
 
-  addByName: 'Namen eintragen',
+  addByName: 'Eintragen',
   names: 'Namen',
   namesPlaceholder: 'Jonas Kramer\nMilan Okafor',
   namesHint: 'Ein Name pro Zeile. Du kannst eine ganze Liste einfügen.',

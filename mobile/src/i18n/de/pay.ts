@@ -20,8 +20,8 @@ export const pay = {
     noProviderAccount:
       'Dein Team hat kein Konto für Online-Zahlungen verbunden, du zahlst also per Überweisung.',
   },
-  moreCharges_one: '{{title}} und {{count}} weiterer',
-  moreCharges_other: '{{title}} und {{count}} weitere',
+  moreCharges_one: '{{title}} und {{count}} mehr',
+  moreCharges_other: '{{title}} und {{count}} mehr',
   methods: {
     link: 'Zahlungslink',
     transfer: 'Überweisung',
@@ -166,9 +166,9 @@ export const pay = {
   },
   toConfirm: {
     title: 'Zu bestätigen',
-    banner_one: '{{count}} Überweisung zu bestätigen',
-    banner_other: '{{count}} Überweisungen zu bestätigen',
-    bannerDetail: 'Prüf zuerst das Bankkonto.',
+    banner_one: '{{count}} zu bestätigen',
+    banner_other: '{{count}} zu bestätigen',
+    bannerDetail: 'Prüf zuerst, ob überwiesen wurde.',
     hint: 'Such Betrag und Verwendungszweck auf dem Bankkonto des Teams.',
     transfers: 'Gemeldete Überweisungen',
     links: 'Laufende Zahlungslinks',

@@ -1,6 +1,6 @@
 export const premium = {
   title: 'Premium',
-  free: 'Gratisversion',
+  free: 'Gratis',
   activeUntil: 'Aktiv bis {{date}}',
   endedOn: 'Premium endete am {{date}}',
   pitch: 'Ein Sparziel auf einmal',

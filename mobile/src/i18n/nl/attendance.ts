@@ -9,7 +9,7 @@ export const attendance = {
   reasonPlaceholder: 'Knie, werk, 10 minuten later…',
   reasonHint: 'Het hele team kan dit lezen.',
   clearAnswer: 'Wissen',
-  silent: 'Stil',
+  silent: 'Open',
   nudge_one: 'Herinner {{count}} lid',
   nudge_other: 'Herinner {{count}} leden',
   nudged_one: '{{count}} teamgenoot herinnerd',
@@ -20,7 +20,7 @@ export const attendance = {
   shortMessage: 'Aangemeld: {{yes}} van de {{needed}} die nodig zijn.',
   answerForOthers: 'Antwoord voor anderen',
   answerForOthersHint: 'Elke tik wordt meteen opgeslagen.',
-  answered: { yes: 'Zei ja', no: 'Zei nee', maybe: 'Zei misschien', none: 'Geen antwoord' },
+  answered: { yes: 'Zei ja', no: 'Zei nee', maybe: 'Twijfelt', none: 'Geen antwoord' },
   presences: { present: 'Aanwezig', late: 'Te laat', absent: 'Afwezig' },
   offences: { late: 'Kwam te laat', noShow: 'Zei ja en kwam niet', noAnswer: 'Niet geantwoord' },
   rollCall: {

@@ -1,7 +1,7 @@
 export const calendar = {
   types: { match: 'Wedstrijd', training: 'Training', social: 'Uitje', other: 'Overig' },
-  answers: { yes: 'Ja', no: 'Nee', maybe: 'Misschien' },
-  counts: 'Ja {{yes}} / Nee {{no}} / Misschien {{maybe}}',
+  answers: { yes: 'Ja', no: 'Nee', maybe: 'Twijfel' },
+  counts: 'Ja {{yes}} / Nee {{no}} / Twijfel {{maybe}}',
   answersSoFar: 'Antwoorden tot nu toe',
   answerPrompt: 'Reageer',
   myAnswerFor: 'Je antwoord voor {{title}}, {{day, day}}',
@@ -67,8 +67,8 @@ export const calendar = {
   appliesTo: {
     label: 'Geldt voor',
     one: 'Alleen deze',
-    following_one: 'Deze en de volgende',
-    following_other: 'Deze en {{count}} volgende',
+    following_one: 'Deze + volgende',
+    following_other: 'Deze + {{count}} erna',
   },
   cancel: {
     title: 'Activiteit afgelasten',

@@ -83,7 +83,8 @@ export const cashBook = {
     emptyMessage: 'Elke post, betaling en correctie komt hier te staan, met wie het deed.',
     previousAmount: 'was {{amount}}',
     paidByLink: '{{member}} betaalde via een link',
-    paidInCash: '{{actor}} boekte contant geld van {{member}}',
+    paidInCash: '{{member}} betaalde contant',
+    recordedBy: 'geboekt door {{actor}}',
     actions: {
       charged_one: '{{actor}} boekte een post voor {{member}}',
       charged_other: '{{actor}} boekte een post voor {{count}} leden',
@@ -91,7 +92,7 @@ export const cashBook = {
       charge_corrected: '{{actor}} corrigeerde een post van {{member}}',
       fine_contested: '{{member}} maakte bezwaar tegen de boete',
       fine_upheld: '{{actor}} handhaafde de boete van {{member}}',
-      payment_received: '{{actor}} boekte een overboeking van {{member}}',
+      payment_received: '{{member}} maakte geld over',
       payment_rejected: '{{actor}} wees de overboeking van {{member}} af',
       payment_reversed: '{{actor}} draaide de betaling van {{member}} terug',
       credit_used: '{{actor}} gebruikte tegoed van {{member}}',

@@ -62,7 +62,7 @@ export const charge = {
   },
   states: {
     open: 'Open',
-    unpaid: 'Onbetaald',
+    unpaid: 'Open',
     overdue: 'Te laat',
     contested: 'Bezwaar',
     processing: 'Onderweg',

@@ -18,7 +18,7 @@ export const fines = {
   filter: {
     title: 'Boetes filteren',
     unpaid: 'Open ({{unpaidCount}})',
-    mine: 'Van mij',
+    mine: 'Mijn',
     searchLabel: 'Naam, reden of notitie',
     status: 'Status',
     member: 'Lid',

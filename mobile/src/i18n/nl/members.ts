@@ -19,7 +19,7 @@ export const members = {
   unknownMessage: 'Dit lid is vertrokken of met iemand anders samengevoegd.',
   showAll: 'Alle leden',
 
-  addByName: 'Namen invoeren',
+  addByName: 'Op naam',
   names: 'Namen',
   namesPlaceholder: 'Daan de Vries\nMilan Okafor',
   namesHint: 'Eén naam per regel. Je kunt een hele lijst plakken.',

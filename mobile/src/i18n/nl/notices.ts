@@ -1,5 +1,5 @@
 export const notices = {
-  remind: 'Herinneren',
+  remind: 'Herinner',
   reminded_one: 'Herinnering gestuurd naar {{name}}',
   reminded_other: 'Herinnering gestuurd naar {{count}} leden',
   channelName: 'Teamnieuws',

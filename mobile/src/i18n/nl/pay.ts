@@ -166,9 +166,9 @@ export const pay = {
   },
   toConfirm: {
     title: 'Te bevestigen',
-    banner_one: '{{count}} overboeking te bevestigen',
-    banner_other: '{{count}} overboekingen te bevestigen',
-    bannerDetail: 'Kijk eerst op de rekening.',
+    banner_one: '{{count}} te bevestigen',
+    banner_other: '{{count}} te bevestigen',
+    bannerDetail: 'Kijk eerst of het is overgemaakt.',
     hint: 'Zoek het bedrag en het kenmerk op de bankrekening van het team.',
     transfers: 'Gemelde overboekingen',
     links: 'Lopende betaallinks',

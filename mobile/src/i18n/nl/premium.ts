@@ -1,6 +1,6 @@
 export const premium = {
   title: 'Premium',
-  free: 'Gratis versie',
+  free: 'Gratis',
   activeUntil: 'Actief tot {{date}}',
   endedOn: 'Premium is afgelopen op {{date}}',
   pitch: 'Eén spaardoel tegelijk',
