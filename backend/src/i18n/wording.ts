@@ -1,4 +1,5 @@
 import type { Language } from '@benchpot/domain/i18n/languages';
+import type { Problem } from '@benchpot/domain/i18n/problems';
 import {
   addTranslation,
   createTranslator,
@@ -26,3 +27,8 @@ export const wordingIn =
   (language: Language): Wording =>
   (key, params) =>
     translator.t(key, { ...params, lng: language });
+
+export function createProblemTranslator(language: Language) {
+  const translate = wordingIn(language);
+  return ({ code, params }: Problem) => translate(`errors.${code}`, params);
+}

@@ -1,9 +1,8 @@
 import type { ErrorReply } from '@benchpot/domain/contract/endpoint';
-import type { Problem } from '@benchpot/domain/i18n/problems';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import * as z from 'zod';
-import { wordingIn } from '../i18n/wording';
+import { createProblemTranslator } from '../i18n/wording';
 import { Refusal } from '../refusals';
 import { callerOf } from './caller';
 
@@ -23,15 +22,16 @@ export const errorReplies =
   (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, problem, fields } = toRefusal(error, logger);
-    const say = wordingIn(callerOf(request).language);
-    const word = ({ code, params }: Problem) => say(`errors.${code}`, params);
+    const translateProblem = createProblemTranslator(callerOf(request).language);
     const reply: ErrorReply = {
       error: {
         code: problem.code,
-        message: word(problem),
+        message: translateProblem(problem),
         fields:
           fields &&
-          Object.fromEntries(Object.entries(fields).map(([name, cause]) => [name, word(cause)])),
+          Object.fromEntries(
+            Object.entries(fields).map(([name, cause]) => [name, translateProblem(cause)]),
+          ),
       },
     };
     response.status(status).json(reply);

@@ -3,21 +3,28 @@ import { zipSync } from 'fflate';
 export const createCsv = (...lines: string[]) => Buffer.from(lines.join('\n'));
 
 const XMLNS = 'http://schemas.openxmlformats.org';
+const RELATIONSHIPS = `${XMLNS}/officeDocument/2006/relationships`;
 
-/** An .xlsx file whose only sheet has `sheetData` as its XML content. Style 1 is a date. */
-export function createWorkbook(sheetData: string) {
-  const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="${XMLNS}/officeDocument/2006/relationships">
-      <sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>
-      <Relationship Id="rId1" Type="${XMLNS}/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/>
-      <Relationship Id="rId2" Type="${XMLNS}/officeDocument/2006/relationships/styles" Target="styles.xml"/>
+/** An .xlsx file with one sheet per XML string, named Sheet1, Sheet2 and so on. Style 1 is a date. */
+export function createWorkbook(...sheets: string[]) {
+  const names = sheets.map((_, index) => `Sheet${index + 1}`);
+  const sheetElements = names.map(name => `<sheet name="${name}" r:id="${name}"/>`);
+  const relationships = names.map(
+    name => `<Relationship Id="${name}" Type="${RELATIONSHIPS}/worksheet" Target="${name}.xml"/>`,
+  );
+  const parts: Record<string, string> = {
+    'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIPS}">
+      <sheets>${sheetElements.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${relationships.join('')}
+      <Relationship Id="styles" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/>
       </Relationships>`,
     'xl/styles.xml':
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
-    'xl/worksheets/sheet1.xml': `<worksheet xmlns:r="${XMLNS}/officeDocument/2006/relationships">
-      <sheetData>${sheetData}</sheetData></worksheet>`,
   };
+  for (const [index, sheetData] of sheets.entries()) {
+    parts[`xl/${names[index]}.xml`] = `<worksheet xmlns:r="${RELATIONSHIPS}">
+      <sheetData>${sheetData}</sheetData></worksheet>`;
+  }
   const entries = Object.entries(parts).map(([name, xml]) => [name, Buffer.from(xml)]);
   return Buffer.from(zipSync(Object.fromEntries(entries), { level: 1 }));
 }
@@ -32,13 +39,15 @@ function formatCell(value: XlsxCell, address: string) {
   return `<c r="${address}" s="1"><v>${value.dateSerial}</v></c>`;
 }
 
-export function createXlsx(rows: XlsxCell[][]) {
+function formatRows(rows: XlsxCell[][]) {
   const xmlRows = rows.map((row, rowIndex) => {
     const cells = row.map((value, index) => formatCell(value, `${'ABCDEF'[index]}${rowIndex + 1}`));
     return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
   });
-  return createWorkbook(xmlRows.join(''));
+  return xmlRows.join('');
 }
+
+export const createXlsx = (...sheets: XlsxCell[][][]) => createWorkbook(...sheets.map(formatRows));
 
 export const createCamt = (...entries: string[]) =>
   `<?xml version="1.0" encoding="UTF-8"?>

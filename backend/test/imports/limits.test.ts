@@ -37,6 +37,12 @@ test.each<[string, string, () => Buffer | string]>([
     'tableTooWide',
     () => createWorkbook('<row r="1"><c r="XFD1"><v>1</v></c></row>'),
   ],
+  [
+    'many sheets with a distant cell each',
+    'tableTooManyRows',
+    () =>
+      createWorkbook(...Array<string>(50).fill('<row r="30000"><c r="CA30000"><v>1</v></c></row>')),
+  ],
   ['truncated XML', 'camtDamaged', () => CAMT.slice(0, CAMT.lastIndexOf('<Ntry>'))],
   ['XML with a missing start tag', 'camtDamaged', () => CAMT.replace('<Ntry>', '')],
   ['XML with entity definitions', 'camtDamaged', () => CAMT.replace('?>', `?>${ENTITIES}`)],

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { SUM_LIMIT } from '../rules/currencies';
 import {
+  AMOUNT_UNITS,
   COLUMN_ROLES,
   DATE_ORDERS,
   DECIMAL_MARKS,
@@ -34,6 +35,7 @@ const layout = z.object({
   roles: z.array(z.enum(COLUMN_ROLES)).max(MAX_IMPORT_COLUMNS),
   dateOrder: z.enum(DATE_ORDERS).nullable(),
   decimalMark: z.enum(DECIMAL_MARKS).nullable(),
+  amountUnit: z.enum(AMOUNT_UNITS).nullish(),
 });
 export type StatementLayout = z.infer<typeof layout>;
 
@@ -61,6 +63,8 @@ const statementTable = z.object({
     .nullable(),
   /** An amount whose separator can mark thousands or decimals. */
   ambiguousAmount: z.string().nullable(),
+  /** One of the amounts, when all are integers and so can be in minor units. */
+  integerAmount: z.int().nullable(),
 });
 export type StatementTable = z.infer<typeof statementTable>;
 
@@ -104,9 +108,13 @@ const excludedLine = z.object({
 });
 export type ExcludedLine = z.infer<typeof excludedLine>;
 
+/** Assumptions about the file, for the admin to read before confirming. */
+const notes = z.array(z.string());
+
 const statementPreview = z.object({
   /** Set when `transactions` rests on a guessed layout, which the admin must confirm first. */
   warning: z.string().nullable(),
+  notes,
   transactions: z.array(transaction),
   excludedLines: z.array(excludedLine),
   /** Null for a CAMT file. */
@@ -159,6 +167,7 @@ const rosterPreview = z.object({
   /** The heading of the column that `owesCents` comes from. */
   owesHeading: z.string().nullable(),
   ignoredHeadings: z.array(z.string()),
+  notes,
   /** False until the admin has confirmed their own e-mail address. */
   canSendInvites: z.boolean(),
 });

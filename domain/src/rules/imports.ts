@@ -28,6 +28,12 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export const DECIMAL_MARKS = ['.', ','] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
+/** Whether `250` in a statement means 250.00 (`major`) or 2.50 (`minor`). */
+export const AMOUNT_UNITS = ['major', 'minor'] as const;
+export type AmountUnit = (typeof AMOUNT_UNITS)[number];
+
+export const AMOUNT_ROLES = ['amount', 'credit', 'debit'] as const;
+
 export const MATCH_BASES = ['reference', 'account', 'claim', 'name'] as const;
 
 /** Why the money of a bank transaction may be in the pot already. Only `imported` is final. */

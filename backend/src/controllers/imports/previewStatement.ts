@@ -6,7 +6,7 @@ import type {
 import { sql } from 'kysely';
 import type { MemberScope, TeamScope } from '../../db/scope';
 import type { PaymentRow } from '../../db/tables/money';
-import { wordingIn } from '../../i18n/wording';
+import { createProblemTranslator } from '../../i18n/wording';
 import { addFingerprints } from '../../services/bankStatements/fingerprints';
 import { readStatement } from '../../services/bankStatements/readStatement';
 import { assignClaims } from './assignClaims';
@@ -17,7 +17,7 @@ import { createMemberMatcher } from './matchMembers';
 function findSavedLayout({ db, team }: TeamScope, signature: string) {
   return db
     .selectFrom('statementLayouts')
-    .select(['roles', 'dateOrder', 'decimalMark'])
+    .select(['roles', 'dateOrder', 'decimalMark', 'amountUnit'])
     .where('teamId', '=', team.id)
     .where('signature', '=', signature)
     .executeTakeFirst();
@@ -62,7 +62,8 @@ export async function previewStatement(
   chosenLayout: StatementLayout | undefined,
 ): Promise<StatementPreview> {
   const { team, today, language } = scope;
-  const { warning, table, excludedLines, transactions } = await readStatement(
+  const translateProblem = createProblemTranslator(language);
+  const { warning, notes, table, excludedLines, transactions } = await readStatement(
     bytes,
     { currency: team.currency, today },
     async signature => chosenLayout ?? findSavedLayout(scope, signature),
@@ -85,7 +86,8 @@ export async function previewStatement(
     openingDate,
   });
   return {
-    warning: warning ? wordingIn(language)(`errors.${warning.code}`, warning.params) : null,
+    warning: warning ? translateProblem(warning) : null,
+    notes: notes.map(translateProblem),
     transactions: addClaimedAmounts(checkedTransactions, claims),
     excludedLines,
     table,

@@ -4,7 +4,7 @@ import { sumOf } from '@benchpot/domain/rules/amounts';
 import { foldText } from '@benchpot/domain/rules/names';
 import { sql } from 'kysely';
 import type { MemberScope, TeamScope } from '../../db/scope';
-import { wordingIn } from '../../i18n/wording';
+import { createProblemTranslator, wordingIn } from '../../i18n/wording';
 import { forbidden, found } from '../../refusals';
 import { sendPersonalInvites } from '../../services/invites';
 import { addMembers, requireCapacity } from '../../services/members';
@@ -48,17 +48,21 @@ async function createBroughtForwardRound(scope: MemberScope, shares: readonly Ro
 }
 
 export async function previewRoster(scope: MemberScope, bytes: Buffer): Promise<RosterPreview> {
-  const translate = wordingIn(scope.language);
-  const { validRows, invalidRows, ...headings } = await readRoster(bytes, scope.team.currency);
+  const translateProblem = createProblemTranslator(scope.language);
+  const { validRows, invalidRows, notes, ...headings } = await readRoster(
+    bytes,
+    scope.team.currency,
+  );
   const members = await matchExistingMembers(scope, validRows);
   await requireCapacity(scope, members.filter(member => !member.memberId).length);
   return {
     ...headings,
     members,
+    notes: notes.map(translateProblem),
     canSendInvites: scope.user.emailConfirmedAt !== null,
     invalidRows: invalidRows.map(({ problem, ...row }) => ({
       ...row,
-      message: translate(`errors.${problem.code}`, problem.params),
+      message: translateProblem(problem),
     })),
   };
 }

@@ -33,6 +33,7 @@ export const imports = `
     roles text[] not null,
     date_order text,
     decimal_mark text,
+    amount_unit text,
     primary key (team_id, signature)
   );
   ${openTo('statement_layouts', IN_TEAMS_I_RUN, 'select, insert, update')}

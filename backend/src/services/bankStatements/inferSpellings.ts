@@ -1,7 +1,12 @@
 import type { StatementTable } from '@benchpot/domain/contract/imports';
 import { decimalsOf } from '@benchpot/domain/rules/currencies';
 import { daysBetween } from '@benchpot/domain/rules/days';
-import { DATE_ORDERS, type DateOrder, type DecimalMark } from '@benchpot/domain/rules/imports';
+import {
+  DATE_ORDERS,
+  type AmountUnit,
+  type DateOrder,
+  type DecimalMark,
+} from '@benchpot/domain/rules/imports';
 import {
   getOppositeMark,
   inferDecimalMark,
@@ -9,7 +14,9 @@ import {
   splitAmount,
 } from '../files/amountCells';
 import { parseDateCell } from '../files/dateCells';
+import { isMajority, toKeyword } from '../files/tableRows';
 import type { StatementContext } from './types';
+import { MINOR_UNIT_HEADING } from './vocabulary';
 
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
 
@@ -84,4 +91,34 @@ export function inferAmountSpelling(cells: readonly string[], currency: string):
   const hasWholeNumbers = cells.some(cell => /^\d+$/.test(splitAmount(cell)?.number ?? ''));
   const isCertain = hasWholeNumbers || decimalsOf(currency) === 0;
   return { decimalMark: markIfThousands, ambiguousAmount: isCertain ? null : ambiguousCell };
+}
+
+interface UnitGuess {
+  amountUnit: AmountUnit;
+  /** The absolute value of the first amount. */
+  integerAmount: number;
+  /** True when the heading or the size of the amounts suggests minor units. */
+  isUncertain: boolean;
+}
+
+/** Returns undefined when the amounts cannot be in minor units, as when one has decimals. */
+export function guessAmountUnit(
+  cells: readonly string[],
+  headings: readonly string[],
+  currency: string,
+): UnitGuess | undefined {
+  const minorUnitsPerMajor = 10 ** decimalsOf(currency);
+  const isIntegerCell = (cell: string) => /^[-+−]?\d*-?$/.test(cell);
+  const amountCells = cells.filter(cell => /\d/.test(cell));
+  if (minorUnitsPerMajor === 1 || !amountCells.every(isIntegerCell)) return undefined;
+  const integers = amountCells.map(cell => Number(cell.replace(/\D/g, ''))).filter(Boolean);
+  const integerAmount = integers.find(Number.isSafeInteger);
+  if (!integerAmount) return undefined;
+
+  const hasMinorHeading = headings.some(heading => MINOR_UNIT_HEADING.test(toKeyword(heading)));
+  return {
+    amountUnit: hasMinorHeading ? 'minor' : 'major',
+    integerAmount,
+    isUncertain: hasMinorHeading || isMajority(integers, integer => integer >= minorUnitsPerMajor),
+  };
 }

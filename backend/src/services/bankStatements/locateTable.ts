@@ -31,6 +31,9 @@ export function isOtherHeaderRow({ cells }: TableRow, headings: readonly string[
   );
 }
 
+/** True for a header row. A cover sheet can have a date beside a balance, but has no headings. */
+export const isHeaderRow = (row: TableRow) => isOtherHeaderRow(row, []);
+
 /** True when `row` has a date under a date heading and an amount under an amount heading. */
 function fitsHeadings({ cells }: TableRow, headings: readonly string[]) {
   const keywords = headings.map(toKeyword);

@@ -1,5 +1,10 @@
 import type { StatementLayout } from '@benchpot/domain/contract/imports';
-import type { ColumnRole, ExclusionReason } from '@benchpot/domain/rules/imports';
+import { decimalsOf } from '@benchpot/domain/rules/currencies';
+import {
+  AMOUNT_ROLES,
+  type ColumnRole,
+  type ExclusionReason,
+} from '@benchpot/domain/rules/imports';
 import { invalid } from '../../refusals';
 import {
   createCurrencyMatcher,
@@ -15,8 +20,6 @@ import { parseDirection } from './detectColumnRoles';
 import { isOtherHeaderRow, isTransactionRow, type LocatedTable } from './locateTable';
 import type { StatementContext, StatementLine } from './types';
 import { BALANCE_DESCRIPTION, CANCELLED_WORD, PENDING_WORD, SUMMARY_WORD } from './vocabulary';
-
-const AMOUNT_ROLES = ['amount', 'credit', 'debit'] as const;
 
 interface TableFormat extends StatementLayout, StatementContext {
   headings: string[];
@@ -60,12 +63,13 @@ function createFormat(
 }
 
 function readCents(row: TableRow, format: TableFormat, role: ColumnRole) {
-  const { currency, decimalMark } = format;
+  const { currency, decimalMark, amountUnit } = format;
   const value = getCell(row.cells, format, role);
   const parsed = parseAmountCell(value, currency, decimalMark);
-  if ('cents' in parsed) return parsed.cents;
-  const code =
-    parsed.error === 'ambiguous' ? 'statementAmountAmbiguous' : 'statementAmountUnreadable';
+  const divisor = amountUnit === 'minor' ? 10 ** decimalsOf(currency) : 1;
+  if ('cents' in parsed && parsed.cents % divisor === 0) return parsed.cents / divisor;
+  const isAmbiguous = 'error' in parsed && parsed.error === 'ambiguous';
+  const code = isAmbiguous ? 'statementAmountAmbiguous' : 'statementAmountUnreadable';
   throw invalid(code, { row: row.rowNumber, value, currency });
 }
 

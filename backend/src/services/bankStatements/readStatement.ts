@@ -10,9 +10,9 @@ import { decodeText } from '../files/decodeText';
 import { readTable } from '../files/readTable';
 import { createRowLimitError } from '../files/tableRows';
 import { extractParty } from './extractParty';
-import { locateTable } from './locateTable';
+import { isHeaderRow, locateTable } from './locateTable';
 import { readRows } from './readRows';
-import { getTableSignature, resolveLayout } from './resolveLayout';
+import { getTableSignature, hasUnsignedAmounts, resolveLayout } from './resolveLayout';
 import {
   isExcluded,
   type BankTransaction,
@@ -29,6 +29,7 @@ interface ReadResult {
   lines: StatementLine[];
   table: StatementTable | null;
   warning?: Problem;
+  notes: Problem[];
 }
 
 export interface Statement extends Omit<ReadResult, 'lines'> {
@@ -43,7 +44,7 @@ async function readXmlStatement(
   { currency }: StatementContext,
 ): Promise<ReadResult> {
   const { readCamt } = await import('./readCamt');
-  return { lines: readCamt(decodeText(bytes), currency), table: null };
+  return { lines: readCamt(decodeText(bytes), currency), table: null, notes: [] };
 }
 
 async function readTableStatement(
@@ -51,15 +52,18 @@ async function readTableStatement(
   context: StatementContext,
   findLayout: LayoutLookup,
 ): Promise<ReadResult> {
-  const located = locateTable(await readTable(bytes));
+  const { rows, notes } = await readTable(bytes, isHeaderRow);
+  const located = locateTable(rows);
   const chosenLayout = await findLayout(getTableSignature(located));
   const { table, warning } = resolveLayout(located, chosenLayout, context);
+  if (hasUnsignedAmounts(located, table.layout)) notes.push({ code: 'statementAmountsUnsigned' });
   try {
-    return { lines: readRows(located, table.layout, context), table, warning };
+    return { lines: readRows(located, table.layout, context), table, warning, notes };
   } catch (error) {
     // A row that fails under guessed columns must not keep the admin from choosing the right ones.
     const isGuess = warning?.code === 'statementColumnsUncertain';
-    if (isGuess && error instanceof Refusal) return { lines: [], table, warning: error.problem };
+    if (isGuess && error instanceof Refusal)
+      return { lines: [], table, warning: error.problem, notes };
     throw error;
   }
 }

@@ -1,12 +1,13 @@
 import type { StatementLayout, StatementTable } from '@benchpot/domain/contract/imports';
 import type { Problem } from '@benchpot/domain/i18n/problems';
-import { validateColumnRoles, type ColumnRole } from '@benchpot/domain/rules/imports';
+import { AMOUNT_ROLES, validateColumnRoles, type ColumnRole } from '@benchpot/domain/rules/imports';
 import { invalid } from '../../refusals';
+import { isSignedCell } from '../files/amountCells';
 import { isDateCell } from '../files/dateCells';
 import { listColumns, toKeyword } from '../files/tableRows';
 import { detectColumnRoles } from './detectColumnRoles';
 import { hashValues } from './fingerprints';
-import { inferAmountSpelling, inferDateSpelling } from './inferSpellings';
+import { guessAmountUnit, inferAmountSpelling, inferDateSpelling } from './inferSpellings';
 import { isTransactionRow, type LocatedTable } from './locateTable';
 import type { StatementContext } from './types';
 
@@ -49,8 +50,10 @@ export function resolveLayout(
     return located.rows.flatMap(row => row.cells[index] || []);
   };
   const { dateOrder, ambiguousDate } = inferDateSpelling(listCells('date'), context);
-  const amountCells = (['amount', 'credit', 'debit'] as const).flatMap(listCells);
+  const amountCells = AMOUNT_ROLES.flatMap(listCells);
   const { decimalMark, ambiguousAmount } = inferAmountSpelling(amountCells, context.currency);
+  const amountHeadings = AMOUNT_ROLES.flatMap(role => located.headings[roles.indexOf(role)] ?? []);
+  const unitGuess = guessAmountUnit(amountCells, amountHeadings, context.currency);
 
   const warnings: Problem[] = [];
   if (!isCertain) warnings.push({ code: 'statementColumnsUncertain' });
@@ -60,12 +63,16 @@ export function resolveLayout(
   if (ambiguousAmount && !chosenLayout?.decimalMark) {
     warnings.push({ code: 'statementAmountsUncertain', params: { value: ambiguousAmount } });
   }
+  if (unitGuess?.isUncertain && !chosenLayout?.amountUnit) {
+    warnings.push({ code: 'statementUnitUncertain', params: { value: unitGuess.integerAmount } });
+  }
   const table: StatementTable = {
     signature: getTableSignature(located),
     layout: {
       roles,
       dateOrder: (ambiguousDate && chosenLayout?.dateOrder) || dateOrder,
       decimalMark: (ambiguousAmount && chosenLayout?.decimalMark) || decimalMark,
+      amountUnit: unitGuess && (chosenLayout?.amountUnit ?? unitGuess.amountUnit),
     },
     columns: columns.map(({ heading, values }) => ({
       heading,
@@ -75,6 +82,13 @@ export function resolveLayout(
     })),
     ambiguousDate,
     ambiguousAmount,
+    integerAmount: unitGuess?.integerAmount ?? null,
   };
   return { table, warning: warnings[0] };
+}
+
+/** True when nothing in the table tells incoming from outgoing money. */
+export function hasUnsignedAmounts({ rows }: LocatedTable, { roles }: StatementLayout) {
+  const cells = rows.flatMap(row => row.cells[roles.indexOf('amount')] || []);
+  return cells.length > 0 && !roles.includes('direction') && !cells.some(isSignedCell);
 }

@@ -43,6 +43,8 @@ export const OTHER_NUMBER_HEADING = compilePattern(`
   saldo balance solde kontostand egyenleg z.?statek bakiye остаток (?<!after)fee geb.{0,2}hr exchange kurs
   koers cents?$ num[bm]er creditor`);
 
+export const MINOR_UNIT_HEADING = compilePattern('cents?$ centime centavo centesimi pence minor');
+
 export const FOREIGN_CURRENCY_HEADING = compilePattern(`
   origin foreign fremd oorspr urspr local p.?vodn instructed`);
 

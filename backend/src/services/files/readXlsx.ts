@@ -1,12 +1,19 @@
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
 import { Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
-import { readSheet } from 'read-excel-file/node';
+import readXlsxFile from 'read-excel-file/node';
 import { invalid, Refusal } from '../../refusals';
-import { appendRow, createRowLimitError, createWidthLimitError, type TableRow } from './tableRows';
+import {
+  appendRow,
+  createRowLimitError,
+  createWidthLimitError,
+  type TableRow,
+  type Worksheet,
+} from './tableRows';
 
 const MAX_UNPACKED_MEGABYTES = 20;
 const MAX_PART_COUNT = 1000;
 const MAX_ROW_NUMBER = MAX_IMPORT_ROWS * 2;
+const MAX_CELL_COUNT = MAX_ROW_NUMBER * MAX_IMPORT_COLUMNS;
 // Deflate expands by at most 1,032 times, so one chunk unpacks to about 4 MB at most.
 const CHUNK_BYTES = 4096;
 
@@ -39,37 +46,50 @@ function unzipXmlParts(archive: Buffer) {
 const getColumnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
-/**
- * read-excel-file allocates every cell up to the farthest address. This drops the cells and rows
- * that only carry formatting, and refuses a sheet whose remaining addresses exceed the limits.
- */
-function limitSheetSize(sheetXml: string) {
-  const xml = sheetXml
+/** Removes the cells and rows that only carry formatting. */
+const removeEmptyCells = (sheetXml: string) =>
+  sheetXml
     .replace(/\sxmlns:r="[^"]*"/g, '')
     .replace(/<c\s[^<>]*\/>/g, '')
     .replace(/<row\s[^<>]*(?:\/>|><\/row>)/g, '');
-  for (const [, address = ''] of xml.matchAll(/\br\s*=\s*["']([^"']*)/g)) {
+
+/** read-excel-file allocates every cell up to the farthest address. Throws beyond the limits. */
+function countAllocatedCells(sheetXml: string) {
+  let rowCount = 0;
+  let columnCount = 1;
+  for (const [, address = ''] of sheetXml.matchAll(/\br\s*=\s*["']([^"']*)/g)) {
     const [, letters = '', digits] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
     if (!digits) throw invalid('tableDamaged');
-    if (Number(digits) > MAX_ROW_NUMBER) throw createRowLimitError();
-    if (getColumnNumber(letters) > MAX_IMPORT_COLUMNS) throw createWidthLimitError(Number(digits));
+    rowCount = Math.max(rowCount, Number(digits));
+    columnCount = Math.max(columnCount, getColumnNumber(letters));
+    if (rowCount > MAX_ROW_NUMBER) throw createRowLimitError();
+    if (columnCount > MAX_IMPORT_COLUMNS) throw createWidthLimitError(Number(digits));
   }
-  return xml;
+  return rowCount * columnCount;
 }
 
 /** read-excel-file returns an error such as #REF! as an empty cell, which would count as zero. */
 const convertErrorsToText = (sheetXml: string) => sheetXml.replaceAll(' t="e"', ' t="str"');
 
-async function readFirstSheet(archive: Buffer) {
+/** Returns an archive that read-excel-file can read within the limits. */
+function sanitizeWorkbook(archive: Buffer) {
   // Unpacks nothing, and throws when the directory at the end of the archive is cut off.
   unzipSync(archive, { filter: () => false });
   const parts = unzipXmlParts(archive);
-  if (!parts.has('xl/workbook.xml')) throw invalid('tableFormatUnsupported');
+  const workbookXml = parts.get('xl/workbook.xml')?.toString();
+  if (!workbookXml) throw invalid('tableFormatUnsupported');
+  const sheetCount = workbookXml.match(/[<:]sheet\s/g)?.length ?? 0;
+  if (sheetCount > parts.size) throw invalid('tableDamaged');
+
+  let cellCount = 0;
   for (const [name, part] of parts) {
     if (!part.includes('sheetData')) continue;
-    parts.set(name, Buffer.from(convertErrorsToText(limitSheetSize(part.toString()))));
+    const sheetXml = removeEmptyCells(part.toString());
+    cellCount += countAllocatedCells(sheetXml);
+    if (cellCount > MAX_CELL_COUNT) throw createRowLimitError();
+    parts.set(name, Buffer.from(convertErrorsToText(sheetXml)));
   }
-  return readSheet(Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 })));
+  return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
 }
 
 function formatCell(value: unknown) {
@@ -79,12 +99,16 @@ function formatCell(value: unknown) {
   return typeof value === 'string' || typeof value === 'boolean' ? String(value) : '';
 }
 
-export async function readXlsx(archive: Buffer): Promise<TableRow[]> {
+export async function readXlsx(archive: Buffer): Promise<Worksheet[]> {
   try {
-    const rows: TableRow[] = [];
-    const sheet = await readFirstSheet(archive);
-    sheet.forEach((values, index) => appendRow(rows, index + 1, values.map(formatCell)));
-    return rows;
+    const sheets = await readXlsxFile(sanitizeWorkbook(archive));
+    // The map drops a sheet that is listed twice. `data` is undefined for a chart sheet.
+    const dataByName = new Map(sheets.map(({ sheet, data }) => [sheet, data ?? []]));
+    return [...dataByName].map(([name, data]) => {
+      const rows: TableRow[] = [];
+      data.forEach((values, index) => appendRow(rows, index + 1, values.map(formatCell)));
+      return { name, rows };
+    });
   } catch (error) {
     throw error instanceof Refusal ? error : invalid('tableDamaged');
   }

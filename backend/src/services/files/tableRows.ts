@@ -11,6 +11,11 @@ export interface TableRow {
   cells: string[];
 }
 
+export interface Worksheet {
+  name: string;
+  rows: TableRow[];
+}
+
 export const createRowLimitError = () => invalid('tableTooManyRows', { max: MAX_IMPORT_ROWS });
 
 export const createWidthLimitError = (rowNumber: number) =>

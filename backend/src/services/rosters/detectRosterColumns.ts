@@ -67,6 +67,8 @@ function scoreHeaderRow({ cells }: TableRow) {
   return score === 1 && findIndex(ALL_NAME_HEADINGS) < 0 ? 0 : score;
 }
 
+export const isHeaderRow = (row: TableRow) => scoreHeaderRow(row) > 0;
+
 function splitHeader(rows: readonly TableRow[]) {
   const scores = listLeadingRows(rows).map(scoreHeaderRow);
   const bestScore = Math.max(...scores);

@@ -12,7 +12,12 @@ import {
 } from '../files/amountCells';
 import { readTable } from '../files/readTable';
 import { toKeyword, type TableColumn, type TableRow } from '../files/tableRows';
-import { detectRosterColumns, isNameCell, type RosterTable } from './detectRosterColumns';
+import {
+  detectRosterColumns,
+  isHeaderRow,
+  isNameCell,
+  type RosterTable,
+} from './detectRosterColumns';
 
 const TOTAL_WORD =
   /^(sub|grand)?(totals?|totaal|totale|totalt|sum|summe|summa|gesamt|gesamtsumme)$/;
@@ -103,7 +108,8 @@ function rejectRepeatedRow(row: ValidRow | InvalidRow, earlierRows: readonly Val
 
 /** Reads the names, e-mail addresses and debts in a CSV or .xlsx file. */
 export async function readRoster(bytes: Buffer, currency: string) {
-  const table = detectRosterColumns(await readTable(bytes));
+  const { rows: allRows, notes } = await readTable(bytes, isHeaderRow);
+  const table = detectRosterColumns(allRows);
   const rows = table.rows.filter(row => isMemberRow(row, table));
   if (rows.length === 0) throw invalid('rosterNamesMissing');
   if (rows.length > MAX_MEMBERS) throw conflict('teamFull', { max: MAX_MEMBERS });
@@ -126,6 +132,7 @@ export async function readRoster(bytes: Buffer, currency: string) {
   return {
     validRows,
     invalidRows,
+    notes,
     owesHeading: owesColumn?.heading || null,
     ignoredHeadings: headings.filter((heading, index) => heading && !usedIndexes.includes(index)),
   };

@@ -1,5 +1,5 @@
 export const errors = {
-  tableEmpty: 'Die Datei oder ihr erstes Blatt ist leer.',
+  tableEmpty: 'Die Datei ist leer.',
   tableFormatUnsupported:
     'Diese Art von Datei können wir nicht lesen. Speichere sie als CSV oder .xlsx und entpacke ZIP-Dateien vorher.',
   tableDamaged:
@@ -9,9 +9,11 @@ export const errors = {
   tableTooManyRows: 'Die Datei hat mehr als {{max, number}} Zeilen. Teile sie in kleinere auf.',
   tableTooWide: 'Zeile {{row}} ist zu lang oder hat mehr als {{max}} Spalten.',
   tableUnpacksTooLarge: 'Die Tabelle ist entpackt größer als {{megabytes}} MB.',
+  tableSheetsIgnored:
+    'Nur das Blatt „{{sheet}}“ wurde gelesen. Nicht gelesen: {{otherSheets}}. Speichere ein anderes Blatt als eigene Datei, um es zu importieren.',
 
   statementNotRecognised:
-    'In der Datei oder auf ihrem ersten Blatt gibt es keine Zeilen mit Datum und Betrag. Lade den Auszug bei deiner Bank als CSV oder CAMT.053 herunter.',
+    'In der Datei gibt es keine Zeilen mit Datum und Betrag. Lade den Auszug bei deiner Bank als CSV oder CAMT.053 herunter.',
   statementAmountUnreadable: 'Zeile {{row}}: „{{value}}“ ist kein Betrag in {{currency}}.',
   statementAmountAmbiguous:
     'Zeile {{row}}: „{{value}}“ kann Tausender oder Nachkommastellen meinen. Schreib es wie die anderen Beträge.',
@@ -26,6 +28,10 @@ export const errors = {
   statementDatesUncertain: 'In einem Datum wie „{{value}}“ können Tag und Monat vertauscht sein.',
   statementAmountsUncertain:
     'Ein Betrag wie „{{value}}“ kann Tausender oder Nachkommastellen meinen.',
+  statementUnitUncertain:
+    'Kein Betrag in dieser Datei hat Nachkommastellen, also kann „{{value}}“ in Cent angegeben sein.',
+  statementAmountsUnsigned:
+    'Kein Betrag in dieser Datei hat ein Minuszeichen, also gilt jede Zeile als Eingang. Lass Zeilen aus, bei denen Geld abgeht.',
   statementPreviewStale:
     'Einer dieser Beträge wurde eingetragen, während du geprüft hast. Es wurde nichts gebucht. Prüf die Liste noch mal.',
   statementPaybackTooLarge:
@@ -40,7 +46,7 @@ export const errors = {
   columnAmountMissing: 'Wähle eine Betragsspalte oder die Spalten für Eingang und Ausgang.',
 
   rosterNamesMissing:
-    'In der Datei stehen keine Namen. Schreib sie auf das erste Blatt, in eine Spalte mit der Überschrift „Name“.',
+    'In der Datei stehen keine Namen. Schreib sie in eine Spalte mit der Überschrift „Name“.',
   rosterOwesAmbiguous:
     'Es ist unklar, welche Zahlen die Schulden sind. Füge eine Zeile mit Überschriften hinzu, etwa „Name“ und „Schulden“.',
   rosterSenderUnconfirmed:

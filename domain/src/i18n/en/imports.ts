@@ -1,5 +1,5 @@
 export const errors = {
-  tableEmpty: 'That file, or its first sheet, is empty.',
+  tableEmpty: 'That file is empty.',
   tableFormatUnsupported:
     'That kind of file cannot be read. Save it as CSV or .xlsx, and unpack a ZIP file first.',
   tableDamaged: 'That file is damaged or cut off. Save or download it again.',
@@ -8,9 +8,11 @@ export const errors = {
   tableTooManyRows: 'That file has more than {{max, number}} rows. Split it into smaller ones.',
   tableTooWide: 'Row {{row}} is too long, or has more than {{max}} columns.',
   tableUnpacksTooLarge: 'That spreadsheet is more than {{megabytes}} MB once unpacked.',
+  tableSheetsIgnored:
+    'Only the sheet “{{sheet}}” was read. Not read: {{otherSheets}}. To import another sheet, save it as a file of its own.',
 
   statementNotRecognised:
-    'There are no rows with a date and an amount in that file, or on its first sheet. Download the statement from your bank as CSV or CAMT.053.',
+    'There are no rows with a date and an amount in that file. Download the statement from your bank as CSV or CAMT.053.',
   statementAmountUnreadable: 'Row {{row}}: “{{value}}” is not an amount in {{currency}}.',
   statementAmountAmbiguous:
     'Row {{row}}: “{{value}}” can mean thousands or decimals. Write it like the other amounts.',
@@ -24,6 +26,9 @@ export const errors = {
   statementDatesUncertain:
     'In a date like “{{value}}”, the day and the month can be either way round.',
   statementAmountsUncertain: 'An amount like “{{value}}” can mean thousands or decimals.',
+  statementUnitUncertain: 'No amount in this file has decimals, so “{{value}}” can be in cents.',
+  statementAmountsUnsigned:
+    'No amount in this file has a minus sign, so every line is read as money coming in. Leave out any line that is money going out.',
   statementPreviewStale:
     'One of these amounts was entered while you were reviewing. Nothing was recorded. Check the list again.',
   statementPaybackTooLarge: '{{name}} only gets back {{credit, money}}. Untick that pay-back.',
@@ -35,8 +40,7 @@ export const errors = {
   columnDateMissing: 'Pick the column that holds the date.',
   columnAmountMissing: 'Pick either one amount column, or the columns for money in and money out.',
 
-  rosterNamesMissing:
-    'There are no names in that file. Put them on the first sheet, in a column headed “Name”.',
+  rosterNamesMissing: 'There are no names in that file. Put them in a column headed “Name”.',
   rosterOwesAmbiguous:
     'It is not clear which numbers are what members owe. Add a row of headings, such as “Name” and “Owes”.',
   rosterSenderUnconfirmed:

@@ -1,5 +1,5 @@
 export const errors = {
-  tableEmpty: 'Dat bestand, of het eerste werkblad ervan, is leeg.',
+  tableEmpty: 'Dat bestand is leeg.',
   tableFormatUnsupported:
     'Dit soort bestand kunnen we niet lezen. Sla het op als CSV of .xlsx, en pak een ZIP-bestand eerst uit.',
   tableDamaged:
@@ -10,9 +10,11 @@ export const errors = {
     'Dat bestand heeft meer dan {{max, number}} rijen. Splits het in kleinere bestanden.',
   tableTooWide: 'Rij {{row}} is te lang of heeft meer dan {{max}} kolommen.',
   tableUnpacksTooLarge: 'Die spreadsheet is uitgepakt groter dan {{megabytes}} MB.',
+  tableSheetsIgnored:
+    'Alleen het werkblad “{{sheet}}” is gelezen. Niet gelezen: {{otherSheets}}. Sla een ander werkblad op als apart bestand om het te importeren.',
 
   statementNotRecognised:
-    'In dat bestand, of op het eerste werkblad, staan geen rijen met een datum en een bedrag. Download het afschrift bij je bank als CSV of CAMT.053.',
+    'In dat bestand staan geen rijen met een datum en een bedrag. Download het afschrift bij je bank als CSV of CAMT.053.',
   statementAmountUnreadable: 'Rij {{row}}: “{{value}}” is geen bedrag in {{currency}}.',
   statementAmountAmbiguous:
     'Rij {{row}}: “{{value}}” kan duizendtallen of decimalen betekenen. Schrijf het zoals de andere bedragen.',
@@ -25,6 +27,10 @@ export const errors = {
   statementColumnsUncertain: 'Uit de koppen in dit bestand blijkt niet wat er in elke kolom staat.',
   statementDatesUncertain: 'In een datum als “{{value}}” kunnen dag en maand omgewisseld zijn.',
   statementAmountsUncertain: 'Een bedrag als “{{value}}” kan duizendtallen of decimalen betekenen.',
+  statementUnitUncertain:
+    'Geen enkel bedrag in dit bestand heeft decimalen, dus “{{value}}” kan in centen zijn.',
+  statementAmountsUnsigned:
+    'Geen enkel bedrag in dit bestand heeft een minteken, dus elke regel telt als inkomend geld. Sla regels met uitgaand geld over.',
   statementPreviewStale:
     'Een van deze bedragen is ingevoerd terwijl jij aan het controleren was. Er is niets geboekt. Bekijk de lijst opnieuw.',
   statementPaybackTooLarge:
@@ -39,8 +45,7 @@ export const errors = {
   columnDateMissing: 'Kies de kolom met de datum.',
   columnAmountMissing: 'Kies één kolom met het bedrag, of de kolommen voor bij en af.',
 
-  rosterNamesMissing:
-    'Er staan geen namen in dat bestand. Zet ze op het eerste werkblad, in een kolom met de kop “Naam”.',
+  rosterNamesMissing: 'Er staan geen namen in dat bestand. Zet ze in een kolom met de kop “Naam”.',
   rosterOwesAmbiguous:
     'Het is niet duidelijk welke getallen de schulden zijn. Voeg een rij met koppen toe, zoals “Naam” en “Schuld”.',
   rosterSenderUnconfirmed:

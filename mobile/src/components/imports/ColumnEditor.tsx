@@ -1,8 +1,15 @@
 import type { StatementLayout, StatementTable } from '@benchpot/domain/contract/imports';
-import { COLUMN_ROLES, type ColumnRole, type DecimalMark } from '@benchpot/domain/rules/imports';
+import { decimalsOf } from '@benchpot/domain/rules/currencies';
+import {
+  COLUMN_ROLES,
+  type AmountUnit,
+  type ColumnRole,
+  type DecimalMark,
+} from '@benchpot/domain/rules/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDates } from '../../i18n/formats';
+import { useDates, useMoney } from '../../i18n/formats';
+import { useTeam } from '../../stores/team';
 import { Field } from '../form/Field';
 import { Select } from '../form/SelectField';
 import { Callout, Hint } from '../ui/Callout';
@@ -33,8 +40,10 @@ interface Props {
 export function ColumnEditor({ table, warning, onSubmit }: Props) {
   const { t } = useTranslation();
   const dates = useDates();
+  const formatMoney = useMoney();
+  const { currency } = useTeam();
   const [layout, setLayout] = useState(table.layout);
-  const { columns, ambiguousDate, ambiguousAmount } = table;
+  const { columns, ambiguousDate, ambiguousAmount, integerAmount } = table;
   const roleOptions = COLUMN_ROLES.map(role => ({
     value: role,
     label: t(`imports.columns.roles.${role}`),
@@ -79,6 +88,17 @@ export function ColumnEditor({ table, warning, onSubmit }: Props) {
           ]}
           value={layout.decimalMark}
           onChange={decimalMark => setLayout({ ...layout, decimalMark })}
+        />
+      )}
+      {integerAmount !== null && (
+        <Question<AmountUnit>
+          label={t('imports.columns.unitQuestion', { value: integerAmount })}
+          options={[
+            { value: 'major', label: formatMoney(integerAmount * 10 ** decimalsOf(currency)) },
+            { value: 'minor', label: formatMoney(integerAmount) },
+          ]}
+          value={layout.amountUnit}
+          onChange={amountUnit => setLayout({ ...layout, amountUnit })}
         />
       )}
       <Text variant="heading" role="heading" aria-level={2}>

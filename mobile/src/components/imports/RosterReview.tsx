@@ -17,6 +17,7 @@ import { IconTile } from '../ui/Icon';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
+import { FileNotes } from './FileNotes';
 import { ImportFooter } from './ImportFooter';
 
 type InvalidRow = RosterPreview['invalidRows'][number];
@@ -127,6 +128,7 @@ export function RosterReview({
             : null
         }
       />
+      <FileNotes notes={preview.notes} />
       {emailCount > 0 && canSendInvites && (
         <RowGroup>
           <SwitchRow

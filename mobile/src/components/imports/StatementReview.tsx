@@ -14,6 +14,7 @@ import { PagedList } from '../ui/PagedList';
 import { Pill } from '../ui/Pill';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { FileNotes } from './FileNotes';
 import { ImportFooter } from './ImportFooter';
 import { ReviewFilters } from './ReviewFilters';
 import { listReviewItems, toSearchText, type ReviewFilter, type ReviewItem } from './reviewItems';
@@ -110,6 +111,7 @@ export function StatementReview({
   const header = items.length > 0 && (
     <>
       <TickedTotals lines={confirmation.lines} totalCount={items.length} />
+      <FileNotes notes={preview.notes} />
       <ReviewFilters
         items={items}
         visibleItems={visibleItems}

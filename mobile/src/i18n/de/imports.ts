@@ -16,6 +16,7 @@ export const imports = {
     amountQuestion: 'Wie schreibt deine Bank Nachkommastellen?',
     decimalPoint: 'Mit Punkt: 1,234.50',
     decimalComma: 'Mit Komma: 1.234,50',
+    unitQuestion: 'Wie viel ist „{{value}}“?',
     continue: 'Weiter',
     roles: {
       ignored: 'Nicht benötigt',
@@ -160,7 +161,7 @@ export const imports = {
     introTitle: 'Bring deine Tabelle mit',
     introMessage:
       'Eine Zeile pro Mitglied, mit dem Namen. Ergänze Spalten für E-Mail-Adresse und bisherige Schulden, wenn du sie hast.',
-    hint: 'CSV oder das erste Blatt einer .xlsx-Datei, bis {{megabytes}} MB und {{members}} Mitglieder. Überschriften wie „Name“, „E-Mail“ und „Schulden“ klappen am besten.',
+    hint: 'CSV oder .xlsx, bis {{megabytes}} MB und {{members}} Mitglieder. Überschriften wie „Name“, „E-Mail“ und „Schulden“ klappen am besten.',
     newMembers: 'Neue Mitglieder',
     broughtForward: 'Die offenen {{amount}} kommen in eine Umlage namens „Übertrag“.',
     owesColumn: 'Die Schulden stammen aus der Spalte „{{heading}}“.',

@@ -16,6 +16,7 @@ export const imports = {
     amountQuestion: 'How does your bank write decimals?',
     decimalPoint: 'With a point: 1,234.50',
     decimalComma: 'With a comma: 1.234,50',
+    unitQuestion: 'How much is “{{value}}”?',
     continue: 'Continue',
     roles: {
       ignored: 'Not needed',
@@ -154,7 +155,7 @@ export const imports = {
     introTitle: 'Bring your spreadsheet',
     introMessage:
       'One row per member, with their name. Add columns for their e-mail address and for what they already owe, if you have them.',
-    hint: 'CSV or the first sheet of an .xlsx file, up to {{megabytes}} MB and {{members}} members. Headings like “Name”, “E-mail” and “Owes” work best.',
+    hint: 'CSV or .xlsx, up to {{megabytes}} MB and {{members}} members. Headings like “Name”, “E-mail” and “Owes” work best.',
     newMembers: 'New members',
     broughtForward: '{{amount}} owed goes into a payment round called “Brought forward”.',
     owesColumn: 'What they owe comes from the column “{{heading}}”.',

@@ -16,6 +16,7 @@ export const imports = {
     amountQuestion: 'Hoe schrijft je bank decimalen?',
     decimalPoint: 'Met een punt: 1,234.50',
     decimalComma: 'Met een komma: 1.234,50',
+    unitQuestion: 'Hoeveel is “{{value}}”?',
     continue: 'Verder',
     roles: {
       ignored: 'Niet nodig',
@@ -156,7 +157,7 @@ export const imports = {
     introTitle: 'Neem je spreadsheet mee',
     introMessage:
       'Eén rij per lid, met de naam. Voeg kolommen toe voor het e-mailadres en wat er al openstaat, als je die hebt.',
-    hint: 'CSV of het eerste werkblad van een .xlsx-bestand, tot {{megabytes}} MB en {{members}} leden. Koppen als “Naam”, “E-mail” en “Schuld” werken het best.',
+    hint: 'CSV of .xlsx, tot {{megabytes}} MB en {{members}} leden. Koppen als “Naam”, “E-mail” en “Schuld” werken het best.',
     newMembers: 'Nieuwe leden',
     broughtForward: 'De openstaande {{amount}} komt in een betaalronde met de naam “Oude schuld”.',
     owesColumn: 'Wat openstaat, komt uit de kolom “{{heading}}”.',
