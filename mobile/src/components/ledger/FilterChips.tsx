@@ -1,12 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
+import { useIsWide } from '../../theme/layout';
 import { ChipGroup, type OneOfProps } from '../ui/Chip';
 
 /** How far a chip's touch target extends above and below it. */
 const TARGET_OVERHANG = 4;
 
-/** A `ChipGroup` on one line, which scrolls from edge to edge of a list's column. */
+/** A `ChipGroup` that scrolls on one line on a phone, and wraps in a wide window. */
 export function FilterChips<Value>(props: OneOfProps<Value>) {
+  if (useIsWide()) return <ChipGroup {...props} />;
   return (
     <ScrollView
       horizontal
