@@ -1,3 +1,4 @@
+import { amountLimit } from '@benchpot/domain/rules/currencies';
 import { mayFine } from '@benchpot/domain/rules/permissions';
 import type { MemberScope } from '../db/scope';
 import { forbidden, invalidField } from '../refusals';
@@ -33,6 +34,16 @@ async function requireActiveRule({ db, team }: MemberScope, ruleId: string) {
   return rule;
 }
 
+/** The error states the limit per occurrence, because that is what the amount field holds. */
+function requireUnitWithinLimit(
+  { team: { currency } }: MemberScope,
+  unitCents: number,
+  times: number,
+) {
+  const limit = Math.floor(amountLimit(currency) / times);
+  if (unitCents > limit) throw invalidField('amountCents', 'amountTooLarge', { limit, currency });
+}
+
 /** Creates one charge per member, notifies them, and returns the charges. */
 export async function giveFines(scope: MemberScope, fine: NewFine) {
   const { memberIds, times = 1, note, eventId } = fine;
@@ -44,6 +55,7 @@ export async function giveFines(scope: MemberScope, fine: NewFine) {
   const reason = rule?.name ?? fine.reason;
   const unitCents = fine.amountCents ?? rule?.defaultAmountCents;
   if (!reason || !unitCents) throw new TypeError('A fine needs ruleId, or reason and amountCents.');
+  requireUnitWithinLimit(scope, unitCents, times);
   const amountCents = unitCents * times;
 
   const details = { sourceId: rule?.id, reason, amountCents, times, note, chargedOn, eventId };

@@ -55,7 +55,6 @@ test.each([
   ['reason', { reason: ' ' }],
   ['amountCents', { amountCents: undefined }],
   ['amountCents', { amountCents: 0 }],
-  ['amountCents', { amountCents: 500_001, times: 2 }],
   ['times', { times: 100 }],
   ['chargedOn', { chargedOn: '2027-03-11' }],
   ['memberIds', { memberIds: [] }],
@@ -63,6 +62,12 @@ test.each([
   await expect(giveFine(ada, ben, details)).rejects.toMatchObject({
     status: 400,
     fields: { [field]: expect.any(String) },
+  });
+});
+
+test('a total above the limit reports the limit per occurrence', async () => {
+  await expect(giveFine(ada, ben, { amountCents: 500_001, times: 2 })).rejects.toMatchObject({
+    fields: { amountCents: expect.stringContaining('5,000.00') },
   });
 });
 

@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFineStatistics } from '../../../api/fines';
-import { ChipGroup } from '../../ui/Chip';
+import { FilterChips } from '../../ledger/FilterChips';
 import { Empty } from '../../ui/Empty';
 import { Loaded } from '../../ui/Loaded';
 import { Section } from '../../ui/Section';
@@ -69,7 +69,7 @@ export function Statistics({ onShowFines }: Props) {
   const statisticsQuery = useFineStatistics(period);
   return (
     <>
-      <ChipGroup
+      <FilterChips
         label={t('fines.statistics.period')}
         options={STATISTICS_PERIODS.map(value => ({
           value,
