@@ -1,5 +1,6 @@
 import type { Player } from '@benchpot/dev/apiClient';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { cashBookContract } from '@benchpot/domain/contract/cashBook';
 import { chargesContract } from '@benchpot/domain/contract/charges';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
@@ -101,6 +102,15 @@ test('voiding a receipt that the kitty paid restores the pot', async () => {
   expect(await getFigures(ada)).toMatchObject({ potCents: -1000 });
   await voidReceipt();
   expect(await getFigures(ada)).toMatchObject(ZERO_FIGURES);
+});
+
+test('renaming a back-dated receipt that the kitty paid counts it once on its date', async () => {
+  await updateReceipt({ paidBy: null, paidOn: '2024-05-01' });
+  await updateReceipt({ title: 'Bus' });
+  const { items } = await ada.call(cashBookContract.list, {});
+  expect(items.find(entry => entry.bookedOn === '2024-05-01')).toMatchObject({
+    balanceCents: -1000,
+  });
 });
 
 test('voiding after a pay-back charges the payer what they received', async () => {

@@ -4,7 +4,7 @@ import { PAGE_SIZE } from '@benchpot/domain/contract/fields';
 import { expect, test } from 'vitest';
 import { listAllItems } from '../support/paging';
 import { useServer } from '../support/server';
-import { recordPayment } from './support';
+import { recordPayment, reversePayment } from './support';
 
 const server = useServer();
 
@@ -88,6 +88,20 @@ test('neither a reversed entry nor its reversal can be reversed', async () => {
   const [reversal, original] = (await ada.call(cashBookContract.list, {})).items;
   await expect(reverseEntry(ada, original.id)).rejects.toMatchObject({ code: 'notReversible' });
   await expect(reverseEntry(ada, reversal.id)).rejects.toMatchObject({ code: 'notReversible' });
+});
+
+test('a reversed entry no longer counts on any day of the history', async () => {
+  const ada = await createTeamWithEntries();
+  const expected = await ada.call(cashBookContract.getSummary, {});
+  await reverseEntry(ada, (await addEntry(ada, 'spending', 45_000, '2024-05-02')).id);
+  expect(await ada.call(cashBookContract.getSummary, {})).toEqual(expected);
+});
+
+test('the reversal of a payment is dated today', async () => {
+  const ada = await createTeamWithEntries();
+  await reversePayment(ada, await recordPayment(ada, ada, 100, { paidOn: '2024-09-01' }));
+  const { items } = await ada.call(cashBookContract.list, { filter: 'payments' });
+  expect(items.map(entry => entry.bookedOn)).toEqual(['2024-10-01', '2024-09-01']);
 });
 
 test('a donation cannot be reversed without its payment', async () => {

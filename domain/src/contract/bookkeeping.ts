@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LEFTOVER_USES } from '../rules/payments';
+import { LEFTOVER_USES, RECORDED_METHODS } from '../rules/payments';
 import { CHARGE_STATE_ERRORS } from './charges';
 import { teamEndpoint } from './endpoint';
 import { amountCents, created, day, id, nothing, optionalText, text } from './fields';
@@ -20,7 +20,7 @@ export const bookkeepingContract = {
     input: z.object({
       memberId: id,
       amountCents,
-      method: z.enum(['cash', 'transfer']).default('cash'),
+      method: z.enum(RECORDED_METHODS).default('cash'),
       paidOn: day.optional(),
       chargeIds: selectedChargeIds,
       leftover: z.enum(LEFTOVER_USES).default('credit'),

@@ -3,15 +3,20 @@ import { matchesSearch } from '@benchpot/domain/rules/names';
 import { sql } from 'kysely';
 import { chargeIsUnpaid, isAnyOf, toPage } from '../../db/expressions';
 import type { MemberScope } from '../../db/scope';
-import { activeMembers } from '../../services/members';
+import { visibleName } from '../../services/members';
 import { selectChargePage } from '../../services/money/queries';
 import { isMemberVisible } from '../../services/money/visibility';
 import { handle } from '../handler';
 
 /** Matches `search` against the member's name, the reason and the note. */
 async function buildSearchCondition(scope: MemberScope, search: string) {
-  const memberIds = (await activeMembers(scope))
-    .filter(member => matchesSearch(member.name, search))
+  const members = await scope.db
+    .selectFrom('members')
+    .select(['id', visibleName(scope).as('name')])
+    .where('teamId', '=', scope.team.id)
+    .execute();
+  const memberIds = members
+    .filter(member => member.name !== null && matchesSearch(member.name, search))
     .map(member => member.id);
   return sql<boolean>`(${isAnyOf('memberId', memberIds)}
     or strpos(lower(concat(reason, ' ', note)), lower(${search})) > 0)`;

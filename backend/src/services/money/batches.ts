@@ -5,8 +5,8 @@ import type { TeamScope } from '../../db/scope';
 import type { CashEntryRow, MoneyTables, PaymentRow } from '../../db/tables/money';
 import { groupBy } from '../../support/groupBy';
 import { logActivity } from './activity';
+import { insertAllocations, type Allocation } from './allocations';
 import { insertCreditEntries } from './credit';
-import { insertAllocations, type Allocation } from './insertAllocations';
 import { requireWithinLimit, stampOf } from './lines';
 import { closingOf } from './payments';
 

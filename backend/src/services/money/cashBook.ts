@@ -72,6 +72,13 @@ export async function payBack(
   return entry;
 }
 
+/**
+ * A payment's reversal can be a refund, so it is dated today. Any other reversal corrects a mistake
+ * and takes the date of `entry`, so that re-entering the line does not count it twice in its season.
+ */
+const getReversalDate = ({ today }: TeamScope, entry: CashEntryRow) =>
+  entry.kind === 'payment' || entry.kind === 'donation' ? today : entry.bookedOn;
+
 async function bookReversal(scope: TeamScope, entry: CashEntryRow, reason: string | null) {
   const { id, kind, title, memberId, sourceId, amountCents } = entry;
   await scope.db.updateTable('cashEntries').set({ reversed: true }).where('id', '=', id).execute();
@@ -81,7 +88,7 @@ async function bookReversal(scope: TeamScope, entry: CashEntryRow, reason: strin
     memberId,
     sourceId,
     amountCents: -amountCents,
-    bookedOn: scope.today,
+    bookedOn: getReversalDate(scope, entry),
     reversesId: id,
     reason,
   });

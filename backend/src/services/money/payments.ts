@@ -1,6 +1,10 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { unpaidCents } from '@benchpot/domain/rules/charges';
-import { getPaymentLimit, type LeftoverUse } from '@benchpot/domain/rules/payments';
+import {
+  getPaymentLimit,
+  type LeftoverUse,
+  type RecordedMethod,
+} from '@benchpot/domain/rules/payments';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow, PaymentRow } from '../../db/tables/money';
 import { conflict, found, invalidField } from '../../refusals';
@@ -105,7 +109,7 @@ export async function chargesToPay(
 interface ReceivedMoney {
   memberId: string;
   amountCents: number;
-  method: 'cash' | 'transfer';
+  method: RecordedMethod;
   paidOn?: string;
   chargeIds?: readonly string[];
   leftover?: LeftoverUse;

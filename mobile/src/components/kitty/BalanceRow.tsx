@@ -3,6 +3,7 @@ import { getOverdueDayCount } from '@benchpot/domain/rules/balances';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
+import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { Avatar } from '../ui/Avatar';
@@ -36,6 +37,7 @@ export function BalanceRow({ balance }: Props) {
   const navigator = useNavigator();
   const team = useTeam();
   const formatMoney = useMoney();
+  const formatMemberLabel = useMemberLabel();
   const { id: memberId, balanceCents, creditCents, unpaidCount } = balance;
   const member = team.member(memberId);
   const details = [
@@ -47,7 +49,7 @@ export function BalanceRow({ balance }: Props) {
   return (
     <ListRow
       leading={<Avatar of={member} />}
-      title={memberId === team.myMemberId ? t('common.you', { name: member.label }) : member.label}
+      title={formatMemberLabel(member)}
       detail={details.join('\n')}
       badge={<BalancePill balance={balance} />}
       amount={balanceCents > 0 ? formatMoney(balanceCents) : undefined}

@@ -22,10 +22,10 @@ export function SetupChecklist({ setup }: { setup: NonNullable<Kitty['setup']> }
   const team = useTeam();
   const steps = [
     {
-      name: 'invite',
+      name: 'members',
       icon: UserPlus,
       isDone: team.members.length > 1,
-      open: () => navigator.navigate('Invite'),
+      open: () => navigator.navigate('Members'),
     },
     {
       name: 'openingBalance',

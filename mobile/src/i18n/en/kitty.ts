@@ -76,7 +76,7 @@ export const kitty = {
     message: 'You are an admin of {{team}}. Take these steps in any order, or skip some.',
     progress: '{{done}} of {{total}} done',
     steps: {
-      invite: { title: 'Invite your teammates', detail: 'One link for the team chat' },
+      members: { title: 'Add your teammates', detail: 'Invite them, or add them by name' },
       openingBalance: {
         title: 'Enter the opening balance',
         detail: 'What is in the bank and the tin today',

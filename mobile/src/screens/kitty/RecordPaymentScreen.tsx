@@ -1,7 +1,7 @@
 import type { Charge } from '@benchpot/domain/contract/charges';
 import type { PayableCharges } from '@benchpot/domain/contract/ledger';
 import { unpaidCents } from '@benchpot/domain/rules/charges';
-import { LEFTOVER_USES } from '@benchpot/domain/rules/payments';
+import { LEFTOVER_USES, RECORDED_METHODS } from '@benchpot/domain/rules/payments';
 import { useTranslation } from 'react-i18next';
 import { usePayableCharges } from '../../api/ledger';
 import { chargeTitle } from '../../components/charges/chargeLook';
@@ -27,8 +27,6 @@ import { Text } from '../../components/ui/Text';
 import { useDates, useMoney } from '../../i18n/formats';
 import { useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
-
-const METHODS = ['cash', 'transfer'] as const;
 
 function RecordPaymentForm({ read, payable }: { read: Read<unknown>; payable: PayableCharges }) {
   const { t } = useTranslation();
@@ -100,7 +98,7 @@ function RecordPaymentForm({ read, payable }: { read: Read<unknown>; payable: Pa
         form={form}
         name="method"
         label={t('ledger.record.method')}
-        options={METHODS.map(value => ({
+        options={RECORDED_METHODS.map(value => ({
           value,
           label: t(`pay.methods.${value}`),
           icon: METHOD_ICONS[value],

@@ -1,0 +1,28 @@
+import type { Player } from '@benchpot/dev/apiClient';
+import { chargesContract } from '@benchpot/domain/contract/charges';
+import { membersContract } from '@benchpot/domain/contract/members';
+import { beforeAll, expect, test } from 'vitest';
+import { useServer } from '../support/server';
+import { giveFine } from './support';
+
+const server = useServer();
+let ada: Player, ben: Player;
+let chargeId: string;
+
+beforeAll(async () => {
+  [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  const { id: memberId } = await ada.call(membersContract.add, { name: 'Émile' });
+  chargeId = await giveFine(ada, { memberId });
+  await ada.call(membersContract.remove, { memberId });
+});
+
+const searchFines = async (player: Player, search: string) =>
+  (await player.call(chargesContract.list, { kind: 'fine', search })).items;
+
+test('an admin finds a removed member’s fines by name', async () => {
+  expect(await searchFines(ada, 'emile')).toMatchObject([{ id: chargeId }]);
+});
+
+test('a member does not find a removed member’s fines', async () => {
+  expect(await searchFines(ben, 'emile')).toEqual([]);
+});
