@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app';
 import { migrate } from './db/migrate';
-import { startWorker } from './jobs/worker';
+import { runWorkerUntilAborted } from './jobs/worker';
 import { createAppLinkRouter } from './routes/appLinks';
 import { createWebAppRouter } from './routes/webApp';
 import type { Runtime } from './runtime';
@@ -38,14 +38,16 @@ export async function startServer(runtime: Runtime, webDirectory: string) {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   httpServer.on('request', (request, response) => void app(request, response));
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
-  const worker = await startWorker(runtime);
+  const shutdown = new AbortController();
+  const jobsFinished = runWorkerUntilAborted(runtime, shutdown.signal);
   logger.info({ host: settings.HOST, port: settings.PORT }, `Serving ${settings.PUBLIC_URL}`);
 
   return async function stopServer() {
+    shutdown.abort();
     const requestsFinished = once(httpServer.close(), 'close');
     // `close` ends only the connections that are idle at that moment.
     const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-    await Promise.all([requestsFinished, liveUpdates.stop(), worker.stop()]);
+    await Promise.all([requestsFinished, liveUpdates.stop(), jobsFinished]);
     clearInterval(idleCheck);
     await runtime.pool.end();
   };

@@ -1,7 +1,7 @@
 import { readSettings } from '@benchpot/backend/config/settings';
 import { paymentsJobs } from '@benchpot/backend/jobs/payments';
 import { createRuntime } from '@benchpot/backend/runtime';
-import { createTeamWithPlayers } from '@benchpot/dev/apiClient';
+import { createTeamWithPlayers, signUp } from '@benchpot/dev/apiClient';
 import { runSql } from '@benchpot/dev/databases';
 import { findFreePort } from '@benchpot/dev/production/serverProcess';
 import { createRandom } from '@benchpot/dev/random';
@@ -27,14 +27,18 @@ async function createTeam(url) {
   return players;
 }
 
-function listFaults({ env, standIns, startServer }, servers) {
+/** Fails the test, through an unhandled rejection, as soon as the server exits without a signal. */
+async function startMonitoredServer(deployment, port) {
+  const server = await deployment.startServer({ PORT: String(port) });
+  server.exitCode.then(code => expect(code, server.getOutput().slice(-2000)).toBeNull());
+  return server;
+}
+
+function listFaults(deployment, servers) {
+  const { env, standIns } = deployment;
   async function killServer(index) {
-    // A server that had already exited by itself would have an exit code.
-    expect(
-      await servers[index].stop('SIGKILL'),
-      servers[index].getOutput().slice(-2000),
-    ).toBeNull();
-    servers[index] = await startServer({ PORT: new URL(servers[index].url).port });
+    await servers[index].stop('SIGKILL');
+    servers[index] = await startMonitoredServer(deployment, new URL(servers[index].url).port);
   }
   async function breakServices(mode) {
     standIns.faults.mode = mode;
@@ -74,8 +78,8 @@ test('acknowledged writes survive killed servers, cut connections and failing se
 }, testInfo) => {
   const random = createRandom(`${FAULT_SEED} ${testInfo.repeatEachIndex}`);
   const servers = [
-    await deployment.startServer(),
-    await deployment.startServer({ PORT: String(await findFreePort()) }),
+    await startMonitoredServer(deployment, deployment.env.PORT),
+    await startMonitoredServer(deployment, await findFreePort()),
   ];
   const serverUrls = servers.map(server => server.url);
   const teams = [];
@@ -100,7 +104,12 @@ test('acknowledged writes survive killed servers, cut connections and failing se
   await runPaymentJobsNextDay(deployment);
 
   const { DATABASE_URL } = deployment.env;
-  for (const url of serverUrls) expect((await fetch(`${url}/api/health`)).status).toBe(200);
+  for (const url of serverUrls) {
+    const { email } = await signUp(url, 'Dan');
+    await expect
+      .poll(() => deployment.standIns.mailbox.mailsTo(email), { timeout: 60_000 })
+      .not.toEqual([]);
+  }
   expect(
     await runSql(
       DATABASE_URL,

@@ -1,3 +1,5 @@
+// mobile/ is CommonJS, so its exports arrive as the default import.
+import routeTables from '../../mobile/src/navigation/routes';
 import { expectText } from '../support/locators';
 import { getPathParams } from '../support/pathParams';
 import { listScreenPaths } from '../support/screenPaths';
@@ -6,14 +8,16 @@ import { expect, test } from '../support/test';
 
 // The team itself always loads, so that each screen shows its own state.
 const SCREEN_REQUESTS = /\/api\/(?!live|avatars|teams\/[\w-]{36}$)/;
-const SERVER_ERROR = { error: { code: 'serverError', message: 'Something went wrong on our side. Please try again.' } };
+const SERVER_ERROR = {
+  error: { code: 'serverError', message: 'Something went wrong on our side. Please try again.' },
+};
 
 test.describe.configure({ timeout: 1_200_000, mode: 'parallel' });
 
 test('every screen while loading', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, '/api/health');
   await page.route(SCREEN_REQUESTS, () => undefined);
-  for (const { name, path } of listScreenPaths(await getPathParams(demo))) {
+  for (const { name, path } of listScreenPaths(routeTables, await getPathParams(demo))) {
     await page.goto(path);
     await expect(page).not.toHaveTitle('Benchpot');
     await captureScreen(page, `loading/${name}`, { isLoading: true });
@@ -23,7 +27,7 @@ test('every screen while loading', async ({ demo, openApp }) => {
 test('every screen after a failed request', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, '/api/health');
   await page.route(SCREEN_REQUESTS, route => route.fulfill({ status: 503, json: SERVER_ERROR }));
-  for (const { name, path } of listScreenPaths(await getPathParams(demo))) {
+  for (const { name, path } of listScreenPaths(routeTables, await getPathParams(demo))) {
     await page.goto(path);
     await expect(page).not.toHaveTitle('Benchpot');
     await captureScreen(page, `failed/${name}`);
@@ -32,7 +36,7 @@ test('every screen after a failed request', async ({ demo, openApp }) => {
 
 test('every screen offline', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, '/api/health');
-  for (const { name, path } of listScreenPaths(await getPathParams(demo))) {
+  for (const { name, path } of listScreenPaths(routeTables, await getPathParams(demo))) {
     await page.context().setOffline(false);
     await page.goto(path);
     await expect(page).not.toHaveTitle('Benchpot');

@@ -1,12 +1,16 @@
-import { signedInRoutes, tabRoutes, teamRoutes } from '../../mobile/src/navigation/routes';
-
 /** The name and path of every screen that needs a session, filled in with `params`. */
-export function listScreenPaths(params) {
+export function listScreenPaths({ signedInRoutes, tabRoutes, teamRoutes }, params) {
   function getParam(_match, name) {
     if (!params[name]) throw new Error(`getPathParams has no value for :${name}.`);
     return params[name];
   }
   const listPaths = (prefix, routes) =>
-    Object.keys(routes).map(name => ({ name, path: (prefix + routes[name].path).replace(/:(\w+)/g, getParam) }));
-  return [...listPaths('/', signedInRoutes), ...listPaths('/teams/:teamId/', { ...tabRoutes, ...teamRoutes })];
+    Object.keys(routes).map(name => ({
+      name,
+      path: (prefix + routes[name].path).replace(/:(\w+)/g, getParam),
+    }));
+  return [
+    ...listPaths('/', signedInRoutes),
+    ...listPaths('/teams/:teamId/', { ...tabRoutes, ...teamRoutes }),
+  ];
 }

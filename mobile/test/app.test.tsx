@@ -5,6 +5,7 @@ import { addDays, toDay } from '@benchpot/domain/rules/days';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { listScreenPaths } from '../../e2e/support/screenPaths';
+import * as routeTables from '../src/navigation/routes';
 import {
   hasStringOutsideText,
   pressControl,
@@ -73,7 +74,7 @@ test('every screen opens from a link while the app runs', async () => {
   await screen.findByRole('button', { name: /Veterans/ });
 
   const failedScreens = [];
-  for (const { name, path } of listScreenPaths(testServer.pathParams)) {
+  for (const { name, path } of listScreenPaths(routeTables, testServer.pathParams)) {
     await openLink(`benchpot:/${path}`);
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
     if (screen.queryByText(/This screen tripped|Wide of the goal/) || hasStringOutsideText())

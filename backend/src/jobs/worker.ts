@@ -1,15 +1,17 @@
 import { parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { setTimeout as delay } from 'node:timers/promises';
+import { jobs } from '.';
 import type { Runtime } from '../runtime';
 import { HIGH_PRIORITY } from '../services/queue';
 import { queueLogger } from '../support/queueLogger';
-import { jobs } from '.';
 
 const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
 // A scheduled job is not retried, because its next run processes whatever is still due.
 const SCHEDULED_JOB_OPTIONS = { maxAttempts: 1, priority: HIGH_PRIORITY };
 
-const optionsFor = (runtime: Runtime): RunnerOptions => ({
+const buildRunnerOptions = (runtime: Runtime): RunnerOptions => ({
   connectionString: runtime.settings.DATABASE_URL,
   maxPoolSize: CONCURRENCY,
   noHandleSignals: true,
@@ -25,11 +27,31 @@ export function startWorker(runtime: Runtime, { scheduled = true } = {}) {
     scheduled && schedule ? { task: name, match: schedule, options: SCHEDULED_JOB_OPTIONS } : [],
   );
   return run({
-    ...optionsFor(runtime),
+    ...buildRunnerOptions(runtime),
     concurrency: CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, a connection lost while a job's result is saved is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 
-/** Runs what is in the queue now, then returns. */
-export const drainQueue = (runtime: Runtime) => runOnce(optionsFor(runtime));
+/** Graphile Worker stops itself after some database errors. This restarts it until `signal` aborts. */
+export async function runWorkerUntilAborted(runtime: Runtime, signal: AbortSignal) {
+  const logError = (error: unknown) => runtime.logger.error({ err: error }, 'job worker failed');
+
+  async function runUntilStopped() {
+    const worker = await startWorker(runtime);
+    const stopWorker = () => void worker.stop().catch(logError);
+    if (signal.aborted) stopWorker();
+    signal.addEventListener('abort', stopWorker);
+    await worker.promise.finally(() => signal.removeEventListener('abort', stopWorker));
+  }
+
+  while (!signal.aborted) {
+    await runUntilStopped().catch(logError);
+    if (!signal.aborted) await delay(RESTART_DELAY_MS);
+  }
+}
+
+/** Runs the jobs that are in the queue now, then returns. */
+export const drainQueue = (runtime: Runtime) => runOnce(buildRunnerOptions(runtime));

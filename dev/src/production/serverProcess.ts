@@ -38,6 +38,7 @@ export async function startServerProcess(env: Record<string, string>) {
   return {
     url: `http://127.0.0.1:${env.PORT}`,
     pid: child.pid,
+    exitCode,
     getOutput,
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

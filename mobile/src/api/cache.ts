@@ -3,11 +3,9 @@ import { teamsContract } from '@benchpot/domain/contract/teams';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
-import {
-  removeOldestQuery,
-  type PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { CACHE_KEY, useSession } from '../stores/session';
+import { serializeCache } from './serializeCache';
 
 /** Raise this when a reply changes shape, so that no screen meets one stored by an older app. */
 const CACHE_VERSION = 1;
@@ -67,7 +65,7 @@ export function createCache(userId: string | undefined): PersistQueryClientProvi
       dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined },
       persister: createAsyncStoragePersister({
         key: CACHE_KEY,
-        retry: removeOldestQuery,
+        serialize: serializeCache,
         storage: {
           getItem: key => AsyncStorage.getItem(key),
           removeItem: key => AsyncStorage.removeItem(key),
