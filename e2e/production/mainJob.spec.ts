@@ -105,3 +105,12 @@ test('Chromium reads a manifest that makes the web app installable', async ({
     icons: [{ sizes: '192x192' }, { sizes: '512x512' }],
   });
 });
+
+test('without a billing adapter, the Premium screen says that it cannot be bought', async ({
+  deployment,
+  openApp,
+}) => {
+  await deployment.startServer();
+  const [ada] = await createTeamWithPlayers(deployment.url, ['Ada']);
+  await expectText(await openApp(ada, 'premium'), 'Premium cannot be bought here');
+});

@@ -3,7 +3,7 @@ import { eventsContract } from '@benchpot/domain/contract/events';
 import { invitesContract } from '@benchpot/domain/contract/invites';
 import { addDays, toDay } from '@benchpot/domain/rules/days';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 import { listScreenPaths } from '../../e2e/support/screenPaths';
 import * as routeTables from '../src/navigation/routes';
 import {
@@ -67,6 +67,26 @@ test('an invite link opens the Join screen from a cold start', async () => {
   Linking.getInitialURL.mockResolvedValueOnce(url);
   await renderApp();
   expect(await screen.findByText('Veterans')).toBeOnTheScreen();
+});
+
+test('a denied camera shows a message, and the receipt still saves', async () => {
+  const { premiumAdmin } = testServer;
+  NativeModules.RNPermissions.request.mockResolvedValue('blocked');
+  NativeModules.ImagePicker.launchCamera.mockImplementation((_options, callback) =>
+    callback({ errorCode: 'permission' }),
+  );
+  Linking.getInitialURL.mockResolvedValueOnce(
+    `benchpot://teams/${premiumAdmin.teamId}/receipts/new`,
+  );
+  await renderApp(premiumAdmin);
+
+  await typeInto('Title', 'Drinks');
+  await typeInto('Total', '10');
+  await pressControl('button', 'Take photo');
+  await screen.findByText(/may not use your camera/);
+  await pressControl('button', /^Save receipt/);
+
+  expect(await screen.findByText('Receipt saved')).toBeOnTheScreen();
 });
 
 test('every screen opens from a link while the app runs', async () => {

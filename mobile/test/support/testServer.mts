@@ -4,5 +4,12 @@ import { getPathParams } from '../../../e2e/support/pathParams';
 
 const server = await startScratchServer();
 const demo = await seedDemo(server);
-process.send({ url: server.url, demoAdmin: demo.admin, pathParams: await getPathParams(demo) });
+const [premiumAdmin] = await server.createTeam(['Ada', 'Ben']);
+await server.store.buyPremium(premiumAdmin);
+process.send({
+  premiumAdmin,
+  url: server.url,
+  demoAdmin: demo.admin,
+  pathParams: await getPathParams(demo),
+});
 process.once('disconnect', () => server.stop());
