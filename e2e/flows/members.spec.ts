@@ -19,6 +19,17 @@ test('a pasted list adds members and tells namesakes apart', async ({ server, op
   await expectText(page, 'Sam (2)');
 });
 
+test('dismissing an edited sheet asks first and keeps the text', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  const page = await openApp(ada, `members/${await addMemberByName(ada, 'Jonas')}`);
+  await clickButton(page, 'Rename');
+  await fillField(page, 'Name', 'Jonas Kramer');
+  await page.keyboard.press('Escape');
+  await expectText(page, 'Leave without saving?');
+  await clickButton(page, 'Not now');
+  await expect(getDialog(page).getByRole('textbox')).toHaveValue('Jonas Kramer');
+});
+
 test('a promoted member gets the admin actions without a reload', async ({ server, openApp }) => {
   const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
   const memberPage = await openApp(ben, 'members');

@@ -1,10 +1,13 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import 'intl-pluralrules';
+import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { NativeModules, Platform } from 'react-native';
+import { Modal, NativeModules, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Sheet } from '../src/components/ui/Sheet';
+import { Toasts } from '../src/components/ui/Toasts';
+import { showSuccess } from '../src/feedback/toasts';
 import { translator } from '../src/i18n';
 import { installPlatform } from '../src/platform';
 import { createNativeDevice } from '../src/platform/native';
@@ -54,4 +57,27 @@ test.each([
   renderTranslated(<Sheet title="Filters" onClose={onClose} />);
   act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY }]));
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+function ScreenWithSheet() {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <>
+      <Toasts />
+      {isOpen && <Sheet title="Filters" onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+test('a toast is rendered inside the modal of an open sheet', () => {
+  renderTranslated(<ScreenWithSheet />);
+  act(() => showSuccess('Copied'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Copied')).toBeOnTheScreen();
+});
+
+test('a toast stays visible after its sheet closes', () => {
+  renderTranslated(<ScreenWithSheet />);
+  act(() => showSuccess('Saved'));
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });

@@ -57,6 +57,11 @@ describe('integer amounts', () => {
   });
 });
 
+test('a roster with both negative and positive amounts gets a note', async () => {
+  const { notes } = await readRoster(createCsv('Name,Balance', 'Ben,-12.50', 'Zoë,5.00'), 'EUR');
+  expect(notes).toEqual([{ code: 'rosterSignsMixed' }]);
+});
+
 describe('a workbook with several sheets', () => {
   const coverSheet = [['Season 2024']];
   const createStatementSheet = (amount: number) => [

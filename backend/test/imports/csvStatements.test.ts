@@ -220,3 +220,24 @@ test.each([
   const statement = parseStatement(createCsv('Date,Name,Amount', '2024-03-04,Zoë,7.50', line));
   await expect(statement).rejects.toMatchObject({ problem: { code, params: { row: 3 } } });
 });
+
+test.each(['Euro', 'EUR.', 'ＥＵＲ'])('reads the currency cell %s as EUR', async currencyCell => {
+  const file = createCsv(
+    'Date,Amount,Currency',
+    '2024-03-14,-1.00,EUR',
+    `2024-03-15,-2.50,${currencyCell}`,
+  );
+  expect((await parseStatement(file)).transactions).toHaveLength(2);
+});
+
+test('sets aside a dated total row, but not a party named Total', async () => {
+  const file = createCsv(
+    'Date,Name,Description,Amount',
+    '2024-03-14,Total,Fuel,-4.00',
+    '2024-03-31,,Total,-4.00',
+  );
+  expect(await parseStatement(file)).toMatchObject({
+    transactions: [{ text: 'Fuel' }],
+    excludedLines: [{ reason: 'balance' }],
+  });
+});

@@ -25,7 +25,7 @@ const removeRepeatedIds = <Item extends { id: string }>(items: readonly Item[]) 
   ...new Map(items.map(item => [item.id, item])).values(),
 ];
 
-async function allExist({ db, team }: TeamScope, table: 'members' | 'payments', ids: string[]) {
+async function hasAllRows({ db, team }: TeamScope, table: 'members' | 'payments', ids: string[]) {
   const uniqueIds = [...new Set(ids)];
   const rows = await db
     .selectFrom(table)
@@ -94,38 +94,21 @@ async function selectNewInput(scope: TeamScope, input: Input) {
 export async function confirmStatement(scope: TeamScope, input: Input): Promise<StatementResult> {
   const { lines, links } = await selectNewInput(scope, input);
   const memberLines = lines.filter(line => 'memberId' in line);
-  if (
-    !(await allExist(
-      scope,
-      'members',
-      memberLines.map(line => line.memberId),
-    ))
-  ) {
+  const memberIds = memberLines.map(line => line.memberId);
+  const paymentIds = links.map(link => link.paymentId);
+  if (!(await hasAllRows(scope, 'members', memberIds)))
     throw invalidField('lines', 'memberUnavailable');
-  }
-  if (
-    !(await allExist(
-      scope,
-      'payments',
-      links.map(link => link.paymentId),
-    ))
-  ) {
-    throw invalidField('links', 'notFound');
-  }
+  if (!(await hasAllRows(scope, 'payments', paymentIds))) throw invalidField('links', 'notFound');
   await requireFreshPreview(scope, lines, input.cashBookVersion);
 
   const paymentLines = memberLines.filter(line => line.kind === 'payment');
+  const paybackLines = memberLines.filter(line => line.kind === 'payback');
+  const cashLines = lines.filter(line => 'title' in line);
   const { importedLines, confirmedClaimCount } = await recordPaymentLines(scope, paymentLines);
   await saveImportedLines(scope, [
     ...importedLines,
-    ...(await recordPaybackLines(
-      scope,
-      memberLines.filter(line => line.kind === 'payback'),
-    )),
-    ...(await recordCashLines(
-      scope,
-      lines.filter(line => 'title' in line),
-    )),
+    ...(await recordPaybackLines(scope, paybackLines)),
+    ...(await recordCashLines(scope, cashLines)),
     ...links.map(link => createImportedLine(link, { paymentId: link.paymentId, isLink: true })),
   ]);
   if (input.table) await saveLayout(scope, input.table);

@@ -15,7 +15,7 @@ import {
   splitAmount,
 } from '../files/amountCells';
 import { parseDateCell } from '../files/dateCells';
-import { cleanText, isMajority, toKeyword, type TableRow } from '../files/tableRows';
+import { cleanText, isMajority, isTotalLabel, toKeyword, type TableRow } from '../files/tableRows';
 import { parseDirection } from './detectColumnRoles';
 import { isOtherHeaderRow, isTransactionRow, type LocatedTable } from './locateTable';
 import type { StatementContext, StatementLine } from './types';
@@ -34,6 +34,9 @@ const getCell = (cells: readonly string[], { roles }: StatementLayout, role: Col
   cells[roles.indexOf(role)] ?? '';
 
 const isNonZero = (cell: string) => /[1-9]/.test(cell);
+
+const normalizeCurrency = (cell: string) =>
+  parseCurrencyMark(cell.normalize('NFKC')) ?? cell.toUpperCase();
 
 function getAmountCell({ cells }: TableRow, format: TableFormat) {
   const amountCells = AMOUNT_ROLES.map(role => getCell(cells, format, role));
@@ -110,7 +113,8 @@ function classifyUndatedRow(row: TableRow, format: TableFormat): ExclusionReason
 /** A member may write "Opening balance" in a transfer, so a row that names a party is not one. */
 function isBalanceRow({ cells }: TableRow, format: TableFormat) {
   const party = getCell(cells, format, 'name') || getCell(cells, format, 'payer');
-  return (party ? [party] : cells).some(cell => BALANCE_DESCRIPTION.test(toKeyword(cell)));
+  if (party) return BALANCE_DESCRIPTION.test(toKeyword(party));
+  return cells.some(cell => isTotalLabel(cell) || BALANCE_DESCRIPTION.test(toKeyword(cell)));
 }
 
 function findExclusionReason(row: TableRow, format: TableFormat, date: string | undefined) {
@@ -136,7 +140,8 @@ function readRow(row: TableRow, format: TableFormat, date: string | undefined): 
 
   requireAligned(row, format);
   const cellCurrency = splitAmount(amount)?.currencyMark;
-  const currencyMark = cellCurrency || format.headingCurrency || getValue('currency').toUpperCase();
+  const currencyMark =
+    cellCurrency || format.headingCurrency || normalizeCurrency(getValue('currency'));
   if (!format.isTeamCurrency(currencyMark)) {
     const amountWithCurrency = cellCurrency ? amount : `${amount} ${currencyMark}`;
     return [{ ...excluded, amount: amountWithCurrency, reason: 'otherCurrency' }];

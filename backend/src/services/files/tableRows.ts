@@ -4,6 +4,8 @@ import { invalid } from '../../refusals';
 
 const MAX_CELL_LENGTH = 1000;
 const MAX_TITLE_ROWS = 100;
+const TOTAL_WORD =
+  /^(sub|grand)?(totals?|totaal|totale|totalt|sum|summe|summa|gesamt|gesamtsumme)$/;
 
 export interface TableRow {
   /** One-based, as a spreadsheet shows it. */
@@ -31,6 +33,8 @@ export const cleanText = (text: string) =>
 
 /** Keeps only letters and digits, without case or accents, for comparison with keywords. */
 export const toKeyword = (text: string) => foldText(text).replace(/[^\p{L}\p{Nd}]/gu, '');
+
+export const isTotalLabel = (cell: string) => TOTAL_WORD.test(toKeyword(cell));
 
 // Banks write ="0123" or '0123' to stop a spreadsheet from reading a value as a number.
 const cleanCell = (cell: string) =>

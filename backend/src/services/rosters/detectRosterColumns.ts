@@ -35,7 +35,7 @@ const OWES_HEADINGS = [
 ];
 const OTHER_NUMBER_HEADING = compilePattern(`
   (?<!un)paid betaald bezahlt date datum num[bm]er ^(nr|no|id|age|alter)$ leeftijd shirt trikot
-  phone tel mobi size maat year jaar jahr born height weight goals zip post plz cents$`);
+  phone tel mobi size maat year jaar jahr born height weight goals zip post plz cents?$ pence$`);
 
 const ALL_NAME_HEADINGS = [FIRST_NAME_HEADING, LAST_NAME_HEADING, ...NAME_HEADINGS];
 

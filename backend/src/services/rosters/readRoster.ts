@@ -7,20 +7,18 @@ import { conflict, invalid } from '../../refusals';
 import {
   createCurrencyMatcher,
   inferDecimalMark,
+  isNegativeCell,
   parseAmountCell,
   splitAmount,
 } from '../files/amountCells';
 import { readTable } from '../files/readTable';
-import { toKeyword, type TableColumn, type TableRow } from '../files/tableRows';
+import { isTotalLabel, toKeyword, type TableColumn, type TableRow } from '../files/tableRows';
 import {
   detectRosterColumns,
   isHeaderRow,
   isNameCell,
   type RosterTable,
 } from './detectRosterColumns';
-
-const TOTAL_WORD =
-  /^(sub|grand)?(totals?|totaal|totale|totalt|sum|summe|summa|gesamt|gesamtsumme)$/;
 
 type ValidRow = Pick<RosterMember, 'rowNumber' | 'name' | 'email' | 'owesCents'>;
 type InvalidRow = Pick<RosterMember, 'rowNumber' | 'name'> & { problem: Problem };
@@ -44,7 +42,7 @@ const getName = (row: TableRow, { nameColumns }: RosterTable) =>
 function isMemberRow(row: TableRow, table: RosterTable) {
   const name = getName(row, table);
   const label = name || (row.cells.find(Boolean) ?? '');
-  if (TOTAL_WORD.test(toKeyword(label)) || row.cells.join() === table.headings.join()) return false;
+  if (isTotalLabel(label) || row.cells.join() === table.headings.join()) return false;
   return (
     name !== '' || /[@1-9]/.test(getCell(row, table.emailColumn) + getCell(row, table.owesColumn))
   );
@@ -127,6 +125,10 @@ export async function readRoster(bytes: Buffer, currency: string) {
     const result = rejectRepeatedRow(readRow(row, format), validRows);
     if ('problem' in result) invalidRows.push(result);
     else validRows.push(result);
+  }
+  // In a column of balances where debts are negative, a positive amount is credit.
+  if (owesColumn?.values.some(isNegativeCell) && validRows.some(row => row.owesCents > 0)) {
+    notes.push({ code: 'rosterSignsMixed' });
   }
   const usedIndexes = [...nameColumns, emailColumn, owesColumn].map(column => column?.index);
   return {

@@ -49,6 +49,8 @@ export const errors = {
     'In der Datei stehen keine Namen. Schreib sie in eine Spalte mit der Überschrift „Name“.',
   rosterOwesAmbiguous:
     'Es ist unklar, welche Zahlen die Schulden sind. Füge eine Zeile mit Überschriften hinzu, etwa „Name“ und „Schulden“.',
+  rosterSignsMixed:
+    'Einige Beträge sind negativ. Prüfe, ob die übrigen Schulden sind und nicht das, was Mitglieder zurückbekommen.',
   rosterSenderUnconfirmed:
     'Bestätige erst deine eigene Adresse unter Konto, um Einladungen per E-Mail zu senden.',
   rosterNameMissing: 'Der Name fehlt.',

@@ -43,6 +43,8 @@ export const errors = {
   rosterNamesMissing: 'There are no names in that file. Put them in a column headed “Name”.',
   rosterOwesAmbiguous:
     'It is not clear which numbers are what members owe. Add a row of headings, such as “Name” and “Owes”.',
+  rosterSignsMixed:
+    'Some amounts are below zero. Check that the others are what members owe, and not what they get back.',
   rosterSenderUnconfirmed:
     'To send invites by e-mail, first confirm your own address under Account.',
   rosterNameMissing: 'The name is missing.',

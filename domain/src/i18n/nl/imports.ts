@@ -48,6 +48,8 @@ export const errors = {
   rosterNamesMissing: 'Er staan geen namen in dat bestand. Zet ze in een kolom met de kop “Naam”.',
   rosterOwesAmbiguous:
     'Het is niet duidelijk welke getallen de schulden zijn. Voeg een rij met koppen toe, zoals “Naam” en “Schuld”.',
+  rosterSignsMixed:
+    'Sommige bedragen zijn negatief. Controleer of de andere bedragen schulden zijn, en niet wat leden terugkrijgen.',
   rosterSenderUnconfirmed:
     'Bevestig eerst je eigen adres onder Account om uitnodigingen te kunnen mailen.',
   rosterNameMissing: 'De naam ontbreekt.',

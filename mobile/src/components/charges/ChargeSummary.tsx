@@ -2,6 +2,7 @@ import type { Charge } from '@benchpot/domain/contract/charges';
 import { useTranslation } from 'react-i18next';
 import { useDates, useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
+import { HeroText } from '../ui/HeroText';
 import { IconTile } from '../ui/Icon';
 import { Meter } from '../ui/Meter';
 import { Panel } from '../ui/Panel';
@@ -35,9 +36,7 @@ export function ChargeSummary({ charge }: { charge: Charge }) {
         </Stack>
       </Inline>
       <Inline wrap justify="space-between">
-        <Text variant="hero" struck={charge.status === 'void'}>
-          {formatMoney(amountCents)}
-        </Text>
+        <HeroText struck={charge.status === 'void'}>{formatMoney(amountCents)}</HeroText>
         <ChargeStatePill charge={charge} today={team.today} />
       </Inline>
       {paidCents > 0 && paidCents < amountCents && (

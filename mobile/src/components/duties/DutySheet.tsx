@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetDutyDone, useUnassignDuty } from '../../api/duties';
-import { describeFailure } from '../../feedback/toasts';
+import { useAsyncAction } from '../../feedback/useAsyncAction';
 import { useDates } from '../../i18n/formats';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
@@ -26,13 +26,7 @@ function AssignmentList({ duty }: { duty: Duty }) {
   const { t } = useTranslation();
   const team = useTeam();
   const setDone = useSetDutyDone();
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  function saveDone(assignmentId: string, done: boolean) {
-    setErrorMessage(undefined);
-    setDone.run({ assignmentId, done }).catch(error => setErrorMessage(describeFailure(error)));
-  }
-
+  const { runAction: saveDone, errorMessage } = useAsyncAction(setDone.run);
   return (
     <>
       <RowGroup>
@@ -55,7 +49,7 @@ function AssignmentList({ duty }: { duty: Duty }) {
                     spokenLabel={t(done ? 'duties.undoFor' : 'duties.markDoneFor', {
                       name: member.label,
                     })}
-                    onPress={() => saveDone(id, !done)}
+                    onPress={() => saveDone({ assignmentId: id, done: !done })}
                   />
                 )
               }

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { describeFailure } from '../../feedback/toasts';
+import { useAsyncAction } from '../../feedback/useAsyncAction';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/Callout';
 
@@ -12,21 +11,11 @@ interface Props {
 
 /** The main action of an import step. */
 export function ImportFooter({ label, isDisabled, onSubmit }: Props) {
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  function submitStep() {
-    setErrorMessage(undefined);
-    setIsPending(true);
-    onSubmit()
-      .catch((error: unknown) => setErrorMessage(describeFailure(error)))
-      .finally(() => setIsPending(false));
-  }
-
+  const { runAction, isPending, errorMessage } = useAsyncAction(onSubmit);
   return (
     <>
       <ErrorText message={errorMessage} />
-      <Button label={label} busy={isPending} disabled={isDisabled} onPress={submitStep} />
+      <Button label={label} busy={isPending} disabled={isDisabled} onPress={runAction} />
     </>
   );
 }

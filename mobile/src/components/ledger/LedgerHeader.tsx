@@ -6,9 +6,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
+import { sizes } from '../../theme';
 import { useIsCramped } from '../../theme/layout';
 import { BalancePill } from '../kitty/BalanceRow';
 import { Avatar } from '../ui/Avatar';
+import { HeroText } from '../ui/HeroText';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CreditPanel } from './CreditPanel';
@@ -24,7 +26,7 @@ export function LedgerHeader({ balance, filter, onFilterChange }: Props) {
   const { t } = useTranslation();
   const team = useTeam();
   const formatMoney = useMoney();
-  const isCramped = useIsCramped();
+  const avatarSize = useIsCramped() ? 48 : 60;
   const hasCredit = balance.creditCents > 0;
   const filterOptions = LEDGER_FILTERS.filter(
     value => value !== 'credit' || hasCredit || value === filter,
@@ -33,12 +35,14 @@ export function LedgerHeader({ balance, filter, onFilterChange }: Props) {
     <>
       <Inline wrap justify="space-between">
         <Inline shrink>
-          <Avatar of={team.member(balance.id)} size={isCramped ? 48 : 60} />
+          <Avatar of={team.member(balance.id)} size={avatarSize} />
           <Stack gap={0} shrink>
             <Text variant="label">
               {t(balance.id === team.myMemberId ? 'kitty.mine.title' : 'ledger.owes')}
             </Text>
-            <Text variant={isCramped ? 'total' : 'hero'}>{formatMoney(balance.balanceCents)}</Text>
+            <HeroText reservedWidth={avatarSize + sizes.gutter}>
+              {formatMoney(balance.balanceCents)}
+            </HeroText>
           </Stack>
         </Inline>
         <BalancePill balance={balance} showsDayCount />

@@ -18,7 +18,8 @@ export function MemberRow({ membership }: { membership: Membership }) {
   const member = team.member(membership.id);
 
   function getTrailingProps() {
-    if (member.status === 'active') return { badge: <RolePill member={member} /> };
+    if (member.status === 'active')
+      return { badge: member.hasAccount && <RolePill member={member} /> };
     const { balanceCents, creditCents } = membership;
     if (balanceCents > 0) {
       const badge = <Pill label={t('members.owes')} colour="orange" />;

@@ -7,13 +7,9 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../i18n/formats';
-import { IconTile, type Glyph } from '../ui/Icon';
-import { Panel } from '../ui/Panel';
-import { Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
-import { Confetti } from './Confetti';
+import type { Glyph } from '../ui/Icon';
+import { ResultPanel } from '../ui/ResultPanel';
 import { STATUS_COLOURS } from './PaymentStatusPill';
 import { getPendingMethod } from './PendingPaymentRow';
 
@@ -41,27 +37,13 @@ export function PaymentStatusPanel({ payment, isPayer, message }: Props) {
   const { status } = payment;
   const state = status === 'pending' ? (`${getPendingMethod(payment)}Pending` as const) : status;
   return (
-    <Panel raised colour={STATUS_COLOURS[status]} style={styles.panel}>
-      <Stack align="center">
-        {isPayer && status === 'succeeded' && <Confetti />}
-        <View style={styles.rotated}>
-          <IconTile icon={STATUS_ICONS[status]} size={56} />
-        </View>
-      </Stack>
-      <Stack gap={2} aria-live="polite">
-        <Text variant="title" role="heading" aria-level={2} align="center">
-          {t(`pay.payment.states.${state}.title`)}
-        </Text>
-        <Text variant="hero" align="center">
-          {formatMoney(payment.amountCents)}
-        </Text>
-        <Text align="center">{message ?? t(`pay.payment.states.${state}.message`)}</Text>
-      </Stack>
-    </Panel>
+    <ResultPanel
+      icon={STATUS_ICONS[status]}
+      colour={STATUS_COLOURS[status]}
+      title={t(`pay.payment.states.${state}.title`)}
+      amount={formatMoney(payment.amountCents)}
+      messages={[message ?? t(`pay.payment.states.${state}.message`)]}
+      hasConfetti={isPayer && status === 'succeeded'}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { paddingTop: 24, paddingBottom: 20, gap: 14 },
-  rotated: { transform: [{ rotate: '-7deg' }] },
-});

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure, showSuccess } from '../../feedback/toasts';
+import { showSuccess } from '../../feedback/toasts';
+import { useAsyncAction } from '../../feedback/useAsyncAction';
 import { Button, type ButtonLook } from './Button';
 import { ErrorText } from './Callout';
 import { Sheet, type SheetProps } from './Sheet';
@@ -27,31 +27,18 @@ export function ConfirmSheet({
   ...sheet
 }: Props) {
   const { t } = useTranslation();
-  const [state, setState] = useState<{ busy?: boolean; failure?: string }>({});
-
-  async function confirm() {
-    setState({ busy: true });
-    try {
-      await onConfirm();
-      sheet.onClose();
-      if (successMessage) showSuccess(successMessage);
-    } catch (error) {
-      setState({ failure: describeFailure(error) });
-    }
-  }
-
+  const { runAction, isPending, errorMessage } = useAsyncAction(async () => {
+    await onConfirm();
+    sheet.onClose();
+    if (successMessage) showSuccess(successMessage);
+  });
   return (
     <Sheet
       {...sheet}
       footer={
         <>
-          <ErrorText message={state.failure} />
-          <Button
-            label={confirmLabel}
-            look={look}
-            busy={state.busy}
-            onPress={() => void confirm()}
-          />
+          <ErrorText message={errorMessage} />
+          <Button label={confirmLabel} look={look} busy={isPending} onPress={runAction} />
           <Button label={t('common.notNow')} look="plain" onPress={sheet.onClose} />
         </>
       }

@@ -1,7 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
-import { useState } from 'react';
-import { describeFailure } from '../../feedback/toasts';
+import { useAsyncAction } from '../../feedback/useAsyncAction';
 import { platform } from '../../platform';
 import type { PickedFile } from '../../platform/files';
 import type { Colour } from '../../theme';
@@ -25,33 +24,15 @@ interface Props {
 /** The first step of an import: explains it and opens the system's file picker. */
 export function FilePickerPanel({ hint, onPick, ...introduction }: Props) {
   const { t } = useTranslation();
-  const [isUploading, setIsUploading] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function pickFile() {
-    setErrorMessage(undefined);
-    try {
-      const file = await platform().files.pick();
-      if (!file) return;
-      setIsUploading(true);
-      await onPick(file);
-    } catch (error) {
-      setErrorMessage(describeFailure(error));
-    } finally {
-      setIsUploading(false);
-    }
-  }
-
+  const { runAction, isPending, errorMessage } = useAsyncAction(async () => {
+    const file = await platform().files.pick();
+    if (file) await onPick(file);
+  });
   return (
     <Stack>
       <Empty {...introduction} />
       <ErrorText message={errorMessage} />
-      <Button
-        label={t('common.chooseFile')}
-        icon={FileUp}
-        busy={isUploading}
-        onPress={() => void pickFile()}
-      />
+      <Button label={t('common.chooseFile')} icon={FileUp} busy={isPending} onPress={runAction} />
       <Hint>{hint}</Hint>
     </Stack>
   );

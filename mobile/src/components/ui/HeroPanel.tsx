@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { colourOn, type Colour } from '../../theme';
+import { HeroText } from './HeroText';
 import { Panel } from './Panel';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
@@ -25,9 +26,7 @@ export function HeroPanel({ label, value, detail, colour = 'blue', trailing, chi
           <Text variant="label" colour={textColour}>
             {label}
           </Text>
-          <Text variant="hero" colour={textColour}>
-            {value}
-          </Text>
+          <HeroText colour={textColour}>{value}</HeroText>
           {!!detail && (
             <Text variant="detail" colour={textColour}>
               {detail}

@@ -25,14 +25,14 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
 
 const config = { success: renderToast, error: renderToast };
 
-/** Taps pass through a toast to the screen under it. */
+/** A toast covers the title bar, not the content that it reports on. Touches pass through it. */
 export function Toasts() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
       <Toast
         config={config}
         swipeable={false}
-        topOffset={useSafeAreaInsets().top + sizes.header + 8}
+        topOffset={useSafeAreaInsets().top + sizes.outline}
       />
     </View>
   );

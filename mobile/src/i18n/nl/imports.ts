@@ -190,6 +190,8 @@ export const imports = {
     reportMessage:
       'Voor de jaarvergadering: begin- en eindsaldo, inkomsten en uitgaven, wie nog moet betalen en het boeteklassement.',
     getReport: 'Pdf ophalen',
+    unprintableNames:
+      'Het verslag kan de letters van sommige namen niet afdrukken. In de spreadsheets staan ze voluit.',
     spreadsheets: 'Voor je spreadsheet',
     numberFormat: 'Mijn spreadsheet schrijft getallen als',
     numberFormatHint: 'Komt alles in één kolom terecht? Kies dan de andere notatie.',

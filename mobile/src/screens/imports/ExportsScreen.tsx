@@ -14,6 +14,7 @@ import { useSaveExport } from '../../api/imports';
 import { Field } from '../../components/form/Field';
 import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
+import { Hint } from '../../components/ui/Callout';
 import { ChipGroup } from '../../components/ui/Chip';
 import { HeroPanel } from '../../components/ui/HeroPanel';
 import { Icon } from '../../components/ui/Icon';
@@ -28,6 +29,8 @@ import { useTeam } from '../../stores/team';
 import { palette } from '../../theme';
 
 const SEASON_COUNT = 3;
+// Indic, Thai, Chinese, Japanese and Korean letters, which the report's fonts lack.
+const UNPRINTABLE_LETTER = /[\u0904-\u0e30\u3041-\ud7a3]/;
 
 const SPREADSHEETS = [
   { file: 'charges.csv', key: 'charges', icon: Gavel, colour: 'orange' },
@@ -63,6 +66,9 @@ export default function ExportsScreen() {
   const [decimalMark, setDecimalMark] = useState<DecimalMark>(decimalSeparator(language));
   const season = seasons[seasonIndex];
   const seasonLabel = seasonLabels[seasonIndex] ?? '';
+  const hasUnprintableName = [team, ...team.members].some(({ name }) =>
+    UNPRINTABLE_LETTER.test(name),
+  );
   const pendingFile = saveExport.isPending ? saveExport.variables.file : undefined;
 
   function saveFile(file: ExportFile, baseName: string) {
@@ -100,6 +106,7 @@ export default function ExportsScreen() {
             onPress={() => saveFile('season-report.pdf', t('imports.exports.files.report.name'))}
           />
         </HeroPanel>
+        {hasUnprintableName && <Hint>{t('imports.exports.unprintableNames')}</Hint>}
         <Section title={t('imports.exports.spreadsheets')}>
           <RowGroup>
             {SPREADSHEETS.map(({ file, key, ...tile }) => (
