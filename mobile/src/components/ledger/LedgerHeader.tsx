@@ -10,11 +10,11 @@ import { sizes } from '../../theme';
 import { useIsCramped } from '../../theme/layout';
 import { BalancePill } from '../kitty/BalanceRow';
 import { Avatar } from '../ui/Avatar';
+import { FilterChips } from '../ui/FilterChips';
 import { HeroText } from '../ui/HeroText';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CreditPanel } from './CreditPanel';
-import { FilterChips } from './FilterChips';
 
 interface Props {
   balance: LedgerBalance;

@@ -15,7 +15,7 @@ import { Field } from '../../components/form/Field';
 import { AdminOnly } from '../../components/team/AdminOnly';
 import { Button } from '../../components/ui/Button';
 import { Hint } from '../../components/ui/Callout';
-import { ChipGroup } from '../../components/ui/Chip';
+import { FilterChips } from '../../components/ui/FilterChips';
 import { HeroPanel } from '../../components/ui/HeroPanel';
 import { Icon } from '../../components/ui/Icon';
 import { RowGroup } from '../../components/ui/ListRow';
@@ -80,7 +80,7 @@ export default function ExportsScreen() {
   return (
     <AdminOnly title={t('imports.exports.title')}>
       <Screen title={t('imports.exports.title')}>
-        <ChipGroup
+        <FilterChips
           label={t('imports.exports.season')}
           options={seasonLabels.map((label, value) => ({ label, value }))}
           value={seasonIndex}

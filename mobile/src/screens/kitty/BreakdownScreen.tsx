@@ -9,7 +9,7 @@ import { chargeTitle, KIND_LOOKS } from '../../components/charges/chargeLook';
 import { ChargeStatePill } from '../../components/charges/ChargeStatePill';
 import { FormerMembersRow } from '../../components/kitty/BalanceRow';
 import { FIGURE_ICONS } from '../../components/kitty/TeamFigures';
-import { FilterChips } from '../../components/ledger/FilterChips';
+import { FilterChips } from '../../components/ui/FilterChips';
 import { useMonthHeading } from '../../components/ledger/useMonthHeading';
 import { Avatar } from '../../components/ui/Avatar';
 import { Empty } from '../../components/ui/Empty';

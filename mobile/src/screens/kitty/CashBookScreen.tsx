@@ -13,7 +13,7 @@ import { useCashEntries, useCashSummary } from '../../api/cashBook';
 import { CashEntryRow } from '../../components/cashBook/CashEntryRow';
 import { CashEntrySheet } from '../../components/cashBook/CashEntrySheet';
 import { PotSummary } from '../../components/cashBook/PotSummary';
-import { FilterChips } from '../../components/ledger/FilterChips';
+import { FilterChips } from '../../components/ui/FilterChips';
 import { useMonthHeading } from '../../components/ledger/useMonthHeading';
 import { Button, IconButton } from '../../components/ui/Button';
 import { Empty } from '../../components/ui/Empty';

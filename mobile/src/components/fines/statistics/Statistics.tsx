@@ -4,7 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFineStatistics } from '../../../api/fines';
-import { FilterChips } from '../../ledger/FilterChips';
+import { FilterChips } from '../../ui/FilterChips';
 import { Empty } from '../../ui/Empty';
 import { Loaded } from '../../ui/Loaded';
 import { Section } from '../../ui/Section';

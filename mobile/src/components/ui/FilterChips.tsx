@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 import { useIsWide } from '../../theme/layout';
-import { ChipGroup, type OneOfProps } from '../ui/Chip';
+import { ChipGroup, type OneOfProps } from './Chip';
 
 /** How far a chip's touch target extends above and below it. */
 const TARGET_OVERHANG = 4;
@@ -22,6 +22,6 @@ export function FilterChips<Value>(props: OneOfProps<Value>) {
 }
 
 const styles = StyleSheet.create({
-  viewport: { marginHorizontal: -sizes.gutter, marginVertical: -TARGET_OVERHANG },
+  viewport: { flexGrow: 0, marginHorizontal: -sizes.gutter, marginVertical: -TARGET_OVERHANG },
   content: { paddingHorizontal: sizes.gutter, paddingVertical: TARGET_OVERHANG },
 });
