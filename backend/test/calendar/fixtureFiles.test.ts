@@ -38,6 +38,22 @@ describe('reading', () => {
     ]);
   });
 
+  test('each RDATE that is not excluded adds an occurrence of the same length', async () => {
+    const { events } = await previewInLosAngeles(
+      buildCalendarFile([
+        ...CUP_MATCH,
+        'RDATE;TZID=America/New_York:20300401T200000,20300408T200000',
+        'RDATE;VALUE=PERIOD:20300501T200000Z/PT1H30M',
+        'EXDATE;TZID=America/New_York:20300408T200000',
+      ]),
+    );
+    expect(events.map(event => event.schedule)).toMatchObject([
+      { start: '2030-03-09T14:30', end: '2030-03-09T16:00' },
+      { start: '2030-04-01T17:00', end: '2030-04-01T18:30' },
+      { start: '2030-05-01T13:00', end: '2030-05-01T14:30' },
+    ]);
+  });
+
   test('a recurrence applies its exceptions and overrides across a clock change', async () => {
     const zone = 'TZID=America/Los_Angeles';
     const { events } = await previewInLosAngeles(

@@ -6,12 +6,13 @@ import { statementsContract } from '@benchpot/domain/contract/statements';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import { describe, expect, test } from 'vitest';
 import { useServer } from '../support/server';
-import { createTeamWithLink, getTotals, giveFines, PAID_TOTALS } from './support';
+import { createTeamWithLink, getTotals, giveFines, PAID_TOTALS, spyOnProvider } from './support';
 
 const server = useServer();
 const INVALID_LINK = { status: 404, code: 'statementLinkInvalid' };
 
-const callAnonymously: typeof server.anonymousClient.call = (...args) => server.anonymousClient.call(...args);
+const callAnonymously: typeof server.anonymousClient.call = (...args) =>
+  server.anonymousClient.call(...args);
 const getStatement = (token: string) => callAnonymously(statementsContract.get, { token });
 
 /** Creates a member without an account, with fines of 2.00 and 3.00 and a statement link. */
@@ -41,6 +42,14 @@ describe('the statement page', () => {
     expect(await getTotals(admin)).toEqual(PAID_TOTALS);
   });
 
+  test('does not send its token to the provider', async () => {
+    const { chargeIds, token } = await createStatement();
+    const createLinkSpy = spyOnProvider(server, 'createLink');
+    await callAnonymously(statementsContract.createPaymentLink, { token, chargeIds });
+    expect(createLinkSpy).toHaveBeenCalledOnce();
+    expect(JSON.stringify(createLinkSpy.mock.calls)).not.toContain(token);
+  });
+
   test("claims a transfer in its member's name", async () => {
     const { admin, chargeIds, token } = await createStatement();
     await callAnonymously(statementsContract.claimTransfer, { token, chargeIds });
@@ -66,14 +75,23 @@ describe('the statement page', () => {
   test("refuses another member's charges", async () => {
     const { admin, token } = await createStatement();
     const chargeIds = await giveFines(admin, admin.memberId, [900]);
-    await expect(callAnonymously(statementsContract.claimTransfer, { token, chargeIds })).rejects.toMatchObject({ status: 404 });
+    await expect(
+      callAnonymously(statementsContract.claimTransfer, { token, chargeIds }),
+    ).rejects.toMatchObject({ status: 404 });
   });
 
-  test.each(['getPayment', 'cancelPayment'])("%s refuses another member's payment, even for an admin's link", async action => {
-    const { admin, link } = await createTeamWithLink(server);
-    const { token } = await admin.call(statementsContract.createLink, { memberId: admin.memberId });
-    await expect(callAnonymously(statementsContract[action], { token, paymentId: link.id })).rejects.toMatchObject({ status: 404 });
-  });
+  test.each(['getPayment', 'cancelPayment'])(
+    "%s refuses another member's payment, even for an admin's link",
+    async action => {
+      const { admin, link } = await createTeamWithLink(server);
+      const { token } = await admin.call(statementsContract.createLink, {
+        memberId: admin.memberId,
+      });
+      await expect(
+        callAnonymously(statementsContract[action], { token, paymentId: link.id }),
+      ).rejects.toMatchObject({ status: 404 });
+    },
+  );
 });
 
 describe('the statement link', () => {

@@ -40,6 +40,14 @@ const paymentSummary = z.object({
 });
 export type PaymentSummary = z.infer<typeof paymentSummary>;
 
+const transferTarget = z.object({
+  accountHolder: z.string().nullable(),
+  iban: z.string().nullable(),
+  /** The member's RF reference. */
+  reference: z.string(),
+});
+export type TransferTarget = z.infer<typeof transferTarget>;
+
 export const paymentDetail = paymentSummary.extend({
   createdAt: timestamp,
   expiresAt: timestamp.nullable(),
@@ -53,6 +61,8 @@ export const paymentDetail = paymentSummary.extend({
   reason: z.string().nullable(),
   donatedCents: z.int(),
   creditedCents: z.int(),
+  /** Where a pending transfer goes. Only the payer receives it. */
+  transferTarget: transferTarget.nullable(),
   /**
    * After a success, `amountCents` is what this payment paid of the charge. Otherwise it is what
    * is unpaid on the charge now, or null if nothing is.
@@ -63,6 +73,9 @@ export const paymentDetail = paymentSummary.extend({
       status: charge.shape.status,
       chargedOn: day,
       amountCents: z.int().nullable(),
+      /** The charge's own amount, and what all payments together have paid of it. */
+      chargedCents: z.int(),
+      paidCents: z.int(),
     }),
   ),
 });
@@ -78,10 +91,7 @@ export const payOverview = z.object({
   /** The latest payments that are no longer pending, newest first. */
   recentPayments: z.array(paymentSummary),
   linkAvailability: z.enum(['available', 'noProvider', 'noProviderAccount']),
-  accountHolder: z.string().nullable(),
-  iban: z.string().nullable(),
-  /** The member's RF reference. */
-  reference: z.string(),
+  ...transferTarget.shape,
 });
 export type PayOverview = z.infer<typeof payOverview>;
 
@@ -188,7 +198,7 @@ export const paymentsContract = {
     input: z.object({ token: secretToken }),
     output: paymentSummary
       .pick({ id: true, method: true, status: true, amountCents: true, currency: true })
-      .extend({ teamId: id }),
+      .extend({ teamId: id, isFromStatement: z.boolean() }),
   }),
   getProviderAccount: teamEndpoint({
     summary: "The team's account at the payment provider",

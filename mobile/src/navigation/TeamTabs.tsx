@@ -20,6 +20,7 @@ import { Text } from '../components/ui/Text';
 import { TopBar } from '../components/ui/TopBar';
 import { outline, palette, sizes } from '../theme';
 import { useIsWide } from '../theme/layout';
+import { getParentTab } from './routes';
 
 const TABS = [
   { name: 'Kitty', icon: PiggyBank },
@@ -68,12 +69,17 @@ export interface SidebarProps {
   children: ReactNode;
 }
 
-/** In a wide window the tabs stand beside every screen of the team. */
+/** A link opens its screen on top of Kitty, so there the screen determines the tab. */
+function getSelectedTab({ routes: [tabsRoute, screenRoute] }: NavigationState) {
+  const focusedTab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Kitty';
+  return focusedTab === 'Kitty' && screenRoute ? getParentTab(screenRoute.name) : focusedTab;
+}
+
+/** In a wide window, renders the tabs as a sidebar beside every screen of the team. */
 export function WithSidebar({ state, navigation, children }: SidebarProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const [tabs] = state.routes;
-  const current = (tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Kitty';
+  const selectedTab = getSelectedTab(state);
   return (
     <View style={styles.window}>
       {isWide && (
@@ -84,7 +90,7 @@ export function WithSidebar({ state, navigation, children }: SidebarProps) {
           </TopBar>
           <View role="tablist" style={styles.entries}>
             {TABS.map(({ name, icon }) => {
-              const selected = name === current;
+              const selected = name === selectedTab;
               const colour = selected ? 'paper' : 'ink';
               return (
                 <Press

@@ -10,8 +10,8 @@ import { removeMember } from '../../services/membership';
 import { eraseMemberName } from '../../services/notices/eraseMemberName';
 import { lockMemberships } from './memberships';
 
-/** A reason for not coming is often about health, and no figure depends on it. */
-async function eraseAbsenceReasons({ db, team }: TeamScope, memberId: string) {
+/** Erases reasons for not coming, and the former name that the log of a merge holds. */
+async function erasePersonalText({ db, team }: TeamScope, memberId: string) {
   const filter = { teamId: team.id, memberId };
   await db
     .deleteFrom('absences')
@@ -21,6 +21,11 @@ async function eraseAbsenceReasons({ db, team }: TeamScope, memberId: string) {
     .updateTable('rsvps')
     .set({ reason: null })
     .where(builder => builder.and(filter))
+    .execute();
+  await db
+    .updateTable('activities')
+    .set({ subject: null })
+    .where(builder => builder.and({ ...filter, action: 'members_merged' }))
     .execute();
 }
 
@@ -35,7 +40,7 @@ async function eraseMemberships(scope: AccountScope) {
     }
     await removeMember(membership, member);
     await eraseMemberName(membership, member.id);
-    await eraseAbsenceReasons(membership, member.id);
+    await erasePersonalText(membership, member.id);
   }
   await scope.db
     .updateTable('members')

@@ -4,10 +4,9 @@ import type { Scope } from '../../db/scope';
 import { notFound } from '../../refusals';
 import { findPayment, payWithCredit } from '../../services/money/payments';
 import { abandonPayment } from '../../services/money/pendingPayments';
-import { createPaymentLink, reserveCharges } from '../../services/payments/links';
+import { createPaymentLink, createReturnUrl, reserveCharges } from '../../services/payments/links';
 import { getPaymentDetail, getPayOverview, type PayerScope } from '../../services/payments/queries';
 import { claimTransfer } from '../../services/payments/transfers';
-import { formatStatementUrl } from '../../services/statementLinks';
 import { AfterCommit, handle } from '../handler';
 
 async function findStatementMember({ db }: Scope, token: string) {
@@ -58,7 +57,7 @@ export const statementPageHandlers = [
   handle(statementsContract.createPaymentLink, async (visitorScope, { token, chargeIds }) => {
     const scope = await getWriteScope(visitorScope, token);
     const reservation = await reserveCharges(scope, scope.actor.id, chargeIds);
-    const returnUrl = `${formatStatementUrl(scope, token)}/payments/${reservation.payment.id}`;
+    const returnUrl = await createReturnUrl(scope, reservation, { isFromStatement: true });
     return new AfterCommit(inTransaction =>
       createPaymentLink(reservation, returnUrl, work =>
         inTransaction(async nextScope => work(await lockTeam(nextScope, scope.team.id))),

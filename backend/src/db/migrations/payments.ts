@@ -15,6 +15,7 @@ export const payments = `
     token_hash bytea primary key,
     ${TEAM_ID},
     payment_id uuid not null,
+    is_from_statement boolean not null,
     unique (team_id, payment_id),
     ${sameTeam('payment_id', 'payments')} on delete cascade
   );

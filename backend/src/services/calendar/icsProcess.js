@@ -11,6 +11,38 @@ function getText(property) {
   return String(first?.val ?? first ?? '');
 }
 
+function parseDate(value, timeZone) {
+  const startLine = timeZone ? `DTSTART;TZID=${timeZone}:${value}` : `DTSTART:${value}`;
+  return ical.sync.parseICS(`BEGIN:VEVENT\nUID:date\n${startLine}\nEND:VEVENT`).date.start;
+}
+
+/** node-ical leaves RDATE unparsed. Of a PERIOD value, only the start is read. */
+const listRecurrenceDates = event =>
+  [event.rdate ?? []].flat().flatMap(property =>
+    getText(property)
+      .split(',')
+      .map(value => parseDate(value.split('/')[0], property.params?.TZID)),
+  );
+
+/** Returns a copy of `event` for each RDATE that is not its start, excluded or overridden. */
+function listAddedOccurrences(event, overrides) {
+  const skippedDates = [
+    event.start,
+    ...Object.values(event.exdate ?? {}),
+    ...overrides.map(override => override.recurrenceid),
+  ];
+  const skippedTimes = new Set(skippedDates.map(Number));
+  return listRecurrenceDates(event)
+    .filter(start => !skippedTimes.has(Number(start)))
+    .map(start => ({
+      ...event,
+      start,
+      end: new Date(Number(start) + (event.end - event.start)),
+      recurrenceid: start,
+      rrule: undefined,
+    }));
+}
+
 /** Lists every VEVENT once. node-ical nests those with a RECURRENCE-ID inside their series. */
 function listEvents(calendar) {
   return Object.values(calendar)
@@ -21,7 +53,8 @@ function listEvents(calendar) {
         ...override,
         rrule: undefined,
       }));
-      return event.recurrenceid && overrides.length > 0 ? overrides : [event, ...overrides];
+      if (event.recurrenceid && overrides.length > 0) return overrides;
+      return [event, ...overrides, ...listAddedOccurrences(event, overrides)];
     });
 }
 

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { TeamScope } from '../../db/scope';
 import type { PaymentLink } from '../../ports/paymentLinkProvider';
 import { conflict, Refusal } from '../../refusals';
+import { hashToken, newToken } from '../../support/tokens';
 import { deleteReservation, holdCharges } from '../money/pendingPayments';
 import { applyOutcome } from './outcomes';
 import { enforceProviderTimeout, LINK_LIFETIME_HOURS } from './provider';
@@ -32,6 +33,25 @@ export async function reserveCharges(scope: TeamScope, memberId: string, chargeI
     status: 'reserved',
   });
   return { payment, provider, account, currency, logger };
+}
+
+/** The page needs no session. Its token, which the provider sees, reveals only this payment. */
+export async function createReturnUrl(
+  { db, team, world }: TeamScope,
+  { payment }: Reservation,
+  { isFromStatement }: { isFromStatement: boolean },
+) {
+  const token = newToken();
+  await db
+    .insertInto('paymentReturns')
+    .values({
+      tokenHash: hashToken(token),
+      teamId: team.id,
+      paymentId: payment.id,
+      isFromStatement,
+    })
+    .execute();
+  return `${world.settings.PUBLIC_URL}/payment-return/${token}`;
 }
 
 async function requestLink(

@@ -3,6 +3,7 @@ import type {
   PaymentDetail,
   PaymentSummary,
   PayOverview,
+  TransferTarget,
 } from '@benchpot/domain/contract/payments';
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import type { PaymentStatus } from '@benchpot/domain/rules/payments';
@@ -61,6 +62,7 @@ function listPaymentCharges(
   const charges = db
     .selectFrom('charges')
     .select(['id', 'kind', 'reason', 'times', 'status', 'chargedOn'])
+    .select(['charges.amountCents as chargedCents', 'paidCents'])
     .where('charges.teamId', '=', team.id)
     .orderBy('chargedOn')
     .orderBy('seq');
@@ -79,6 +81,12 @@ function listPaymentCharges(
     .execute();
 }
 
+const getTransferTarget = ({ team, actor }: PayerScope): TransferTarget => ({
+  accountHolder: team.accountHolder,
+  iban: team.iban,
+  reference: found(actor.paymentReferences[0]),
+});
+
 export async function getPaymentDetail(
   scope: PayerScope,
   paymentId: string,
@@ -95,7 +103,12 @@ export async function getPaymentDetail(
   const creditedCents = hasAllocations(payment)
     ? payment.amountCents - allocatedCents - payment.donatedCents
     : 0;
-  return { ...payment, charges, creditedCents };
+  const isOwnPendingTransfer =
+    payment.memberId === scope.actor.id &&
+    payment.method === 'transfer' &&
+    payment.status === 'pending';
+  const transferTarget = isOwnPendingTransfer ? getTransferTarget(scope) : null;
+  return { ...payment, charges, creditedCents, transferTarget };
 }
 
 export async function getPayOverview(
@@ -129,9 +142,7 @@ export async function getPayOverview(
       .limit(recentPaymentCount)
       .execute(),
     linkAvailability: getLinkAvailability(scope),
-    accountHolder: team.accountHolder,
-    iban: team.iban,
-    reference: found(actor.paymentReferences[0]),
+    ...getTransferTarget(scope),
   };
 }
 

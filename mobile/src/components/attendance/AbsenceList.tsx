@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAbsences, useDeleteAbsence } from '../../api/attendance';
+import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useTeam } from '../../stores/team';
 import { useScheduleFormat } from '../calendar/useScheduleFormat';
 import { Avatar } from '../ui/Avatar';
@@ -18,6 +19,7 @@ import { Text } from '../ui/Text';
 function AbsenceRow({ absence }: { absence: Absence }) {
   const { t } = useTranslation();
   const team = useTeam();
+  const formatMemberLabel = useMemberLabel();
   const { formatDay } = useScheduleFormat();
   const deleteAbsence = useDeleteAbsence();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -28,7 +30,7 @@ function AbsenceRow({ absence }: { absence: Absence }) {
   return (
     <>
       <ListRow
-        title={member.id === team.myMemberId ? t('common.you', params) : member.label}
+        title={formatMemberLabel(member)}
         detail={reason ? `${dates} · ${reason}` : dates}
         leading={<Avatar of={member} />}
         controls={

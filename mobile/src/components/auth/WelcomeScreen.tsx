@@ -38,6 +38,7 @@ function DestinationCallout() {
     return <Callout colour="yellow" message={t('auth.pendingInvite')} />;
   if (path?.startsWith('/confirm-email/'))
     return <Callout message={t('auth.pendingConfirmation')} />;
+  if (path?.startsWith('/teams/')) return <Callout message={t('auth.pendingTeamLink')} />;
   return null;
 }
 

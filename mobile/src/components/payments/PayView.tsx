@@ -28,6 +28,10 @@ type ListItem = PayableCharge | PaymentSummary;
 
 const isPayment = (item: ListItem) => 'method' in item;
 
+// The ids in the transfer screen's URL keep a new charge from changing the amount on that screen.
+// Proxies commonly limit a URL to 8 KB.
+const MAX_CHARGE_IDS_IN_URL = 150;
+
 interface Props {
   screenProps: Pick<ScreenProps, 'title' | 'header' | 'actions'>;
   read: Read<PayOverview>;
@@ -41,7 +45,8 @@ interface Props {
   settledAction?: Action;
   isCreatingLink: boolean;
   onPayByLink: (chargeIds: string[]) => void;
-  onPayByTransfer: (chargeIds: string[]) => void;
+  /** Without `chargeIds`, the transfer covers every open charge. */
+  onPayByTransfer: (chargeIds?: string[]) => void;
   onPayWithCredit: (chargeIds: string[]) => Promise<{ id: string }>;
   onCancelPayment: (paymentId: string) => Promise<unknown>;
   onOpenPayment: (paymentId: string) => void;
@@ -155,7 +160,9 @@ function LoadedPayView({ overview, ...props }: Props & { overview: PayOverview }
       selection={selection}
       isCreatingLink={props.isCreatingLink}
       onPayByLink={() => props.onPayByLink(chargeIds)}
-      onPayByTransfer={() => props.onPayByTransfer(chargeIds)}
+      onPayByTransfer={() =>
+        props.onPayByTransfer(chargeIds.length <= MAX_CHARGE_IDS_IN_URL ? chargeIds : requestedIds)
+      }
     />
   );
 

@@ -9,6 +9,7 @@ import { IconTile } from '../ui/Icon';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { PaymentStatusPanel } from './PaymentStatusPanel';
+import { TransferDetails } from './TransferDetails';
 
 export const PAYMENT_SKELETON = { cards: [220], rows: 3 };
 
@@ -31,7 +32,15 @@ export function PaymentDetails({ payment, payerName, memberRows = [], onOpenChar
   const { t } = useTranslation();
   const formatMoney = useMoney(payment.currency);
   const dates = useDates();
-  const { creditedCents, donatedCents, expiresAt, note, reason } = payment;
+  const { creditedCents, donatedCents, expiresAt, note, reason, transferTarget } = payment;
+
+  function describeCharge(charge: PaymentDetail['charges'][number]) {
+    const { kind, chargedOn, chargedCents, paidCents } = charge;
+    return paidCents > 0 && paidCents < chargedCents
+      ? t('charge.partPaid', { paid: formatMoney(paidCents), amount: formatMoney(chargedCents) })
+      : `${t(`charge.kinds.${kind}`)} · ${dates.day(chargedOn)}`;
+  }
+
   return (
     <>
       <PaymentStatusPanel
@@ -47,7 +56,7 @@ export function PaymentDetails({ payment, payerName, memberRows = [], onOpenChar
               key={charge.id}
               leading={<IconTile {...KIND_LOOKS[charge.kind]} />}
               title={chargeTitle(t, charge)}
-              detail={`${t(`charge.kinds.${charge.kind}`)} · ${dates.day(charge.chargedOn)}`}
+              detail={describeCharge(charge)}
               badge={
                 <ChargeStatePill
                   charge={{ status: charge.status, overdueFrom: null, contest: null }}
@@ -66,6 +75,15 @@ export function PaymentDetails({ payment, payerName, memberRows = [], onOpenChar
           )}
         </RowGroup>
       </Section>
+      {transferTarget && (
+        <Section title={t('pay.payment.transferTarget')}>
+          <TransferDetails
+            target={transferTarget}
+            amountCents={payment.amountCents}
+            currency={payment.currency}
+          />
+        </Section>
+      )}
       <Section title={t('pay.payment.details')}>
         <RowGroup>
           {memberRows.map(row => (

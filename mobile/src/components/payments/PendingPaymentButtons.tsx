@@ -13,10 +13,12 @@ import { getPendingMethod } from './PendingPaymentRow';
 interface Props {
   payment: PaymentSummary;
   onCancel: () => Promise<unknown>;
+  /** Adds a Done button to a transfer, which has no page to continue to. */
+  onDone?: () => void;
 }
 
 /** The payer's actions on a pending payment: Continue and Cancel, or Withdraw. */
-export function PendingPaymentButtons({ payment, onCancel }: Props) {
+export function PendingPaymentButtons({ payment, onCancel, onDone }: Props) {
   const { t } = useTranslation();
   const hasNetwork = useConnection(state => state.hasNetwork);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -45,6 +47,7 @@ export function PendingPaymentButtons({ payment, onCancel }: Props) {
             onPress={() => openCheckout(url)}
           />
         )}
+        {url === null && onDone && <Button grow label={t('common.done')} onPress={onDone} />}
       </Inline>
       {isConfirming && (
         <CancelConfirmationSheet

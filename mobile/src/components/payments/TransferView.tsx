@@ -1,17 +1,12 @@
 import type { PayOverview } from '@benchpot/domain/contract/payments';
-import { toDecimalText } from '@benchpot/domain/rules/amounts';
-import { decimalSeparator } from '@benchpot/domain/i18n/formats';
-import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import { createEpcPayload } from '@benchpot/domain/rules/epcQr';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { useLanguage, useMoney } from '../../i18n/formats';
+import { useMoney } from '../../i18n/formats';
 import { useIsCramped } from '../../theme/layout';
 import { Button, type Action } from '../ui/Button';
 import { Callout, Hint } from '../ui/Callout';
-import { DetailRow } from '../ui/DetailRow';
 import { Empty } from '../ui/Empty';
-import { RowGroup } from '../ui/ListRow';
 import { Loaded, type Read } from '../ui/Loaded';
 import { Panel } from '../ui/Panel';
 import { QrCode } from '../ui/QrCode';
@@ -19,15 +14,16 @@ import { Screen, type ScreenProps } from '../ui/Screen';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { selectOpenCharges } from './chargeSelection';
+import { TransferDetails } from './TransferDetails';
 
 const MAX_AMOUNT_LENGTH_BESIDE_QR = 7;
 
-interface InstructionProps {
+interface QrPanelProps {
   overview: PayOverview;
   amountCents: number;
 }
 
-function TransferQrPanel({ overview, amountCents }: InstructionProps) {
+function TransferQrPanel({ overview, amountCents }: QrPanelProps) {
   const { t } = useTranslation();
   const { accountHolder, iban, currency, reference } = overview;
   const formatMoney = useMoney(currency);
@@ -60,37 +56,6 @@ function TransferQrPanel({ overview, amountCents }: InstructionProps) {
         </Stack>
       </Layout>
     </Panel>
-  );
-}
-
-function TransferDetails({ overview, amountCents }: InstructionProps) {
-  const { t } = useTranslation();
-  const { accountHolder, iban, currency, reference } = overview;
-  const separator = decimalSeparator(useLanguage());
-  const formatMoney = useMoney(currency);
-  return (
-    <RowGroup>
-      {accountHolder !== null && (
-        <DetailRow
-          label={t('pay.transfer.accountHolder')}
-          value={accountHolder}
-          copyValue={accountHolder}
-        />
-      )}
-      {iban !== null && (
-        <DetailRow label={t('pay.transfer.iban')} value={inGroupsOfFour(iban)} copyValue={iban} />
-      )}
-      <DetailRow
-        label={t('pay.transfer.amount')}
-        value={formatMoney(amountCents)}
-        copyValue={toDecimalText(amountCents, currency, separator)}
-      />
-      <DetailRow
-        label={t('pay.transfer.reference')}
-        value={inGroupsOfFour(reference)}
-        copyValue={reference}
-      />
-    </RowGroup>
   );
 }
 
@@ -145,7 +110,7 @@ export function TransferView({
             action={addDetailsAction}
           />
         )}
-        <TransferDetails overview={overview} amountCents={totalCents} />
+        <TransferDetails target={overview} amountCents={totalCents} currency={overview.currency} />
         <Hint>{t('pay.transfer.hint')}</Hint>
       </>
     );

@@ -130,6 +130,7 @@ export const pay = {
     credited: 'Rest, bleibt als Guthaben',
     donated: 'Rest, an die Kasse gespendet',
     details: 'Details',
+    transferTarget: 'Noch nicht überwiesen?',
     fromPayer: 'Von {{name}}',
     payee: 'An',
     method: 'Zahlungsart',
@@ -151,6 +152,8 @@ export const pay = {
     openApp: 'Zurück zur App',
     useBrowser: 'Lieber hier anmelden',
     hint: 'Du kannst diese Seite auch schließen. Benchpot zeigt das Ergebnis von selbst.',
+    statementHint:
+      'Du kannst diese Seite schließen. Der Link zu deiner Übersicht zeigt immer, was noch offen ist.',
     invalidTitle: 'Wir finden diese Zahlung nicht',
     invalidMessage: 'Öffne Benchpot, um den Stand deiner Zahlungen zu sehen.',
   },

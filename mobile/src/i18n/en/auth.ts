@@ -15,6 +15,7 @@ export const auth = {
   haveAccount: 'Been here before?',
   goToSignIn: 'Sign in instead',
   pendingInvite: 'Your invite is saved. We take you back to it as soon as you are in.',
+  pendingTeamLink: 'Sign in, and we take you to the page you opened.',
   pendingConfirmation: 'Sign in with your password to confirm your address.',
   passwordRemoved:
     'Your address was not confirmed yet, so we removed the old password. You can set a new one under Account.',

@@ -15,6 +15,7 @@ export const auth = {
   haveAccount: 'Al een account?',
   goToSignIn: 'Log dan in',
   pendingInvite: 'Je uitnodiging is bewaard. Zodra je binnen bent, brengen we je ernaar terug.',
+  pendingTeamLink: 'Log in, dan brengen we je naar de pagina die je opende.',
   pendingConfirmation: 'Log in met je wachtwoord om je adres te bevestigen.',
   passwordRemoved:
     'Je adres was nog niet bevestigd, dus we hebben het oude wachtwoord verwijderd. Onder Account stel je een nieuw wachtwoord in.',

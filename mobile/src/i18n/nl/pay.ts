@@ -130,6 +130,7 @@ export const pay = {
     credited: 'Rest, bewaard als tegoed',
     donated: 'Rest, gift aan de teamkas',
     details: 'Details',
+    transferTarget: 'Nog niet overgemaakt?',
     fromPayer: 'Van {{name}}',
     payee: 'Aan',
     method: 'Betaalwijze',
@@ -151,6 +152,8 @@ export const pay = {
     openApp: 'Terug naar de app',
     useBrowser: 'Liever hier inloggen',
     hint: 'Je kunt deze pagina ook sluiten. Benchpot toont het resultaat vanzelf.',
+    statementHint:
+      'Je kunt deze pagina sluiten. De link naar je overzicht toont altijd wat er nog openstaat.',
     invalidTitle: 'We kunnen deze betaling niet vinden',
     invalidMessage: 'Open Benchpot om te zien hoe je betalingen ervoor staan.',
   },

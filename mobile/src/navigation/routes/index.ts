@@ -84,3 +84,12 @@ export const tabRoutes: RouteTable<TabParams> = {
   Calendar: { path: 'calendar', load: () => import('../../screens/calendar/CalendarScreen') },
   More: { path: 'more', load: () => import('../../screens/more/MoreScreen') },
 };
+
+/** The tab that a screen of `teamRoutes` belongs to. */
+export function getParentTab(routeName: string): keyof TabParams {
+  if (routeName in fineRoutes) return 'Fines';
+  if (routeName in costRoutes) return 'Costs';
+  if (routeName in calendarRoutes) return 'Calendar';
+  if (routeName in { ...teamSettingsRoutes, ...memberRoutes, ...dutyRoutes }) return 'More';
+  return 'Kitty';
+}

@@ -12,11 +12,13 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { showSuccess } from '../../feedback/toasts';
 import { useGoBack } from '../../navigation/hooks';
+import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useTeam } from '../../stores/team';
 
 export default function AbsencesScreen() {
   const { t } = useTranslation();
   const { today, isAdmin, members, myMemberId } = useTeam();
+  const formatMemberLabel = useMemberLabel();
   const goBack = useGoBack();
   const form = useWriteForm(useCreateAbsence(), {
     defaultValues: { memberId: myMemberId, from: today, to: addDays(today, 7), reason: '' },
@@ -38,10 +40,7 @@ export default function AbsencesScreen() {
           form={form}
           name="memberId"
           label={t('attendance.absences.member')}
-          options={members.map(({ id, label }) => ({
-            value: id,
-            label: id === myMemberId ? t('common.you', { name: label }) : label,
-          }))}
+          options={members.map(member => ({ value: member.id, label: formatMemberLabel(member) }))}
         />
       )}
       <FieldRow>

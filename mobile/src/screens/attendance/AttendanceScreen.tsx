@@ -22,6 +22,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Sheet } from '../../components/ui/Sheet';
 import { Inline } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useTeam } from '../../stores/team';
 
 /** "2026/27", or "2026" for a season within one year. */
@@ -76,6 +77,7 @@ function Summary({ items }: { items: readonly AttendanceCounts[] }) {
 export default function AttendanceScreen() {
   const { t } = useTranslation();
   const team = useTeam();
+  const formatMemberLabel = useMemberLabel();
   const [seasonOffset, setSeasonOffset] = useState(0);
   const [type, setType] = useState<EventType | null>(null);
   const [selectedMemberId, setSelectedMemberId] = useState<string>();
@@ -128,7 +130,7 @@ export default function AttendanceScreen() {
         renderRow={row => (
           <Press onPress={() => setSelectedMemberId(row.id)}>
             <AttendanceBar
-              title={row.id === team.myMemberId ? t('common.you', { name: row.label }) : row.label}
+              title={formatMemberLabel(row)}
               totals={row.totals}
               leading={<Avatar of={row} />}
             />

@@ -14,6 +14,7 @@ import { MyAnswerSection } from '../../components/attendance/MyAnswerSection';
 import { RollCallSection } from '../../components/attendance/RollCallSection';
 import { EventActions } from '../../components/calendar/EventActions';
 import { EventHero } from '../../components/calendar/EventHero';
+import { ShareEventButton } from '../../components/calendar/ShareEventButton';
 import { TimeZoneHint } from '../../components/calendar/TimeZoneHint';
 import { EventDuties } from '../../components/duties/EventDuties';
 import { Button } from '../../components/ui/Button';
@@ -81,7 +82,7 @@ function EventContent({ event }: { event: EventDetail }) {
 
 export default function EventScreen() {
   const { t } = useTranslation();
-  const { isAdmin } = useTeam();
+  const { isAdmin, today } = useTeam();
   const navigator = useNavigator();
   const { eventId } = useParams<'Event'>();
   const eventRead = useEvent(eventId);
@@ -92,12 +93,20 @@ export default function EventScreen() {
   return (
     <Screen
       title={hasNamedType ? t(`calendar.types.${event.type}`) : t('calendar.event.title')}
-      actions={isAdmin && event && <EventActions event={event} />}
+      actions={
+        event && (
+          <>
+            <ShareEventButton event={event} />
+            {isAdmin && <EventActions event={event} />}
+          </>
+        )
+      }
       footer={
         isAdmin &&
         event?.isCancelled === false && (
           <Button
             icon={ClipboardCheck}
+            look={event.startsOn > today ? 'plain' : 'primary'}
             label={t(event.hasRollCall ? 'attendance.rollCall.edit' : 'attendance.rollCall.open')}
             onPress={() => navigator.navigate('RollCall', { eventId })}
           />

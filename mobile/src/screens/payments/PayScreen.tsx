@@ -52,7 +52,7 @@ export default function PayScreen() {
       isCreatingLink={createLink.isPending}
       onPayByLink={payByLink}
       onPayByTransfer={chargeIds =>
-        navigator.navigate('Transfer', { chargeIds: chargeIds.join(',') })
+        navigator.navigate('Transfer', { chargeIds: chargeIds?.join(',') })
       }
       onPayWithCredit={chargeIds => payWithCredit.run({ memberId: team.myMemberId, chargeIds })}
       onCancelPayment={paymentId => cancelPayment.run({ paymentId })}

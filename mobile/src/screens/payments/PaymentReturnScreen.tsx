@@ -16,8 +16,9 @@ import { openPath } from '../../navigation/container';
 import { useParams } from '../../navigation/hooks';
 import { platform } from '../../platform';
 import { useSession } from '../../stores/session';
+import { useStatementCheckout } from '../../stores/statementCheckout';
 
-/** The provider redirects here. With a session it forwards to the Payment screen. */
+/** The provider redirects here. It forwards to the payment's own screen if this device can open it. */
 export default function PaymentReturnScreen() {
   const { t } = useTranslation();
   const { token } = useParams<'PaymentReturn'>();
@@ -26,15 +27,22 @@ export default function PaymentReturnScreen() {
   const paymentPath =
     paymentRead.data && `teams/${paymentRead.data.teamId}/payments/${paymentRead.data.id}`;
 
+  const statementPath = useStatementCheckout(
+    ({ paymentId, statementToken }) =>
+      paymentId === paymentRead.data?.id && `statement/${statementToken}/payments/${paymentId}`,
+  );
+  const isFromStatement = paymentRead.data?.isFromStatement;
+  const forwardPath = isFromStatement ? statementPath : isSignedIn && paymentPath;
+
   useEffect(() => {
-    if (isSignedIn && paymentPath) openPath(`/${paymentPath}`);
-  }, [isSignedIn, paymentPath]);
+    if (forwardPath) openPath(`/${forwardPath}`);
+  }, [forwardPath]);
 
   function openApp() {
     platform().systemBrowser.openUrl(`benchpot://${paymentPath}`).catch(showFailure);
   }
 
-  const footer = !isSignedIn && !!paymentPath && (
+  const footer = !isSignedIn && !isFromStatement && !!paymentPath && (
     <>
       <Button label={t('pay.return.openApp')} onPress={openApp} />
       <Button
@@ -64,9 +72,13 @@ export default function PaymentReturnScreen() {
               <PaymentStatusPanel
                 isPayer
                 payment={payment}
-                message={payment.status === 'pending' ? t('pay.return.pendingMessage') : undefined}
+                message={
+                  payment.status === 'pending' && !isFromStatement
+                    ? t('pay.return.pendingMessage')
+                    : undefined
+                }
               />
-              <Hint>{t('pay.return.hint')}</Hint>
+              <Hint>{t(isFromStatement ? 'pay.return.statementHint' : 'pay.return.hint')}</Hint>
             </>
           )}
         </Loaded>

@@ -33,6 +33,7 @@ export default function PaymentScreen() {
   const cancelPayment = useCancelPayment();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'reverse'>();
   const closeSheet = () => setOpenSheet(undefined);
+  const openKitty = () => navigator.popTo('Tabs', { screen: 'Kitty' });
   const isPayer = paymentRead.data?.memberId === team.myMemberId;
 
   function listMemberRows(payment: PaymentDetail) {
@@ -57,6 +58,7 @@ export default function PaymentScreen() {
           <PendingPaymentButtons
             payment={payment}
             onCancel={() => cancelPayment.run({ paymentId })}
+            onDone={openKitty}
           />
         )}
         {!isPayer && payment.method === 'link' && (
@@ -76,10 +78,7 @@ export default function PaymentScreen() {
     return canRetryPayment(payment) ? (
       <Button label={t('pay.payment.retry')} onPress={() => navigator.popTo('Pay')} />
     ) : (
-      <Button
-        label={t('pay.payment.backToKitty')}
-        onPress={() => navigator.popTo('Tabs', { screen: 'Kitty' })}
-      />
+      <Button label={t('pay.payment.backToKitty')} onPress={openKitty} />
     );
   }
 

@@ -29,6 +29,7 @@ export default function StatementPaymentScreen() {
       <PendingPaymentButtons
         payment={payment}
         onCancel={() => cancelPayment.run({ token, paymentId })}
+        onDone={openStatement}
       />
     ) : (
       <Button

@@ -16,6 +16,7 @@ import { TitleBar } from '../../components/ui/TopBar';
 import { useMoney } from '../../i18n/formats';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { platform } from '../../platform';
+import { useStatementCheckout } from '../../stores/statementCheckout';
 import { InvalidStatement } from './InvalidStatement';
 
 function BalancePanel({ statement }: { statement: Statement }) {
@@ -50,6 +51,7 @@ export default function StatementScreen() {
     navigator.navigate('StatementPayment', { token, paymentId });
   const payByLink = (chargeIds: string[]) =>
     createLink.send({ token, chargeIds }, async link => {
+      useStatementCheckout.setState({ paymentId: link.id, statementToken: token });
       await platform().systemBrowser.openUrl(link.url);
       openPayment(link.id);
     });
@@ -71,7 +73,7 @@ export default function StatementScreen() {
       isCreatingLink={createLink.isPending}
       onPayByLink={payByLink}
       onPayByTransfer={chargeIds =>
-        navigator.navigate('StatementTransfer', { token, chargeIds: chargeIds.join(',') })
+        navigator.navigate('StatementTransfer', { token, chargeIds: chargeIds?.join(',') })
       }
       onPayWithCredit={chargeIds => payWithCredit.run({ token, chargeIds })}
       onCancelPayment={paymentId => cancelPayment.run({ token, paymentId })}
