@@ -30,7 +30,7 @@ export interface StatementRow {
   text?: string;
 }
 
-export const createStatement = (...rows: StatementRow[]) =>
+const createStatement = (...rows: StatementRow[]) =>
   createCsv(
     'Date;Name;Counterparty IBAN;Description;Amount',
     ...rows.map(({ daysAgo = 2, name = '', account = '', text = '', amount }) =>

@@ -11,6 +11,7 @@ import {
   getOppositeMark,
   inferDecimalMark,
   isAmbiguousAmount,
+  isAmountCell,
   splitAmount,
 } from '../files/amountCells';
 import { parseDateCell } from '../files/dateCells';
@@ -19,6 +20,7 @@ import type { StatementContext } from './types';
 import { MINOR_UNIT_HEADING } from './vocabulary';
 
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
+const INTEGER_CELL = /^[-+−]?(\d+)-?$/;
 
 interface DateSpelling extends Pick<StatementTable, 'ambiguousDate'> {
   /** Null when the order makes no difference. A guess when `ambiguousDate` is set. */
@@ -108,10 +110,9 @@ export function guessAmountUnit(
   currency: string,
 ): UnitGuess | undefined {
   const minorUnitsPerMajor = 10 ** decimalsOf(currency);
-  const isIntegerCell = (cell: string) => /^[-+−]?\d*-?$/.test(cell);
-  const amountCells = cells.filter(cell => /\d/.test(cell));
-  if (minorUnitsPerMajor === 1 || !amountCells.every(isIntegerCell)) return undefined;
-  const integers = amountCells.map(cell => Number(cell.replace(/\D/g, ''))).filter(Boolean);
+  const isNonInteger = (cell: string) => !INTEGER_CELL.test(cell) && isAmountCell(cell);
+  if (minorUnitsPerMajor === 1 || cells.some(isNonInteger)) return undefined;
+  const integers = cells.map(cell => Number(INTEGER_CELL.exec(cell)?.[1])).filter(Boolean);
   const integerAmount = integers.find(Number.isSafeInteger);
   if (!integerAmount) return undefined;
 

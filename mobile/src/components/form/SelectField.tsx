@@ -16,7 +16,7 @@ import { Field, useField, type FieldProps } from './Field';
 const SEARCHABLE_FROM = 12;
 const MOST_SHOWN = 60;
 
-export interface SelectOption<Value> {
+interface SelectOption<Value> {
   value: Value;
   label: string;
   detail?: string;

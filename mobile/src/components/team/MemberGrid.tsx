@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** A grid of faces to pick any number of members from. */
-export function MemberGrid({ label, members, value, onChange, error }: Props) {
+function MemberGrid({ label, members, value, onChange, error }: Props) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const cell = [styles.cell, useIsWide() && styles.wideCell, useIsCramped() && styles.crampedCell];

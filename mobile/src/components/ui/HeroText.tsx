@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { sizes, textStyles } from '../../theme';
 import { Text } from './Text';
 
-// The mean advance of a character in a formatted amount, as a fraction of the font size.
-const CHARACTER_WIDTH_RATIO = 0.6;
+// An upper bound on the mean character width of an amount, as a fraction of the font size.
+const CHARACTER_WIDTH_RATIO = 0.63;
 const MAX_FONT_SCALE = 1.3;
 
 interface Props extends Pick<ComponentProps<typeof Text>, 'colour' | 'align' | 'struck'> {
