@@ -3,6 +3,7 @@ import type { Player } from '@benchpot/dev/apiClient';
 import { accountContract } from '@benchpot/domain/contract/account';
 import { authContract } from '@benchpot/domain/contract/auth';
 import { noticesContract } from '@benchpot/domain/contract/notices';
+import { PDFDocument } from 'pdf-lib';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { giveFine } from './fines/support';
 import { collectPushes, collectTeamMails, registerDevice, remindMembers } from './notices/support';
@@ -67,5 +68,28 @@ describe('notices from an admin who uses English', () => {
     await giveFine(ada, ben);
     const { items } = await ben.call(noticesContract.list, {}, { language: 'nl' });
     expect(items).toMatchObject([{ title: 'Je hebt een boete van €\u00a02,50' }]);
+  });
+});
+
+describe('exports requested in German', () => {
+  async function fetchGermanExport(fileName: string) {
+    const [ada] = await server.createTeam(['Ada']);
+    await giveFine(ada, ada);
+    return fetch(`${ada.url}/api/teams/${ada.teamId}/exports/${fileName}`, {
+      headers: { ...ada.headers, 'accept-language': 'de' },
+    });
+  }
+
+  test('a CSV file has German headings, values and decimal commas', async () => {
+    const response = await fetchGermanExport('charges.csv');
+    const [headerRow, fineRow] = (await response.text()).split('\n');
+    expect(headerRow).toContain('Datum;Mitglied;Art;Grund');
+    expect(fineRow).toContain('Ada;Strafe;Late;2,50');
+  });
+
+  test('the season report has a German title', async () => {
+    const response = await fetchGermanExport('season-report.pdf');
+    const report = await PDFDocument.load(await response.arrayBuffer());
+    expect(report.getTitle()).toBe('Veterans: Saisonbericht');
   });
 });

@@ -33,12 +33,12 @@ const DAY_PATTERNS: Record<Language, Record<DayStyle, string>> = {
 
 const dateLocales = new Map<Language, Locale>([['en', enUS]]);
 
-/** Locales other than English are registered with their texts, which keeps them out of the web app's first download. */
+/** Each translation registers its own locale, so that the web app loads it on demand. */
 export function addDateLocale(language: Language, locale: Locale) {
   dateLocales.set(language, locale);
 }
 
-/** Omits the period of an abbreviated month ("9 jan", not "9 jan."), so that a date can end a sentence. */
+/** Omits the period of an abbreviated month ("9 jan"), so that a date can end a sentence. */
 export function formatDay(day: string, language: Language, style: DayStyle = 'short'): string {
   const locale = dateLocales.get(language);
   if (!locale) throw new Error(`No date locale is registered for language "${language}".`);

@@ -33,7 +33,7 @@ export async function signOut() {
 /** Starts the session, in place of any current one, and opens the pending destination. */
 export async function completeSignIn(result: SignInResult) {
   if (useSession.getState().session) await signOut();
-  // A translation that fails to download must not cost the session.
+  // A translation that fails to download must not abort the sign-in.
   await setLanguage(result.language).catch(showFailure);
   setDestination(result.destination ?? useDestination.getState().path);
   await beginSession(result);

@@ -10,7 +10,7 @@ export const errors = {
   tableTooWide: 'Zeile {{row}} ist zu lang oder hat mehr als {{max}} Spalten.',
   tableUnpacksTooLarge: 'Die Tabelle ist entpackt größer als {{megabytes}} MB.',
   tableSheetsIgnored:
-    'Nur das Blatt „{{sheet}}“ wurde gelesen. Nicht gelesen: {{otherSheets}}. Speichere ein anderes Blatt als eigene Datei, um es zu importieren.',
+    'Nur das Blatt „{{sheet}}“ wurde gelesen. Nicht gelesen: {{otherSheets}}. Um ein anderes Blatt einzulesen, speichere es als eigene Datei.',
 
   statementNotRecognised:
     'In der Datei gibt es keine Zeilen mit Datum und Betrag. Lade den Auszug bei deiner Bank als CSV oder CAMT.053 herunter.',
@@ -29,9 +29,9 @@ export const errors = {
   statementAmountsUncertain:
     'Ein Betrag wie „{{value}}“ kann Tausender oder Nachkommastellen meinen.',
   statementUnitUncertain:
-    'Kein Betrag in dieser Datei hat Nachkommastellen, also kann „{{value}}“ in Cent angegeben sein.',
+    'Kein Betrag in dieser Datei hat Nachkommastellen, „{{value}}“ kann also in Cent gemeint sein.',
   statementAmountsUnsigned:
-    'Kein Betrag in dieser Datei hat ein Minuszeichen, also gilt jede Zeile als Eingang. Lass Zeilen aus, bei denen Geld abgeht.',
+    'Kein Betrag in dieser Datei hat ein Minuszeichen, jede Zeile gilt also als Eingang. Lass Zeilen aus, die Ausgänge sind.',
   statementPreviewStale:
     'Einer dieser Beträge wurde eingetragen, während du geprüft hast. Es wurde nichts gebucht. Prüf die Liste noch mal.',
   statementPaybackTooLarge:

@@ -11,7 +11,7 @@ export const errors = {
   tableTooWide: 'Rij {{row}} is te lang of heeft meer dan {{max}} kolommen.',
   tableUnpacksTooLarge: 'Die spreadsheet is uitgepakt groter dan {{megabytes}} MB.',
   tableSheetsIgnored:
-    'Alleen het werkblad “{{sheet}}” is gelezen. Niet gelezen: {{otherSheets}}. Sla een ander werkblad op als apart bestand om het te importeren.',
+    'Alleen het werkblad “{{sheet}}” is gelezen. Niet gelezen: {{otherSheets}}. Wil je een ander werkblad inlezen, sla het dan op als apart bestand.',
 
   statementNotRecognised:
     'In dat bestand staan geen rijen met een datum en een bedrag. Download het afschrift bij je bank als CSV of CAMT.053.',
@@ -30,7 +30,7 @@ export const errors = {
   statementUnitUncertain:
     'Geen enkel bedrag in dit bestand heeft decimalen, dus “{{value}}” kan in centen zijn.',
   statementAmountsUnsigned:
-    'Geen enkel bedrag in dit bestand heeft een minteken, dus elke regel telt als inkomend geld. Sla regels met uitgaand geld over.',
+    'Geen enkel bedrag in dit bestand heeft een minteken, dus elke regel telt als bijschrijving. Sla regels over die afschrijvingen zijn.',
   statementPreviewStale:
     'Een van deze bedragen is ingevoerd terwijl jij aan het controleren was. Er is niets geboekt. Bekijk de lijst opnieuw.',
   statementPaybackTooLarge:

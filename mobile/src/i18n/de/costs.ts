@@ -46,9 +46,9 @@ export const costs = {
     created: 'Umlage gestartet',
     remindUnpaid: 'Erinnerung senden',
     withoutAccount_one:
-      '{{count}} Mitglied hat kein Konto und bekommt keine Erinnerungen. Schick ihm seinen Übersichtslink.',
+      '{{count}} Mitglied hat kein Konto und bekommt keine Erinnerungen. Teile den Übersichtslink aus seiner Übersicht.',
     withoutAccount_other:
-      '{{count}} Mitglieder haben kein Konto und bekommen keine Erinnerungen. Schick ihnen ihre Übersichtslinks.',
+      '{{count}} Mitglieder haben kein Konto und bekommen keine Erinnerungen. Teile die Übersichtslinks aus ihren Übersichten.',
     cancelledMessage: 'Diese Umlage wurde abgebrochen. Alles Bezahlte ist jetzt Guthaben.',
     manage: 'Umlage verwalten',
     markPaid: {

@@ -77,7 +77,7 @@ export const kitty = {
       'Du bist Admin von {{team}}. Erledige die Schritte in beliebiger Reihenfolge oder lass welche aus.',
     progress: '{{done}} von {{total}} erledigt',
     steps: {
-      members: { title: 'Hol dein Team dazu', detail: 'Per Einladung oder nur mit Namen' },
+      members: { title: 'Hol dein Team dazu', detail: 'Per Einladung oder mit Namen' },
       openingBalance: {
         title: 'Trag den Anfangsbestand ein',
         detail: 'Was heute auf dem Konto und in bar da ist',

@@ -46,9 +46,9 @@ export const costs = {
     created: 'Ronde gestart',
     remindUnpaid: 'Herinnering sturen',
     withoutAccount_one:
-      '{{count}} lid heeft geen account en krijgt geen herinneringen. Deel de overzichtslink met dit lid.',
+      '{{count}} lid heeft geen account en krijgt geen herinneringen. Deel de overzichtslink vanuit het overzicht van dat lid.',
     withoutAccount_other:
-      '{{count}} leden hebben geen account en krijgen geen herinneringen. Deel hun overzichtslinks met hen.',
+      '{{count}} leden hebben geen account en krijgen geen herinneringen. Deel de overzichtslinks vanuit hun overzichten.',
     cancelledMessage: 'Deze ronde is geannuleerd. Alles wat was betaald, is tegoed geworden.',
     manage: 'Ronde beheren',
     markPaid: {

@@ -77,7 +77,7 @@ export const kitty = {
       'Je bent beheerder van {{team}}. Doe deze stappen in elke volgorde, of sla er een paar over.',
     progress: '{{done}} van {{total}} gedaan',
     steps: {
-      members: { title: 'Voeg je teamgenoten toe', detail: 'Nodig ze uit, of voeg ze toe op naam' },
+      members: { title: 'Voeg je teamgenoten toe', detail: 'Nodig ze uit of voer hun namen in' },
       openingBalance: {
         title: 'Voer het beginsaldo in',
         detail: 'Wat er nu op de bank en in het potje zit',

@@ -61,7 +61,7 @@ export function FilterBar(props: FineFilterProps) {
 
   return (
     <>
-      <Inline gap={8} wrap>
+      <Inline gap={isCramped ? 4 : 8} wrap>
         <Chip
           role="checkbox"
           label={t('common.all')}
