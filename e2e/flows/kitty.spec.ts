@@ -40,6 +40,15 @@ test('an opening balance completes its set-up step', async ({ server, openApp })
   await expectText(page, '€1,250.50 in the pot');
 });
 
+test('a skipped set-up step is still offered after the first charge', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await createFinedTeam(server);
+  const page = await openApp(admin);
+  await expectText(page, 'Enter the opening balance');
+});
+
 test('a member sees removed members as one line', async ({ server, openApp }) => {
   const [admin, ben, cem] = await server.createTeam(['Ada', 'Ben', 'Cem']);
   await giveFines(admin, cem.memberId);

@@ -16,11 +16,12 @@ import { Pill } from '../ui/Pill';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export function SetupChecklist({ setup }: { setup: NonNullable<Kitty['setup']> }) {
-  const { t } = useTranslation();
+type Setup = NonNullable<Kitty['setup']>;
+
+function useSetupSteps({ hasOpeningBalance = false, hasFineRules = false }: Partial<Setup>) {
   const navigator = useNavigator();
   const team = useTeam();
-  const steps = [
+  return [
     {
       name: 'members',
       icon: UserPlus,
@@ -30,7 +31,7 @@ export function SetupChecklist({ setup }: { setup: NonNullable<Kitty['setup']> }
     {
       name: 'openingBalance',
       icon: PiggyBank,
-      isDone: setup.hasOpeningBalance,
+      isDone: hasOpeningBalance,
       open: () => navigator.navigate('NewCashEntry', { kind: 'opening' }),
     },
     {
@@ -42,11 +43,51 @@ export function SetupChecklist({ setup }: { setup: NonNullable<Kitty['setup']> }
     {
       name: 'fineRules',
       icon: ListChecks,
-      isDone: setup.hasFineRules,
+      isDone: hasFineRules,
       open: () => navigator.navigate('Tabs', { screen: 'Fines', params: { view: 'rules' } }),
     },
     { name: 'firstFine', icon: Gavel, isDone: false, open: () => navigator.navigate('GiveFine') },
   ] as const;
+}
+
+function StepList({ steps }: { steps: readonly ReturnType<typeof useSetupSteps>[number][] }) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      {steps.map(({ name, icon, isDone, open }) => (
+        <ListRow
+          key={name}
+          leading={
+            isDone ? (
+              <IconTile icon={Check} colour="green" />
+            ) : (
+              <IconTile icon={icon} colour="yellow" />
+            )
+          }
+          title={t(`kitty.setup.steps.${name}.title`)}
+          detail={isDone ? null : t(`kitty.setup.steps.${name}.detail`)}
+          badge={isDone && <Pill label={t('common.done')} colour="green" />}
+          chevron={!isDone}
+          onPress={open}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** The money steps that an admin skipped before the first charge, until something is collected. */
+export function SkippedSetupSteps({ kitty }: { kitty: Kitty }) {
+  const steps = useSetupSteps({ hasOpeningBalance: kitty.potCents !== 0 }).filter(
+    ({ name, isDone }) => !isDone && (name === 'openingBalance' || name === 'bankDetails'),
+  );
+  if (kitty.collectedCents > 0 || steps.length === 0) return null;
+  return <StepList steps={steps} />;
+}
+
+export function SetupChecklist({ setup }: { setup: Setup }) {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const steps = useSetupSteps(setup);
   const doneCount = steps.filter(step => step.isDone).length;
   const progress = t('kitty.setup.progress', { done: doneCount, total: steps.length });
 
@@ -68,25 +109,7 @@ export function SetupChecklist({ setup }: { setup: NonNullable<Kitty['setup']> }
           parts={[{ value: doneCount, colour: 'green' }]}
         />
       </Panel>
-      <RowGroup>
-        {steps.map(({ name, icon, isDone, open }) => (
-          <ListRow
-            key={name}
-            leading={
-              isDone ? (
-                <IconTile icon={Check} colour="green" />
-              ) : (
-                <IconTile icon={icon} colour="yellow" />
-              )
-            }
-            title={t(`kitty.setup.steps.${name}.title`)}
-            detail={isDone ? null : t(`kitty.setup.steps.${name}.detail`)}
-            badge={isDone && <Pill label={t('common.done')} colour="green" />}
-            chevron={!isDone}
-            onPress={open}
-          />
-        ))}
-      </RowGroup>
+      <StepList steps={steps} />
     </>
   );
 }

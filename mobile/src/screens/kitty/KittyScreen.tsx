@@ -7,7 +7,7 @@ import { GoalsSection } from '../../components/goals/GoalsSection';
 import { BalanceList } from '../../components/kitty/BalanceList';
 import { ActivityLink, PotLink, TeamFigures } from '../../components/kitty/TeamFigures';
 import { MyBalancePanel } from '../../components/kitty/MyBalancePanel';
-import { SetupChecklist } from '../../components/kitty/SetupChecklist';
+import { SetupChecklist, SkippedSetupSteps } from '../../components/kitty/SetupChecklist';
 import { PendingPaymentsBanner } from '../../components/payments/PendingPaymentsBanner';
 import { TabScreen } from '../../components/team/TabScreen';
 import { Failed } from '../../components/ui/Loaded';
@@ -35,7 +35,12 @@ function renderSections(kitty: Kitty | undefined, isAdmin: boolean) {
   }
   return {
     summary: <MyBalancePanel kitty={kitty} />,
-    figures: <TeamFigures kitty={kitty} />,
+    figures: (
+      <>
+        <TeamFigures kitty={kitty} />
+        {isAdmin && <SkippedSetupSteps kitty={kitty} />}
+      </>
+    ),
     balances,
   };
 }
