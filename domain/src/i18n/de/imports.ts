@@ -50,7 +50,7 @@ export const errors = {
   rosterOwesAmbiguous:
     'Es ist unklar, welche Zahlen die Schulden sind. Füge eine Zeile mit Überschriften hinzu, etwa „Name“ und „Schulden“.',
   rosterSignsMixed:
-    'Einige Beträge sind negativ. Prüfe, ob die übrigen Schulden sind und nicht das, was Mitglieder zurückbekommen.',
+    'Einige Beträge liegen unter null. Prüf, ob die übrigen Schulden sind und keine Guthaben.',
   rosterSenderUnconfirmed:
     'Bestätige erst deine eigene Adresse unter Konto, um Einladungen per E-Mail zu senden.',
   rosterNameMissing: 'Der Name fehlt.',

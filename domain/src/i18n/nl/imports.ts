@@ -49,7 +49,7 @@ export const errors = {
   rosterOwesAmbiguous:
     'Het is niet duidelijk welke getallen de schulden zijn. Voeg een rij met koppen toe, zoals “Naam” en “Schuld”.',
   rosterSignsMixed:
-    'Sommige bedragen zijn negatief. Controleer of de andere bedragen schulden zijn, en niet wat leden terugkrijgen.',
+    'Sommige bedragen zijn lager dan nul. Controleer of de andere schulden zijn en geen tegoeden.',
   rosterSenderUnconfirmed:
     'Bevestig eerst je eigen adres onder Account om uitnodigingen te kunnen mailen.',
   rosterNameMissing: 'De naam ontbreekt.',

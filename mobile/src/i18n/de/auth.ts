@@ -15,7 +15,7 @@ export const auth = {
   haveAccount: 'Schon dabei?',
   goToSignIn: 'Zur Anmeldung',
   pendingInvite: 'Deine Einladung ist gespeichert. Nach der Anmeldung geht es dort weiter.',
-  pendingTeamLink: 'Melde dich an, dann geht es auf der geöffneten Seite weiter.',
+  pendingTeamLink: 'Melde dich an, dann geht es zu der Seite, die du geöffnet hast.',
   pendingConfirmation: 'Melde dich mit deinem Passwort an, um deine Adresse zu bestätigen.',
   passwordRemoved:
     'Deine Adresse war noch nicht bestätigt, deshalb haben wir das alte Passwort entfernt. Unter Konto kannst du ein neues festlegen.',

@@ -195,7 +195,7 @@ export const imports = {
       'Für die Jahresversammlung: Anfangs- und Endbestand, Einnahmen und Ausgaben, wer noch zahlen muss, und die Strafen-Rangliste.',
     getReport: 'PDF erstellen',
     unprintableNames:
-      'Der Bericht kann die Schriftzeichen mancher Namen nicht drucken. In den Tabellen stehen sie vollständig.',
+      'Der Bericht kann die Buchstaben einiger Namen nicht darstellen. In den Tabellen stehen sie vollständig.',
     spreadsheets: 'Für deine Tabelle',
     numberFormat: 'Meine Tabelle schreibt Zahlen als',
     numberFormatHint: 'Landet alles in einer Spalte, wähle das andere Format.',

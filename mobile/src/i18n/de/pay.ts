@@ -153,7 +153,7 @@ export const pay = {
     useBrowser: 'Lieber hier anmelden',
     hint: 'Du kannst diese Seite auch schließen. Benchpot zeigt das Ergebnis von selbst.',
     statementHint:
-      'Du kannst diese Seite schließen. Der Link zu deiner Übersicht zeigt immer, was noch offen ist.',
+      'Du kannst diese Seite schließen. Dein Übersichtslink zeigt immer, was noch offen ist.',
     invalidTitle: 'Wir finden diese Zahlung nicht',
     invalidMessage: 'Öffne Benchpot, um den Stand deiner Zahlungen zu sehen.',
   },

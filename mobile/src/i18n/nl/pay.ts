@@ -153,7 +153,7 @@ export const pay = {
     useBrowser: 'Liever hier inloggen',
     hint: 'Je kunt deze pagina ook sluiten. Benchpot toont het resultaat vanzelf.',
     statementHint:
-      'Je kunt deze pagina sluiten. De link naar je overzicht toont altijd wat er nog openstaat.',
+      'Je kunt deze pagina sluiten. Je overzichtslink toont altijd wat er nog openstaat.',
     invalidTitle: 'We kunnen deze betaling niet vinden',
     invalidMessage: 'Open Benchpot om te zien hoe je betalingen ervoor staan.',
   },
