@@ -2,12 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { asSystem, asSystemInTeam } from '../db/asSystem';
 import type { Scope } from '../db/scope';
 import type { Runtime } from '../runtime';
-import { applyPurchase, processPremiumLapse } from '../services/premium';
+import { applyPurchase, fetchPurchase, processPremiumLapse } from '../services/premium';
 import { forEachDespiteFailures, onSchedule } from './job';
 
 // The stores retry a failed renewal payment for up to 60 days.
 const RENEWAL_RETRY_DAYS = 60;
 const STORE_OUTAGE_GRACE_DAYS = 7;
+const RENEWAL_RUN_TIMEOUT_MS = 10 * 60_000;
 
 /** Every run within a day of the expiry, then daily until `RENEWAL_RETRY_DAYS` after it. */
 const listPurchasesToVerify = (runtime: Runtime) =>
@@ -30,12 +31,15 @@ const listPurchasesToVerify = (runtime: Runtime) =>
       .execute();
   });
 
+/** After its timeout a run leaves the remaining purchases to the next, so runs never overlap. */
 async function verifyRenewals(runtime: Runtime) {
   const { purchaseVerifier } = runtime;
   if (!purchaseVerifier) return;
+  const timeout = AbortSignal.timeout(RENEWAL_RUN_TIMEOUT_MS);
   const purchases = await listPurchasesToVerify(runtime);
   await forEachDespiteFailures(purchases, async ({ purchaseId, teamId, purchaseToken }) => {
-    const purchase = await purchaseVerifier.verify(purchaseToken);
+    if (timeout.aborted) return;
+    const purchase = await fetchPurchase(purchaseVerifier, purchaseToken);
     await asSystemInTeam(runtime, teamId, async scope => {
       if (purchase) await applyPurchase(scope, purchaseToken, purchase);
       else await scope.db.deleteFrom('purchases').where('purchaseId', '=', purchaseId).execute();

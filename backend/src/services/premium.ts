@@ -3,12 +3,18 @@ import { isPremium } from '@benchpot/domain/rules/premium';
 import { addHours } from 'date-fns/addHours';
 import { max as getLatestDate } from 'date-fns/max';
 import type { TeamScope } from '../db/scope';
-import type { VerifiedPurchase } from '../ports/purchaseVerifier';
+import type { PurchaseVerifier, VerifiedPurchase } from '../ports/purchaseVerifier';
 import { conflict } from '../refusals';
+import { enforceTimeout } from '../support/timeout';
 import { chargeDueContributions } from './goals/contributions';
 import { listRunningGoals } from './goals/queries';
 import { notify } from './notices/notify';
 import { isAnyOf } from '../db/expressions';
+
+const STORE_TIMEOUT_MS = 8000;
+
+export const fetchPurchase = (verifier: PurchaseVerifier, purchaseToken: string) =>
+  enforceTimeout(verifier.verify(purchaseToken), STORE_TIMEOUT_MS, 'purchaseVerifier');
 
 /** Never shortens premium: the team may also hold a grant or another purchase. */
 async function extendPremium({ db, team }: TeamScope, expiresAt: Date) {

@@ -80,6 +80,7 @@ describe('creating a link', () => {
     expect(await server.anonymousClient.call(paymentsContract.getReturn, { token })).toEqual({
       id: link.id,
       teamId: payer.teamId,
+      isFromStatement: false,
       method: 'link',
       status: 'pending',
       amountCents: 500,

@@ -37,7 +37,9 @@ describe('without a provider', () => {
 
   test('a link is refused', async () => {
     const { payer, chargeIds } = await createFinedTeam(server);
-    await expect(payer.call(paymentsContract.createLink, { chargeIds })).rejects.toMatchObject({ code: 'noProvider' });
+    await expect(payer.call(paymentsContract.createLink, { chargeIds })).rejects.toMatchObject({
+      code: 'noProvider',
+    });
   });
 });
 
@@ -45,6 +47,15 @@ describe('claiming a transfer', () => {
   test('the charges become processing', async () => {
     const { payer } = await createTeamWithTransfer();
     expect(await listChargeStatuses(payer)).toEqual(['processing', 'processing']);
+  });
+
+  test('only the payer still gets the details for sending it', async () => {
+    const { admin, payer, paymentId } = await createTeamWithTransfer();
+    const { reference } = await payer.call(paymentsContract.getOverview, {});
+    expect(await getPayment(payer, { id: paymentId })).toMatchObject({
+      transferTarget: { reference },
+    });
+    expect(await getPayment(admin, { id: paymentId })).toMatchObject({ transferTarget: null });
   });
 
   test('every admin is notified', async () => {
@@ -71,7 +82,9 @@ describe('claiming a transfer', () => {
 
   test('a second claim for the same charges is refused', async () => {
     const { payer, chargeIds } = await createTeamWithTransfer();
-    await expect(payer.call(claimTransfer, { chargeIds })).rejects.toMatchObject({ code: 'chargeHeldByTransfer' });
+    await expect(payer.call(claimTransfer, { chargeIds })).rejects.toMatchObject({
+      code: 'chargeHeldByTransfer',
+    });
   });
 
   test('withdrawing reopens the charges', async () => {
@@ -89,8 +102,16 @@ describe('confirming a transfer', () => {
       { amountCents: 350 },
       { collectedCents: 350, outstandingCents: 150, potCents: 350, creditCents: 0 },
     ],
-    ['a higher amount creates credit', { amountCents: 600 }, { ...PAID_TOTALS, potCents: 600, creditCents: 100 }],
-    ['a donated excess creates no credit', { amountCents: 600, leftover: 'donation' }, { ...PAID_TOTALS, potCents: 600 }],
+    [
+      'a higher amount creates credit',
+      { amountCents: 600 },
+      { ...PAID_TOTALS, potCents: 600, creditCents: 100 },
+    ],
+    [
+      'a donated excess creates no credit',
+      { amountCents: 600, leftover: 'donation' },
+      { ...PAID_TOTALS, potCents: 600 },
+    ],
   ])('%s', async (_name, settlement, expectedTotals) => {
     const { admin, paymentId } = await createTeamWithTransfer();
     await admin.call(confirmTransfer, { paymentId, ...settlement });
@@ -106,7 +127,9 @@ describe('confirming a transfer', () => {
   test('a second confirmation is refused', async () => {
     const { admin, paymentId } = await createTeamWithTransfer();
     await admin.call(confirmTransfer, { paymentId });
-    await expect(admin.call(confirmTransfer, { paymentId })).rejects.toMatchObject({ code: 'paymentNotPending' });
+    await expect(admin.call(confirmTransfer, { paymentId })).rejects.toMatchObject({
+      code: 'paymentNotPending',
+    });
   });
 });
 
@@ -128,7 +151,10 @@ describe('rejecting a transfer', () => {
 describe('payment history', () => {
   test('a recorded payment shows the charges that it paid and the credit that it left', async () => {
     const { admin, payer } = await createFinedTeam(server);
-    const payment = await admin.call(bookkeepingContract.recordPayment, { memberId: payer.memberId, amountCents: 650 });
+    const payment = await admin.call(bookkeepingContract.recordPayment, {
+      memberId: payer.memberId,
+      amountCents: 650,
+    });
     expect(await getPayment(payer, payment)).toMatchObject({
       chargeCount: 2,
       firstCharge: { reason: 'Late' },
@@ -139,20 +165,28 @@ describe('payment history', () => {
 
   test("my history omits other members' payments", async () => {
     const { admin, payer, paymentId } = await createTeamWithTransfer();
-    expect(await payer.call(paymentsContract.list, {})).toMatchObject({ items: [{ id: paymentId }] });
+    expect(await payer.call(paymentsContract.list, {})).toMatchObject({
+      items: [{ id: paymentId }],
+    });
     expect(await admin.call(paymentsContract.list, {})).toMatchObject({ items: [] });
   });
 
   test("only an admin can list the whole team's payments", async () => {
     const { admin, payer, paymentId } = await createTeamWithTransfer();
-    expect(await admin.call(paymentsContract.list, { view: 'team' })).toMatchObject({ items: [{ id: paymentId }] });
-    await expect(payer.call(paymentsContract.list, { view: 'team' })).rejects.toMatchObject({ status: 403 });
+    expect(await admin.call(paymentsContract.list, { view: 'team' })).toMatchObject({
+      items: [{ id: paymentId }],
+    });
+    await expect(payer.call(paymentsContract.list, { view: 'team' })).rejects.toMatchObject({
+      status: 403,
+    });
   });
 
   test("a former member's payment is hidden from members who are not admins", async () => {
     const { admin, payer, paymentId } = await createTeamWithTransfer();
     const teammate = await joinTeam(admin, await server.signUp('Cem'));
     await admin.call(membersContract.remove, { memberId: payer.memberId });
-    await expect(teammate.call(paymentsContract.get, { paymentId })).rejects.toMatchObject({ status: 404 });
+    await expect(teammate.call(paymentsContract.get, { paymentId })).rejects.toMatchObject({
+      status: 404,
+    });
   });
 });

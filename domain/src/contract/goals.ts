@@ -69,7 +69,7 @@ export const goalsContract = {
     output: listOf(goalSummary),
   }),
   get: teamEndpoint({
-    summary: 'A savings goal with each member’s contributions',
+    summary: "A savings goal with each member's contributions",
     method: 'GET',
     path: '/goals/:goalId',
     permission: 'member',

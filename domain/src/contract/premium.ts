@@ -15,7 +15,7 @@ export const premiumContract = {
     output: z.object({ canVerifyPurchases: z.boolean() }),
   }),
   submitPurchase: teamEndpoint({
-    summary: 'Verify a store purchase and extend the team’s premium to its expiry',
+    summary: "Verify a store purchase and extend the team's premium to its expiry",
     method: 'POST',
     path: '/premium/purchases',
     permission: 'admin',

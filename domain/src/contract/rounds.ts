@@ -40,7 +40,7 @@ export const roundsContract = {
     output: pageOf(roundSummary).extend({ totalCount: z.int() }),
   }),
   get: teamEndpoint({
-    summary: 'A payment round with each member’s charge',
+    summary: "A payment round with each member's charge",
     method: 'GET',
     path: '/rounds/:roundId',
     permission: 'member',
@@ -66,7 +66,7 @@ export const roundsContract = {
     errors: ['roundNotOpen'],
   }),
   addMembers: teamEndpoint({
-    summary: 'Add members to an open round, by default for the round’s amount',
+    summary: "Add members to an open round, by default for the round's amount",
     method: 'POST',
     path: '/rounds/:roundId/members',
     permission: 'admin',
@@ -81,7 +81,7 @@ export const roundsContract = {
     ],
   }),
   excuseMember: teamEndpoint({
-    summary: 'Void a member’s charge in an open round; what they paid becomes credit',
+    summary: "Void a member's charge in an open round; what they paid becomes credit",
     method: 'DELETE',
     path: '/rounds/:roundId/members/:memberId',
     permission: 'admin',

@@ -2,13 +2,13 @@ import { premiumContract } from '@benchpot/domain/contract/premium';
 import { withSystemRights } from '../../db/asSystem';
 import type { MemberScope } from '../../db/scope';
 import { conflict, invalid, Refusal } from '../../refusals';
-import { applyPurchase } from '../../services/premium';
+import { applyPurchase, fetchPurchase } from '../../services/premium';
 import { AfterCommit, handle, type InTransaction } from '../handler';
 import type { World } from '../../runtime';
 
 async function verifyPurchase({ purchaseVerifier, logger, clock }: World, purchaseToken: string) {
   if (!purchaseVerifier) throw conflict('billingNotConnected');
-  const purchase = await purchaseVerifier.verify(purchaseToken).catch((error: unknown) => {
+  const purchase = await fetchPurchase(purchaseVerifier, purchaseToken).catch((error: unknown) => {
     logger.warn({ err: error }, 'purchase verification failed');
     throw new Refusal(502, { code: 'storeUnreachable' });
   });
