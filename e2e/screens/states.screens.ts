@@ -1,10 +1,12 @@
-// mobile/ is CommonJS, so its exports arrive as the default import.
-import routeTables from '../../mobile/src/navigation/routes';
+import { createRequire } from 'node:module';
 import { expectText } from '../support/locators';
 import { getPathParams } from '../support/pathParams';
 import { listScreenPaths } from '../support/screenPaths';
 import { captureScreen } from '../support/screenshots';
 import { expect, test } from '../support/test';
+
+// mobile/ is a CommonJS package, which Playwright transpiles only through `require`.
+const routeTables = createRequire(import.meta.url)('../../mobile/src/navigation/routes/index.ts');
 
 // The team itself always loads, so that each screen shows its own state.
 const SCREEN_REQUESTS = /\/api\/(?!live|avatars|teams\/[\w-]{36}$)/;

@@ -1,8 +1,10 @@
 export const REQUEST_ROLE = 'benchpot_request';
 
 // The sub-select makes PostgreSQL call each function once per query instead of once per row.
-export const IN_MY_TEAMS = 'team_id = any((select my_team_ids())::uuid[])';
-export const IN_TEAMS_I_RUN = 'team_id = any((select my_admin_team_ids())::uuid[])';
+// With `team_id = any(…)`, the planner would multiply the policy's selectivity by that of the query's
+// own team filter, and expect one row. `array_position` uses no index, so queries need that filter.
+export const IN_MY_TEAMS = 'array_position((select my_team_ids()), team_id) is not null';
+export const IN_TEAMS_I_RUN = 'array_position((select my_admin_team_ids()), team_id) is not null';
 export const IS_MINE = 'user_id = (select my_user_id())';
 
 /** Row-level security for a table that requests may use: which rows, and which verbs. */

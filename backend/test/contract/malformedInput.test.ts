@@ -42,6 +42,7 @@ async function listUnacceptableResponses(endpoint, values, isAcceptable) {
     for (const [description, value] of Object.entries(values)) {
       const sentValue = isInUrl && typeof value !== 'string' ? JSON.stringify(value) : value;
       const request = { input: { ...input, [field]: sentValue }, file };
+      if (endpoint.rateLimit) await server.runtime.pool.query('delete from rate_limits');
       const { status } = await sendAs(caller, caller.teamId, endpoint, request);
       if (!isAcceptable(status)) failures.push(`${field} = ${description}: ${status}`);
     }

@@ -10,9 +10,9 @@ export async function createSampleTeam(server) {
 
 /** Sends the sample request of every endpoint, which leaves rows of the team in every table. */
 export async function sendEverySample(fixture) {
-  for (const { endpoint } of endpoints) {
+  for (const { name, endpoint } of endpoints) {
     const { caller, input, file } = await prepareSampleRequest(endpoint, fixture);
-    await caller.call(endpoint, input, { file, idempotencyKey: endpoint.summary });
+    await caller.call(endpoint, input, { file, idempotencyKey: name });
   }
 }
 

@@ -102,7 +102,7 @@ export const costSamples = [
     await fixture.admin.call(goalsContract.deactivate, goal);
     return goal;
   }),
-  defineInput(premiumContract.submitPurchase, ({ stack, admin }) => ({
-    purchaseToken: stack.store.createSubscription(admin.teamId).purchaseToken,
+  defineInput(premiumContract.submitPurchase, async ({ stack, admin }) => ({
+    purchaseToken: (await stack.store.buyPremium(admin)).purchaseToken,
   })),
 ];

@@ -1,6 +1,8 @@
+import { authContract } from '@benchpot/domain/contract/auth';
 import { fixturesContract } from '@benchpot/domain/contract/fixtures';
 import { importsContract } from '@benchpot/domain/contract/imports';
 import { randomUUID } from 'node:crypto';
+import { createClient, PASSWORD } from '../apiClient';
 import { createUniqueName, type Fixture } from './fixture';
 import { defineInput, defineRequest } from './sample';
 
@@ -50,5 +52,12 @@ export const importSamples = [
     input: {},
     file: { name: 'roster.csv', bytes: 'Name,Owes\nAna Lima,12.50\nBo Berg,' },
   })),
-  defineInput(importsContract.confirmRoster, () => ({ members: [{ name: createUniqueName('Ana'), owesCents: 1250 }] })),
+  // Each request gets a new session, because this endpoint is rate-limited per session.
+  defineRequest(importsContract.confirmRoster, async ({ admin }) => {
+    const { token } = await admin.call(authContract.signIn, { email: admin.email, password: PASSWORD });
+    return {
+      caller: createClient(admin.url, { token, teamId: admin.teamId }),
+      input: { members: [{ name: createUniqueName('Ana'), owesCents: 1250 }] },
+    };
+  }),
 ];

@@ -25,9 +25,10 @@ const coveredChargeIds = sql`case when payments.charge_ids = '{}'
   then array(select charge_id from allocations where payment_id = payments.id)
   else payments.charge_ids end`;
 
+// A join, because row-level security keeps a condition that holds a subquery from using an index.
 const firstCharge = sql<PaymentSummary['firstCharge']>`(
   select json_build_object('kind', kind, 'reason', charges.reason, 'times', times)
-  from charges where charges.id = (${coveredChargeIds})[1])`;
+  from unnest((${coveredChargeIds})[1:1]) as covered (id) join charges using (id))`;
 
 /** Selects the fields of `PaymentSummary` for the team's payments, without reservations. */
 export const selectPaymentSummaries = ({ db, team, actor }: PayerScope) =>

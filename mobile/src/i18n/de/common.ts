@@ -1,10 +1,8 @@
 export const common = {
   appName: 'Benchpot',
   tagline: 'Die Mannschaftskasse, die sich selbst führt.',
-  add: 'Hinzufügen',
   all: 'Alle',
   back: 'Zurück',
-  cancel: 'Abbrechen',
   close: 'Schließen',
   chooseFile: 'Datei wählen',
   copy: '{{label}} kopieren',

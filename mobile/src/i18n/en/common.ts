@@ -1,10 +1,8 @@
 export const common = {
   appName: 'Benchpot',
   tagline: 'The team kitty that keeps itself.',
-  add: 'Add',
   all: 'All',
   back: 'Back',
-  cancel: 'Cancel',
   close: 'Close',
   chooseFile: 'Choose a file',
   copy: 'Copy {{label}}',

@@ -1,10 +1,8 @@
 export const common = {
   appName: 'Benchpot',
   tagline: 'De teamkas die zichzelf bijhoudt.',
-  add: 'Toevoegen',
   all: 'Alles',
   back: 'Terug',
-  cancel: 'Annuleren',
   close: 'Sluiten',
   chooseFile: 'Bestand kiezen',
   copy: '{{label}} kopiëren',
