@@ -1,7 +1,7 @@
 import {
-  createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -16,7 +16,6 @@ import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } fr
 import { TeamNavigator } from './TeamNavigator';
 
 const Stack = createNativeStackNavigator();
-const container = createNavigationContainerRef<ParamListBase>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.paper } };
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
@@ -54,6 +53,7 @@ export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean 
   const isSignedIn = useSession(state => !!state.session);
   const destination = useDestination(state => state.path);
   const requestedPath = useRequestedPath(state => state.path);
+  const container = useNavigationContainerRef<ParamListBase>();
   const [linking] = useState(() => createLinking(() => ignoresLaunchUrl && !container.isReady()));
   const [isReady, setReady] = useState(false);
   usePreloadedScreens();
@@ -68,7 +68,7 @@ export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean 
     if (!isReady || !requestedPath) return;
     useRequestedPath.setState({ path: null });
     container.resetRoot(getStateForPath(requestedPath));
-  }, [isReady, requestedPath]);
+  }, [container, isReady, requestedPath]);
 
   return (
     <NavigationContainer
