@@ -67,7 +67,10 @@ export function buildRequest(
 }
 
 /** Calls the API over HTTP as one user, in one team. */
-export function createClient(url: string, { token, teamId }: { token?: string; teamId?: string } = {}) {
+export function createClient(
+  url: string,
+  { token, teamId }: { token?: string; teamId?: string } = {},
+) {
   const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
 
   /** Rejects with `Refused` for a declared error code, and with a plain error for any other. */
@@ -104,7 +107,7 @@ export type Account = Awaited<ReturnType<typeof signUp>>;
 /** An account inside one team. */
 export type Player = Account & { teamId: string; memberId: string };
 
-export async function asPlayer(account: Account, teamId: string): Promise<Player> {
+export async function getPlayerInTeam(account: Account, teamId: string): Promise<Player> {
   const client = createClient(account.url, { token: account.token, teamId });
   const { myMemberId } = await client.call(teamsContract.get, {});
   return { ...account, ...client, teamId, memberId: myMemberId };
@@ -120,13 +123,13 @@ export async function createTeam(founder: Account, details: TeamDetails = {}) {
     timeZone: 'Europe/Amsterdam',
     ...details,
   });
-  return asPlayer(founder, team.id);
+  return getPlayerInTeam(founder, team.id);
 }
 
 export async function joinTeam(admin: Player, newcomer: Account) {
   const { token } = await admin.call(invitesContract.create, {});
   await newcomer.call(invitesContract.join, { token });
-  return asPlayer(newcomer, admin.teamId);
+  return getPlayerInTeam(newcomer, admin.teamId);
 }
 
 /** A new team of new accounts, in the order named. The first is its admin. */

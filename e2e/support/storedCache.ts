@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-export const getStoredCache = (page: Page) => page.evaluate(() => localStorage.getItem('benchpot.cache') ?? '');
+const getStoredCache = (page: Page) =>
+  page.evaluate(() => localStorage.getItem('benchpot.cache') ?? '');
 
 /** The app stores its cache at most once a second. */
-export const waitForStoredText = (page: Page, text: string) => expect.poll(() => getStoredCache(page)).toContain(text);
+export const waitForStoredText = (page: Page, text: string) =>
+  expect.poll(() => getStoredCache(page)).toContain(text);

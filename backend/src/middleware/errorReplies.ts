@@ -2,7 +2,7 @@ import type { ErrorReply } from '@benchpot/domain/contract/endpoint';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import * as z from 'zod';
-import { createProblemTranslator } from '../i18n/wording';
+import { createProblemTranslator } from '../i18n/translate';
 import { Refusal } from '../refusals';
 import { callerOf } from './caller';
 

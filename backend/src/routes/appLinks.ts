@@ -2,7 +2,14 @@ import { Router } from 'express';
 import type { Settings } from '../config/settings';
 
 /** Links that open the phone app. AndroidManifest.xml lists the same prefixes. */
-export const APP_LINK_PATH_PREFIXES = ['/teams/', '/join/', '/magic-link/', '/reset-password/', '/confirm-email/', '/payment-return/'];
+const APP_LINK_PATH_PREFIXES = [
+  '/teams/',
+  '/join/',
+  '/magic-link/',
+  '/reset-password/',
+  '/confirm-email/',
+  '/payment-return/',
+];
 
 function buildAppleAssociation({ APPLE_APP_ID }: Settings) {
   const appIDs = APPLE_APP_ID ? [APPLE_APP_ID] : [];

@@ -2,7 +2,7 @@ import { getJoinPath, INVITE_VALID_DAYS } from '@benchpot/domain/rules/invites';
 import { addHours } from 'date-fns/addHours';
 import type { MemberScope, Scope, TeamScope } from '../db/scope';
 import type { InviteRow } from '../db/tables/invites';
-import { wordingIn } from '../i18n/wording';
+import { getTranslator } from '../i18n/translate';
 import { found } from '../refusals';
 import { newToken } from '../support/tokens';
 import { composeMail } from './mail/layout';
@@ -32,7 +32,7 @@ export async function sendPersonalInvites(
 ) {
   if (recipients.length === 0) return;
   const { actor, team, language } = scope;
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   const memberIds = recipients.map(recipient => recipient.memberId);
   const members = await requireActiveMembers(scope, memberIds);
   members.forEach(requireNoAccount);

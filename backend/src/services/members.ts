@@ -13,15 +13,15 @@ type NewMember = Pick<MemberRow, 'name'> &
 // Digits only, so that nobody mistakes an O for a zero in their banking app.
 const createPaymentReference = () => toCreditorReference(String(randomInt(1e11, 1e12)));
 
-const membersOf = ({ db, team }: TeamScope) =>
+const selectMembers = ({ db, team }: TeamScope) =>
   db.selectFrom('members').selectAll().where('teamId', '=', team.id);
 
-export const activeMembers = (scope: TeamScope) =>
-  membersOf(scope).where('status', '=', 'active').orderBy('seq').execute();
+export const listActiveMembers = (scope: TeamScope) =>
+  selectMembers(scope).where('status', '=', 'active').orderBy('seq').execute();
 
 /** Active or removed. */
 export const findMember = async (scope: TeamScope, memberId: string) =>
-  found(await membersOf(scope).where('id', '=', memberId).executeTakeFirst());
+  found(await selectMembers(scope).where('id', '=', memberId).executeTakeFirst());
 
 /** Refuses, under the given field, unless each of them is in the team now. */
 export async function requireActiveMembers(
@@ -29,7 +29,7 @@ export async function requireActiveMembers(
   memberIds: readonly string[],
   field = 'memberIds',
 ) {
-  const members = await membersOf(scope)
+  const members = await selectMembers(scope)
     .where(isAnyOf('id', memberIds))
     .where('status', '=', 'active')
     .execute();
@@ -39,7 +39,7 @@ export async function requireActiveMembers(
 
 /** Throws if `addedCount` more active members would exceed `MAX_MEMBERS`. */
 export async function requireCapacity(scope: TeamScope, addedCount: number) {
-  const memberCount = (await activeMembers(scope)).length;
+  const memberCount = (await listActiveMembers(scope)).length;
   if (memberCount + addedCount > MAX_MEMBERS) throw conflict('teamFull', { max: MAX_MEMBERS });
 }
 
@@ -59,7 +59,7 @@ export const addMember = async (scope: TeamScope, newMember: NewMember) =>
   found((await addMembers(scope, [newMember]))[0]);
 
 /** Null for a deleted account, except to admins while money is still to be settled. */
-export const visibleName = ({ actor }: Pick<TeamScope, 'actor'>) => sql<string | null>`
+export const selectVisibleName = ({ actor }: Pick<TeamScope, 'actor'>) => sql<string | null>`
   case when members.erased_at is null then members.name
     when ${sql.lit(actor?.role === 'admin')} and (
       exists (select from charges

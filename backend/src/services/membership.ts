@@ -4,7 +4,7 @@ import type { TeamScope } from '../db/scope';
 import type { MemberRow, TeamsTables } from '../db/tables/teams';
 import { conflict, invalidField } from '../refusals';
 import { deletePlannedDuties } from './duties';
-import { activeMembers, findMember, requireCapacity } from './members';
+import { listActiveMembers, findMember, requireCapacity } from './members';
 
 export const updateMember = (
   { db, team }: TeamScope,
@@ -32,7 +32,7 @@ export function requireNoAccount(member: MemberRow) {
 
 /** Throws if `member` is the only admin. The team lock serialises concurrent role changes. */
 export async function requireAnotherAdmin(scope: TeamScope, member: MemberRow) {
-  if (isLastAdmin(member, await activeMembers(scope))) throw conflict('lastAdmin');
+  if (isLastAdmin(member, await listActiveMembers(scope))) throw conflict('lastAdmin');
 }
 
 export const revokePersonalInvites = ({ db, team }: TeamScope, memberId: string) =>

@@ -5,7 +5,7 @@ import { isAnyOf } from '../db/expressions';
 import type { MemberScope, TeamScope } from '../db/scope';
 import type { MemberRow } from '../db/tables/teams';
 import { excuseCharges } from './money/chargeChanges';
-import { chargesFrom } from './money/charges';
+import { listChargesBySource } from './money/charges';
 import { notify } from './notices/notify';
 
 /** The charges of the given rounds or receipts in creation order, void ones included. */
@@ -69,7 +69,7 @@ export async function cancelShares(
   scope: TeamScope,
   source: { id: string; title: string; path: string },
 ) {
-  const charges = await chargesFrom(scope, source.id);
+  const charges = await listChargesBySource(scope, source.id);
   await excuseCharges(scope, charges);
   await notify(scope, {
     kind: 'collectionCancelled',

@@ -1,4 +1,4 @@
-import { asPlayer, type Account, type Player } from '@benchpot/dev/apiClient';
+import { getPlayerInTeam, type Account, type Player } from '@benchpot/dev/apiClient';
 import { invitesContract } from '@benchpot/domain/contract/invites';
 import { noticesContract } from '@benchpot/domain/contract/notices';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
@@ -103,7 +103,7 @@ describe('a former member', () => {
     const { memberId } = await joinTeam(ben, await createInvite());
     await removeMember(ada, memberId);
     await joinTeam(ben, await createInvite());
-    expect(await asPlayer(ben, ada.teamId)).toMatchObject({ memberId });
+    expect(await getPlayerInTeam(ben, ada.teamId)).toMatchObject({ memberId });
   });
 
   test('who uses a personal invite ends up with both histories', async () => {
@@ -122,7 +122,7 @@ describe('a personal invite', () => {
     const memberId = await addMemberByName(ada, 'Ben');
     await fineMember(ada, memberId, 250);
     await joinTeam(ben, await createInvite(memberId));
-    const player = await asPlayer(ben, ada.teamId);
+    const player = await getPlayerInTeam(ben, ada.teamId);
     expect(await getMember(player, player.memberId)).toMatchObject({
       id: memberId,
       name: 'Ben Smith',

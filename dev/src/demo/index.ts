@@ -2,7 +2,7 @@ import { dayIn } from '@benchpot/backend/support/zones';
 import { invitesContract } from '@benchpot/domain/contract/invites';
 import { addDays } from '@benchpot/domain/rules/days';
 import { foldText } from '@benchpot/domain/rules/names';
-import { asPlayer, createTeam, signUp } from '../apiClient';
+import { getPlayerInTeam, createTeam, signUp } from '../apiClient';
 import { createRandom } from '../random';
 import type { Stack } from '../stack';
 import { createCalendarSeedSteps } from './calendar';
@@ -46,7 +46,7 @@ export async function seedDemo(stack: Stack): Promise<Demo> {
   for (const name of TEAMMATES.split(', ')) {
     const account = await createAccount(name);
     await account.call(invitesContract.join, { token });
-    players.push(await asPlayer(account, admin.teamId));
+    players.push(await getPlayerInTeam(account, admin.teamId));
   }
 
   const demo: Demo = {

@@ -32,12 +32,12 @@ export async function createReceipt(fixture: Fixture) {
   return { receiptId: id };
 }
 
-export async function createRound(fixture: Fixture) {
+async function createRound(fixture: Fixture) {
   const { id } = await fixture.admin.call(roundsContract.create, buildRound(fixture));
   return { roundId: id };
 }
 
-export async function createGoal(fixture: Fixture) {
+async function createGoal(fixture: Fixture) {
   const { id } = await fixture.admin.call(goalsContract.create, buildGoal(fixture));
   return { goalId: id };
 }

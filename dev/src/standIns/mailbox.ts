@@ -14,7 +14,7 @@ export interface ReceivedMail {
   headers: string[];
 }
 
-function pagesFor(mails: ReceivedMail[]) {
+function createMailboxRouter(mails: ReceivedMail[]) {
   return Router()
     .get('/dev/mailbox', (_request, response) => {
       const cards = mails.map(
@@ -69,7 +69,7 @@ export async function startMailbox() {
     mails,
     faults,
     mailsTo: (address: string) => mails.filter(mail => mail.to === address),
-    pages: pagesFor(mails),
+    pages: createMailboxRouter(mails),
     stop: () => new Promise<void>(resolve => smtp.close(resolve)),
   };
 }

@@ -27,7 +27,7 @@ import { teamSettingsContract } from './teamSettings';
 import { teamsContract } from './teams';
 
 /** Every endpoint, by feature. The app imports only the features that a screen needs. */
-export const contract: Record<string, Record<string, Endpoint>> = {
+const contract: Record<string, Record<string, Endpoint>> = {
   auth: authContract,
   account: accountContract,
   teams: teamsContract,

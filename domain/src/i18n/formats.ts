@@ -64,7 +64,7 @@ export function formatMoney(cents: number, currency: string, language: Language,
   return (cents < 0 ? '−' : '') + moneyFormat.format(Math.abs(cents) / unit);
 }
 
-export const currencySymbol = (currency: string, language: Language) =>
+export const getCurrencySymbol = (currency: string, language: Language) =>
   formatMoney(0, currency, language, 'brief').replace(/[0\s]/g, '');
 
-export const decimalSeparator = (language: Language) => (language === 'en' ? '.' : ',');
+export const getDecimalSeparator = (language: Language) => (language === 'en' ? '.' : ',');

@@ -8,8 +8,6 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export const RECORDED_METHODS = ['cash', 'transfer'] as const;
 export type RecordedMethod = (typeof RECORDED_METHODS)[number];
 
-export const reachesThePot = (method: PaymentMethod) => method !== 'credit' && method !== 'direct';
-
 export const PAYMENT_STATUSES = [
   'pending',
   'succeeded',

@@ -15,7 +15,7 @@ const OUTSIDE_TEAMS = 'account';
 type TeamList = OutputOf<typeof teamsContract.list>;
 
 /** Without an input, it matches every cached reply of that endpoint. */
-export const keyOf = (endpoint: Endpoint, teamId: string | undefined, input?: unknown) => [
+export const getQueryKey = (endpoint: Endpoint, teamId: string | undefined, input?: unknown) => [
   endpoint.access === 'team' ? teamId : OUTSIDE_TEAMS,
   endpoint.path,
   ...(input === undefined ? [] : [input]),

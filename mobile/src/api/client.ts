@@ -8,7 +8,7 @@ import {
 } from '@benchpot/domain/contract/endpoint';
 import type { ErrorCode } from '@benchpot/domain/i18n/en/errors';
 import axios, { isAxiosError, isCancel } from 'axios';
-import { currentLanguage, wordProblem } from '../i18n';
+import { getCurrentLanguage, translateProblem } from '../i18n';
 import { platform } from '../platform';
 import type { Download, PickedFile } from '../platform/files';
 import { useConnection } from '../stores/connection';
@@ -20,7 +20,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
-    message = wordProblem({ code }),
+    message = translateProblem({ code }),
     readonly fields: Record<string, string> = {},
   ) {
     super(message);
@@ -38,7 +38,7 @@ export function signedRequest(path: string): Omit<Download, 'name'> {
   return {
     url: platform().serverUrl + path,
     headers: {
-      'Accept-Language': currentLanguage(),
+      'Accept-Language': getCurrentLanguage(),
       ...(token && { Authorization: `Bearer ${token}` }),
     },
   };

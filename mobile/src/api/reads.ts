@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useContext, useMemo } from 'react';
 import { TeamContext } from '../stores/team';
-import { keyOf } from './cache';
+import { getQueryKey } from './cache';
 import { callApi, type Sent } from './client';
 
 export const readOptions = <E extends Endpoint>(
@@ -12,7 +12,7 @@ export const readOptions = <E extends Endpoint>(
   teamId: string | undefined,
 ) =>
   queryOptions<OutputOf<E>>({
-    queryKey: keyOf(endpoint, teamId, input),
+    queryKey: getQueryKey(endpoint, teamId, input),
     queryFn: ({ signal }) => callApi(endpoint, input, { teamId, signal }),
   });
 
@@ -47,7 +47,7 @@ type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : 
 export function usePagedRead<E extends Endpoint>(endpoint: E, input: Sent<E>) {
   const teamId = useContext(TeamContext)?.id;
   const query = useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, teamId, input), 'pages'],
+    queryKey: [...getQueryKey(endpoint, teamId, input), 'pages'],
     queryFn: async ({ pageParam, signal }) =>
       (await callApi(
         endpoint,

@@ -4,7 +4,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { useContext, useRef } from 'react';
 import { showFailure } from '../feedback/toasts';
 import { TeamContext } from '../stores/team';
-import { keyOf, refreshAfterChange } from './cache';
+import { getQueryKey, refreshAfterChange } from './cache';
 import { callApi, type Sent } from './client';
 
 /** Changes every cached reply of a read. */
@@ -50,7 +50,7 @@ export function useWrite<E extends Endpoint>(
     onMutate(input) {
       const before: [QueryKey, unknown][] = [];
       optimistic?.(input, (read, change) => {
-        const filter = { queryKey: keyOf(read, teamId) };
+        const filter = { queryKey: getQueryKey(read, teamId) };
         void client.cancelQueries(filter);
         before.push(...client.getQueriesData(filter));
         client.setQueriesData<OutputOf<typeof read>>(filter, reply =>

@@ -22,7 +22,7 @@ export async function activateLanguage(language: Language) {
   await translator.changeLanguage(language);
 }
 
-export const currentLanguage = () => chooseLanguage([translator.language]);
+export const getCurrentLanguage = () => chooseLanguage([translator.language]);
 
-export const wordProblem = ({ code, params }: Problem): string =>
+export const translateProblem = ({ code, params }: Problem): string =>
   translator.t(`errors.${code}`, { ...params });

@@ -1,4 +1,4 @@
-import { wordingIn } from '@benchpot/backend/i18n/wording';
+import { getTranslator } from '@benchpot/backend/i18n/translate';
 import { LANGUAGES } from '@benchpot/domain/i18n/languages';
 import { describe, expect, test } from 'vitest';
 import { describeTranslations } from '../../../domain/test/describeTranslations';
@@ -10,7 +10,7 @@ describeTranslations(en, { nl, de });
 
 describe.each(LANGUAGES)('%s texts that the server shares', language => {
   const appTexts = { en, nl, de }[language];
-  const translateOnServer = wordingIn(language);
+  const translateOnServer = getTranslator(language);
 
   test('the starter rules have the names that a roll call looks for', () => {
     expect(appTexts.fines.starter.names).toMatchObject({

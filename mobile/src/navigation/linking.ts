@@ -9,16 +9,16 @@ import { useSession } from '../stores/session';
 import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } from './routes';
 import type { Route } from './routeTable';
 
-const pathsOf = (routes: Record<string, Route>) =>
+const getPathsByName = (routes: Record<string, Route>) =>
   Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 
 const config = {
   screens: {
-    ...pathsOf({ ...signedOutRoutes, ...signedInRoutes, ...openRoutes }),
+    ...getPathsByName({ ...signedOutRoutes, ...signedInRoutes, ...openRoutes }),
     Team: {
       path: 'teams/:teamId',
       initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: pathsOf(tabRoutes) }, ...pathsOf(teamRoutes) },
+      screens: { Tabs: { screens: getPathsByName(tabRoutes) }, ...getPathsByName(teamRoutes) },
     },
   },
 } as LinkingOptions<ParamListBase>['config'];

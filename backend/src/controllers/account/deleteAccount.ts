@@ -5,7 +5,7 @@ import { withSystemRights } from '../../db/asSystem';
 import type { AccountScope, TeamScope } from '../../db/scope';
 import { conflict } from '../../refusals';
 import { requireCurrentPassword } from '../../services/accounts/passwords';
-import { activeMembers } from '../../services/members';
+import { listActiveMembers } from '../../services/members';
 import { removeMember } from '../../services/membership';
 import { eraseMemberName } from '../../services/notices/eraseMemberName';
 import { lockMemberships } from './memberships';
@@ -35,7 +35,7 @@ async function eraseMemberships(scope: AccountScope) {
     const { team, actor } = membership;
     // A deleted team needs no admin, so the last-admin rule does not apply to it.
     const member = team.deletedAt ? { ...actor, role: 'member' as const } : actor;
-    if (isLastAdmin(member, await activeMembers(membership))) {
+    if (isLastAdmin(member, await listActiveMembers(membership))) {
       throw conflict('accountIsLastAdmin', { team: team.name });
     }
     await removeMember(membership, member);

@@ -4,7 +4,7 @@ import { LANGUAGES } from '@benchpot/domain/i18n/languages';
 import { OFFENCES, type Offence } from '@benchpot/domain/rules/attendance';
 import { foldText } from '@benchpot/domain/rules/names';
 import type { TeamScope } from '../../db/scope';
-import { wordingIn } from '../../i18n/wording';
+import { getTranslator } from '../../i18n/translate';
 import { invalidField } from '../../refusals';
 
 const listActiveFineRules = ({ db, team }: TeamScope) =>
@@ -19,7 +19,7 @@ const listActiveFineRules = ({ db, team }: TeamScope) =>
 const isDefaultRuleName = (offence: Offence, name: string) =>
   LANGUAGES.some(
     language =>
-      foldText(wordingIn(language)(`feed.defaultRuleNames.${offence}`)) === foldText(name),
+      foldText(getTranslator(language)(`feed.defaultRuleNames.${offence}`)) === foldText(name),
   );
 
 /** Until the team chooses a rule for an offence, a rule with the default name applies. */

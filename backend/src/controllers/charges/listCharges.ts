@@ -3,7 +3,7 @@ import { matchesSearch } from '@benchpot/domain/rules/names';
 import { sql } from 'kysely';
 import { chargeIsUnpaid, isAnyOf, toPage } from '../../db/expressions';
 import type { MemberScope } from '../../db/scope';
-import { visibleName } from '../../services/members';
+import { selectVisibleName } from '../../services/members';
 import { selectChargePage } from '../../services/money/queries';
 import { isMemberVisible } from '../../services/money/visibility';
 import { handle } from '../handler';
@@ -12,7 +12,7 @@ import { handle } from '../handler';
 async function buildSearchCondition(scope: MemberScope, search: string) {
   const members = await scope.db
     .selectFrom('members')
-    .select(['id', visibleName(scope).as('name')])
+    .select(['id', selectVisibleName(scope).as('name')])
     .where('teamId', '=', scope.team.id)
     .execute();
   const memberIds = members

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import { assignmentDate, selectAssignments } from '../../services/duties';
-import { activeMembers } from '../../services/members';
+import { listActiveMembers } from '../../services/members';
 
 /** `TurnStats` per duty type and member. An assignment at a cancelled event is not a turn. */
 export function selectTurnStats(scope: TeamScope) {
@@ -26,7 +26,7 @@ export async function listDutyMembers(
   dutyTypeId: string,
   excludedAssignmentIds: readonly string[] = [],
 ): Promise<DutyMember[]> {
-  const members = await activeMembers(scope);
+  const members = await listActiveMembers(scope);
   const rows = await selectTurnStats(scope)
     .where('dutyAssignments.dutyTypeId', '=', dutyTypeId)
     .where(eb => eb.not(isAnyOf('dutyAssignments.id', excludedAssignmentIds)))

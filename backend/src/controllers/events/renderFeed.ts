@@ -4,7 +4,7 @@ import { addDays } from '@benchpot/domain/rules/days';
 import { viewTeam } from '../../db/asSystem';
 import type { Scope } from '../../db/scope';
 import type { EventRow } from '../../db/tables/calendar';
-import { wordingIn, type Wording } from '../../i18n/wording';
+import { getTranslator, type Translate } from '../../i18n/translate';
 import { found } from '../../refusals';
 import { selectEventsWithAnswer } from '../../services/calendar/events';
 import { listMemberDuties } from '../../services/duties';
@@ -29,7 +29,7 @@ const findFeedOwner = ({ db }: Scope, token: string) =>
     .executeTakeFirst();
 
 function listDescriptionLines(
-  translate: Wording,
+  translate: Translate,
   event: EventRow & { myAnswer: Answer | null },
   duties: readonly MemberDuty[],
 ) {
@@ -63,7 +63,7 @@ export async function renderFeed(systemScope: Scope, token: string) {
   const duties = await listMemberDuties(scope, memberId, { from, to });
 
   const { ICalCalendar, ICalEventStatus, ICalEventTransparency } = await import('ical-generator');
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   const teamUrl = `${scope.world.settings.PUBLIC_URL}/teams/${teamId}`;
   const calendar = new ICalCalendar({
     // The library writes the calendar's name unescaped.

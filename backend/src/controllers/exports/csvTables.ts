@@ -2,7 +2,7 @@ import { unpaidCents } from '@benchpot/domain/rules/charges';
 import type { DayRange } from '@benchpot/domain/rules/days';
 import type { MemberScope } from '../../db/scope';
 import type { documents } from '../../i18n/en/documents';
-import { wordingIn } from '../../i18n/wording';
+import { getTranslator } from '../../i18n/translate';
 import type { CsvCell } from '../../services/files/writeCsv';
 import { loadMemberLabels } from './memberLabels';
 import { getPotBefore } from './reportFigures';
@@ -14,7 +14,7 @@ function translateHeadings(
   { language, team }: MemberScope,
   columns: (keyof typeof documents.columns)[],
 ) {
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   return columns.map(column =>
     translate(`documents.columns.${column}`, { currency: team.currency }),
   );
@@ -24,7 +24,7 @@ export async function buildChargeTable(
   scope: MemberScope,
   { from, to }: DayRange,
 ): Promise<CsvCell[][]> {
-  const translate = wordingIn(scope.language);
+  const translate = getTranslator(scope.language);
   const getMemberLabel = await loadMemberLabels(scope);
   const charges = await scope.db
     .selectFrom('charges')
@@ -67,7 +67,7 @@ export async function buildPaymentTable(
   scope: MemberScope,
   { from, to }: DayRange,
 ): Promise<CsvCell[][]> {
-  const translate = wordingIn(scope.language);
+  const translate = getTranslator(scope.language);
   const getMemberLabel = await loadMemberLabels(scope);
   const payments = await scope.db
     .selectFrom('payments')
@@ -97,7 +97,7 @@ export async function buildCashBookTable(
   scope: MemberScope,
   { from, to }: DayRange,
 ): Promise<CsvCell[][]> {
-  const translate = wordingIn(scope.language);
+  const translate = getTranslator(scope.language);
   const getMemberLabel = await loadMemberLabels(scope);
   const entries = await scope.db
     .selectFrom('cashEntries')

@@ -1,5 +1,5 @@
 import type { ExportFile, ExportQuery } from '@benchpot/domain/contract/exports';
-import { decimalSeparator } from '@benchpot/domain/i18n/formats';
+import { getDecimalSeparator } from '@benchpot/domain/i18n/formats';
 import { seasonOf } from '@benchpot/domain/rules/days';
 import type { MemberScope } from '../../db/scope';
 import { writeCsv } from '../../services/files/writeCsv';
@@ -19,7 +19,7 @@ export async function createExport(scope: MemberScope, file: ExportFile, query: 
     const { renderReport } = await import('../../services/reports/renderReport');
     return renderReport(await buildReportContent(scope, range));
   }
-  const decimalMark = query.decimalMark ?? decimalSeparator(language);
+  const decimalMark = query.decimalMark ?? getDecimalSeparator(language);
   return writeCsv(await TABLE_BUILDERS[file](scope, range), {
     currency: team.currency,
     decimalMark,

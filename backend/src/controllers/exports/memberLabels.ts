@@ -1,14 +1,14 @@
 import { labelNamesakes } from '@benchpot/domain/rules/names';
 import type { MemberScope } from '../../db/scope';
-import { wordingIn } from '../../i18n/wording';
-import { visibleName } from '../../services/members';
+import { getTranslator } from '../../i18n/translate';
+import { selectVisibleName } from '../../services/members';
 
 /** Returns a function that gives a member's name, numbered if they have a namesake. */
 export async function loadMemberLabels(scope: MemberScope) {
-  const formerMemberName = wordingIn(scope.language)('general.formerMember');
+  const formerMemberName = getTranslator(scope.language)('general.formerMember');
   const rows = await scope.db
     .selectFrom('members')
-    .select(['id', 'seq', visibleName(scope).as('name')])
+    .select(['id', 'seq', selectVisibleName(scope).as('name')])
     .where('teamId', '=', scope.team.id)
     .execute();
   const members = labelNamesakes(rows.map(row => ({ ...row, name: row.name ?? formerMemberName })));

@@ -1,7 +1,7 @@
 import { formatDay, formatMoney } from '@benchpot/domain/i18n/formats';
 import type { DayRange } from '@benchpot/domain/rules/days';
 import type { MemberScope } from '../../db/scope';
-import { wordingIn, type Wording } from '../../i18n/wording';
+import { getTranslator, type Translate } from '../../i18n/translate';
 import type { ReportContent, ReportRow, ReportTable } from '../../services/reports/types';
 import { loadMemberLabels } from './memberLabels';
 import { loadReportFigures, type ReportFigures } from './reportFigures';
@@ -10,7 +10,7 @@ export const ALL_SEASONS: DayRange = { from: '1970-01-01', to: '2199-12-31' };
 
 interface Sources {
   figures: ReportFigures;
-  translate: Wording;
+  translate: Translate;
   getMemberLabel: (memberId: string) => string;
   /** Today's date, formatted. */
   date: string;
@@ -109,7 +109,7 @@ export async function buildReportContent(
   range: DayRange,
 ): Promise<ReportContent> {
   const { team, today, language } = scope;
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   const figures = await loadReportFigures(scope, range);
   const getMemberLabel = await loadMemberLabels(scope);
   const date = formatDay(today, language, 'withYear');

@@ -6,7 +6,7 @@ import type {
 import { sql } from 'kysely';
 import type { MemberScope, TeamScope } from '../../db/scope';
 import type { PaymentRow } from '../../db/tables/money';
-import { createProblemTranslator } from '../../i18n/wording';
+import { createProblemTranslator } from '../../i18n/translate';
 import { addFingerprints } from '../../services/bankStatements/fingerprints';
 import { readStatement } from '../../services/bankStatements/readStatement';
 import { assignClaims } from './assignClaims';

@@ -8,7 +8,7 @@ import { conflict, invalid } from '../../refusals';
 import { findMember } from '../../services/members';
 import { addCashLines, recordTransfers } from '../../services/money/batches';
 import { payBack } from '../../services/money/cashBook';
-import { creditOf } from '../../services/money/credit';
+import { getCreditCents } from '../../services/money/credit';
 import { settlePayment } from '../../services/money/pendingPayments';
 import { notify, type Notice } from '../../services/notices/notify';
 import { groupBy } from '../../support/groupBy';
@@ -83,7 +83,7 @@ export async function recordPaybackLines(scope: TeamScope, lines: readonly Membe
   const importedLines: NewImportedLine[] = [];
   for (const line of lines) {
     const { memberId, amountCents } = line;
-    const credit = await creditOf(scope, memberId);
+    const credit = await getCreditCents(scope, memberId);
     if (amountCents > credit) {
       const { name } = await findMember(scope, memberId);
       throw conflict('statementPaybackTooLarge', { name, credit, currency: scope.team.currency });

@@ -4,7 +4,7 @@ import { sumOf } from '@benchpot/domain/rules/amounts';
 import { foldText } from '@benchpot/domain/rules/names';
 import { sql } from 'kysely';
 import type { MemberScope, TeamScope } from '../../db/scope';
-import { createProblemTranslator, wordingIn } from '../../i18n/wording';
+import { createProblemTranslator, getTranslator } from '../../i18n/translate';
 import { forbidden, found } from '../../refusals';
 import { sendPersonalInvites } from '../../services/invites';
 import { addMembers, requireCapacity } from '../../services/members';
@@ -39,7 +39,7 @@ async function matchExistingMembers<Row extends { name: string }>(
 }
 
 async function createBroughtForwardRound(scope: MemberScope, shares: readonly RoundShare[]) {
-  const title = wordingIn(scope.language)('documents.broughtForward');
+  const title = getTranslator(scope.language)('documents.broughtForward');
   const round = await createRound(scope, { title, shares });
   await scope.db
     .insertInto('broughtForwardRounds')

@@ -5,7 +5,7 @@ import type { UserRow } from '../../db/tables/accounts';
 import type { InviteRow } from '../../db/tables/invites';
 import type { MemberRow } from '../../db/tables/teams';
 import { notFound } from '../../refusals';
-import { activeMembers, addMember, findMember } from '../../services/members';
+import { listActiveMembers, addMember, findMember } from '../../services/members';
 import { restoreMember, revokePersonalInvites, updateMember } from '../../services/membership';
 import { mergeMembers } from '../../services/merge/mergeMembers';
 import { notify } from '../../services/notices/notify';
@@ -41,7 +41,7 @@ function requireUsable({ now }: Scope, invite: InviteRow, formerMember?: MemberR
 
 async function buildPreview(scope: Scope, invite: InviteRow, isMember: boolean) {
   const teamScope = await viewTeam(scope, invite.teamId);
-  const members = await activeMembers(teamScope);
+  const members = await listActiveMembers(teamScope);
   return {
     team: { ...teamScope.team, memberCount: members.length },
     memberName: members.find(member => member.id === invite.memberId)?.name ?? null,

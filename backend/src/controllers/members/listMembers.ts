@@ -2,7 +2,7 @@ import type { Membership } from '@benchpot/domain/contract/members';
 import { isAdmin } from '@benchpot/domain/rules/permissions';
 import { sql } from 'kysely';
 import type { MemberScope } from '../../db/scope';
-import { visibleName } from '../../services/members';
+import { selectVisibleName } from '../../services/members';
 import { selectBalances, type BalanceRow } from '../../services/money/balances';
 import { dayIn } from '../../support/zones';
 
@@ -19,7 +19,7 @@ export async function listMembers(scope: MemberScope): Promise<Membership[]> {
       'joinedAt',
       'removedAt',
       'erasedAt',
-      visibleName(scope).as('name'),
+      selectVisibleName(scope).as('name'),
       'balanceCents',
       'creditCents',
     ])

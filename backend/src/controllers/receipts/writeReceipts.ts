@@ -10,7 +10,7 @@ import { findEvent } from '../../services/calendar/events';
 import { logActivity } from '../../services/money/activity';
 import { reverseCashFrom } from '../../services/money/cashBook';
 import { excuseCharges } from '../../services/money/chargeChanges';
-import { chargesFrom, relabelCharges } from '../../services/money/charges';
+import { listChargesBySource, relabelCharges } from '../../services/money/charges';
 import { dayUpToToday, requireWithinLimit, stampOf } from '../../services/money/lines';
 import { notify } from '../../services/notices/notify';
 import { handle } from '../handler';
@@ -66,7 +66,7 @@ async function validateReceipt(scope: MemberScope, input: ReceiptInput, previous
 async function loadUnlockedReceipt(scope: MemberScope, receiptId: string) {
   const receipt = await findChangeableReceipt(scope, receiptId);
   if (receipt.isVoid) throw conflict('receiptVoided');
-  const charges = await chargesFrom(scope, receiptId);
+  const charges = await listChargesBySource(scope, receiptId);
   if (charges.some(hasPayment)) throw conflict('receiptLocked');
   const parts = await listParts(scope, receiptId);
   return { receipt, charges, parts, eventId: getLinkedEventId(charges) };

@@ -3,7 +3,7 @@ import type { TeamScope } from '../../db/scope';
 import { conflict, invalidField, notFound } from '../../refusals';
 import { requireActiveMembers } from '../../services/members';
 import { correctCharge, excuseCharges } from '../../services/money/chargeChanges';
-import { chargesFrom, relabelCharges } from '../../services/money/charges';
+import { listChargesBySource, relabelCharges } from '../../services/money/charges';
 import { notify } from '../../services/notices/notify';
 import { addRoundShares, createRound } from '../../services/rounds';
 import { cancelShares } from '../../services/shares';
@@ -22,7 +22,9 @@ const setRoundStatus = ({ db }: TeamScope, roundId: string, status: RoundStatus)
 
 /** A part-paid charge is lowered to its paid amount, so the kitty keeps what it received. */
 async function voidUnpaidAmounts(scope: TeamScope, roundId: string) {
-  const unpaid = (await chargesFrom(scope, roundId)).filter(charge => charge.status !== 'paid');
+  const unpaid = (await listChargesBySource(scope, roundId)).filter(
+    charge => charge.status !== 'paid',
+  );
   await excuseCharges(
     scope,
     unpaid.filter(charge => charge.paidCents === 0),
@@ -55,7 +57,7 @@ export const roundsHandlers = [
     const amountCents = input.amountCents ?? round.amountCents;
     if (amountCents === null) throw invalidField('amountCents', 'amountMissing');
     await requireActiveMembers(scope, memberIds);
-    const charges = await chargesFrom(scope, roundId);
+    const charges = await listChargesBySource(scope, roundId);
     if (charges.some(charge => memberIds.includes(charge.memberId))) {
       throw invalidField('memberIds', 'alreadyInRound');
     }
@@ -66,7 +68,7 @@ export const roundsHandlers = [
 
   handle(roundsContract.excuseMember, async (scope, { roundId, memberId }) => {
     const { title } = await findOpenRound(scope, roundId);
-    const charges = await chargesFrom(scope, roundId);
+    const charges = await listChargesBySource(scope, roundId);
     const memberCharges = charges.filter(charge => charge.memberId === memberId);
     if (memberCharges.length === 0) throw notFound();
     await excuseCharges(scope, memberCharges);

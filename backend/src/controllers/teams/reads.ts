@@ -3,7 +3,7 @@ import { isPremium } from '@benchpot/domain/rules/premium';
 import { sql } from 'kysely';
 import { sumOrZero } from '../../db/expressions';
 import type { AccountScope, MemberScope } from '../../db/scope';
-import { visibleName } from '../../services/members';
+import { selectVisibleName } from '../../services/members';
 import { dayIn } from '../../support/zones';
 
 export async function listTeams({ db, user, now }: AccountScope) {
@@ -43,7 +43,7 @@ export async function getTeam(scope: MemberScope) {
       'role',
       'status',
       'avatarUrl',
-      visibleName(scope).as('name'),
+      selectVisibleName(scope).as('name'),
       sql<boolean>`user_id is not null`.as('hasAccount'),
     ])
     .where('teamId', '=', team.id)

@@ -2,7 +2,7 @@ import { SIGN_IN_TOKEN_MINUTES } from '@benchpot/domain/rules/signIn';
 import type { Scope } from '../../db/scope';
 import type { UserRow } from '../../db/tables/accounts';
 import type { SignInTokenRow } from '../../db/tables/signIn';
-import { wordingIn, type Wording } from '../../i18n/wording';
+import { getTranslator, type Translate } from '../../i18n/translate';
 import { composeMail, type Letter } from '../mail/layout';
 import { mailQueue } from '../mail/queue';
 
@@ -17,9 +17,9 @@ const getAppUrl = ({ world }: Scope, path: string) => `${world.settings.PUBLIC_U
 export function queueMail(
   scope: Scope,
   { email, language }: Recipient,
-  getContent: (translate: Wording) => Content,
+  getContent: (translate: Translate) => Content,
 ) {
-  const content = getContent(wordingIn(language));
+  const content = getContent(getTranslator(language));
   return mailQueue.add(scope, composeMail({ ...content, to: email, language }));
 }
 

@@ -4,7 +4,7 @@ import { isPremium } from '@benchpot/domain/rules/premium';
 import type { TeamScope } from '../../db/scope';
 import type { GoalRow } from '../../db/tables/goals';
 import { dayIn } from '../../support/zones';
-import { activeMembers } from '../members';
+import { listActiveMembers } from '../members';
 import { createCharges, type NewCharge } from '../money/charges';
 import { notify, type Notice } from '../notices/notify';
 import { selectGoals } from './queries';
@@ -12,7 +12,7 @@ import { selectGoals } from './queries';
 /** One charge per period for each active member who had joined by the period's first day. */
 export async function buildContributions(scope: TeamScope, goal: GoalRow, periods: DayRange[]) {
   if (periods.length === 0) return [];
-  const members = (await activeMembers(scope)).map(({ id, joinedAt }) => ({
+  const members = (await listActiveMembers(scope)).map(({ id, joinedAt }) => ({
     id,
     joinedOn: dayIn(scope.team.timeZone, joinedAt),
   }));

@@ -1,6 +1,6 @@
 import type { Language } from '@benchpot/domain/i18n/languages';
 import { htmlEscape as html } from 'escape-goat';
-import { wordingIn } from '../../i18n/wording';
+import { getTranslator } from '../../i18n/translate';
 import type { Mail } from '../../ports/mailer';
 
 interface Link {
@@ -55,7 +55,7 @@ function toHtml({
   return `<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
 <body style="margin:0;padding:16px;background:#F0F6FF;color:#0A0A0A;font:15px/1.5 'DM Sans',Helvetica,Arial,sans-serif">
 <div style="${OUTLINE};max-width:480px;margin:auto;background:#FFFFFF">
-<div style="background:#024BAB;color:#FFFFFF;padding:18px 24px;border-bottom:2px solid #0A0A0A"><b style="font-size:23px">Benchpot</b><br>${wordingIn(language)('general.tagline')}</div>
+<div style="background:#024BAB;color:#FFFFFF;padding:18px 24px;border-bottom:2px solid #0A0A0A"><b style="font-size:23px">Benchpot</b><br>${getTranslator(language)('general.tagline')}</div>
 <div style="padding:24px">${content.filter(Boolean).join('\n')}</div></div></body></html>`;
 }
 

@@ -8,7 +8,7 @@ import { logActivity } from './activity';
 import { insertAllocations, type Allocation } from './allocations';
 import { insertCreditEntries } from './credit';
 import { requireWithinLimit, stampOf } from './lines';
-import { closingOf } from './payments';
+import { getClosingColumns } from './payments';
 
 type NewCashEntry = Omit<Insertable<MoneyTables['cashEntries']>, keyof ReturnType<typeof stampOf>>;
 
@@ -69,7 +69,7 @@ export async function recordTransfers(scope: TeamScope, transfers: readonly Tran
     const rows = batch.map(transfer => ({
       ...transfer,
       ...stampOf(scope),
-      ...closingOf(scope),
+      ...getClosingColumns(scope),
       method: 'transfer' as const,
       status: 'succeeded' as const,
       chargeIds: [],

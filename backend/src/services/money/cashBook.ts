@@ -2,7 +2,7 @@ import type { TeamScope } from '../../db/scope';
 import type { CashEntryRow } from '../../db/tables/money';
 import { conflict, found, invalidField } from '../../refusals';
 import { logActivity } from './activity';
-import { changeCredit, creditOf } from './credit';
+import { changeCredit, getCreditCents } from './credit';
 import { dayUpToToday, requireWithinLimit, stampOf } from './lines';
 
 type Movement = Pick<CashEntryRow, 'kind' | 'amountCents' | 'bookedOn'> &
@@ -52,7 +52,7 @@ export async function payBack(
   scope: TeamScope,
   { memberId, amountCents, bookedOn }: { memberId: string; amountCents: number; bookedOn?: string },
 ) {
-  const credit = await creditOf(scope, memberId);
+  const credit = await getCreditCents(scope, memberId);
   if (amountCents > credit) {
     throw invalidField('amountCents', 'creditTooLow', { credit, currency: scope.team.currency });
   }
@@ -94,12 +94,12 @@ async function bookReversal(scope: TeamScope, entry: CashEntryRow, reason: strin
   });
 }
 
-const entriesOf = ({ db, team }: TeamScope) =>
+const selectEntries = ({ db, team }: TeamScope) =>
   db.selectFrom('cashEntries').selectAll().where('teamId', '=', team.id);
 
 /** Takes back what a payment or a receipt did to the pot. */
 export async function reverseCashFrom(scope: TeamScope, sourceId: string, reason: string | null) {
-  const entries = await entriesOf(scope)
+  const entries = await selectEntries(scope)
     .where('sourceId', '=', sourceId)
     .where('reversed', '=', false)
     .where('reversesId', 'is', null)
@@ -109,7 +109,7 @@ export async function reverseCashFrom(scope: TeamScope, sourceId: string, reason
 
 /** Reverses a line that was entered by hand, or a pay-back. Both lines stay in the book. */
 export async function reverseCashLine(scope: TeamScope, entryId: string, reason: string) {
-  const entry = found(await entriesOf(scope).where('id', '=', entryId).executeTakeFirst());
+  const entry = found(await selectEntries(scope).where('id', '=', entryId).executeTakeFirst());
   if (entry.reversed || entry.reversesId || entry.sourceId) throw conflict('notReversible');
   await bookReversal(scope, entry, reason);
   const { id, memberId, title } = entry;

@@ -55,7 +55,7 @@ export async function createCharges(
   return rows;
 }
 
-const oldestFirst = ({ db, team }: TeamScope) =>
+const selectChargesOldestFirst = ({ db, team }: TeamScope) =>
   db
     .selectFrom('charges')
     .selectAll()
@@ -64,31 +64,34 @@ const oldestFirst = ({ db, team }: TeamScope) =>
     .orderBy('seq');
 
 export const findCharge = async (scope: TeamScope, chargeId: string) =>
-  found(await oldestFirst(scope).where('id', '=', chargeId).executeTakeFirst());
+  found(await selectChargesOldestFirst(scope).where('id', '=', chargeId).executeTakeFirst());
 
 /** Oldest first. Refuses unless each one belongs to that member. */
-export async function findChargesOf(
+export async function findMemberCharges(
   scope: TeamScope,
   memberId: string,
   chargeIds: readonly string[],
 ) {
-  const charges = await oldestFirst(scope).where(isAnyOf('id', chargeIds)).execute();
+  const charges = await selectChargesOldestFirst(scope).where(isAnyOf('id', chargeIds)).execute();
   const theirs = charges.filter(charge => charge.memberId === memberId);
   if (theirs.length !== new Set(chargeIds).size) throw notFound();
   return theirs;
 }
 
 /** Oldest first: what a member has open that no pending payment holds. */
-export const payableChargesOf = (scope: TeamScope, memberId: string) =>
-  oldestFirst(scope)
+export const listPayableCharges = (scope: TeamScope, memberId: string) =>
+  selectChargesOldestFirst(scope)
     .where('memberId', '=', memberId)
     .where(chargeIsUnpaid)
     .where('heldBy', 'is', null)
     .execute();
 
 /** The charges of a round, receipt or goal that are not void. */
-export const chargesFrom = (scope: TeamScope, sourceId: string) =>
-  oldestFirst(scope).where('sourceId', '=', sourceId).where('status', '<>', 'void').execute();
+export const listChargesBySource = (scope: TeamScope, sourceId: string) =>
+  selectChargesOldestFirst(scope)
+    .where('sourceId', '=', sourceId)
+    .where('status', '<>', 'void')
+    .execute();
 
 /** Refuses if a payment holds one of them, naming that payment. */
 export async function requireNotHeld({ db, team }: TeamScope, charges: readonly ChargeRow[]) {

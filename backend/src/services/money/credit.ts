@@ -18,7 +18,7 @@ interface CreditChange {
   subject?: string;
 }
 
-export async function creditOf({ db, team }: TeamScope, memberId: string) {
+export async function getCreditCents({ db, team }: TeamScope, memberId: string) {
   const { cents } = await db
     .selectFrom('creditEntries')
     .select(sumOrZero('amountCents').as('cents'))
@@ -76,6 +76,6 @@ async function chargeShortfall(scope: TeamScope, change: CreditChange, shortfall
 export async function changeCredit(scope: TeamScope, change: CreditChange) {
   await insertCreditEntries(scope, [change]);
   if (change.amountCents >= 0) return;
-  const creditCents = await creditOf(scope, change.memberId);
+  const creditCents = await getCreditCents(scope, change.memberId);
   if (creditCents < 0) await chargeShortfall(scope, change, -creditCents);
 }

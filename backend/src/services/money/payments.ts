@@ -12,8 +12,8 @@ import { logActivity } from './activity';
 import { allocatePayment, undoAllocations } from './allocations';
 import { movePot, reverseCashFrom } from './cashBook';
 import { excuseCharges } from './chargeChanges';
-import { chargesFrom, findChargesOf, payableChargesOf, requireOpen } from './charges';
-import { changeCredit, creditOf } from './credit';
+import { listChargesBySource, findMemberCharges, listPayableCharges, requireOpen } from './charges';
+import { changeCredit, getCreditCents } from './credit';
 import { dayUpToToday, stampOf } from './lines';
 
 export const findPayment = async ({ db, team }: TeamScope, paymentId: string) =>
@@ -29,7 +29,7 @@ export const findPayment = async ({ db, team }: TeamScope, paymentId: string) =>
 type NewPayment = Pick<PaymentRow, 'memberId' | 'method' | 'status' | 'amountCents'> &
   Partial<Pick<PaymentRow, 'paidOn' | 'note' | 'payeeId'>>;
 
-export const closingOf = ({ now, actor }: TeamScope) => ({
+export const getClosingColumns = ({ now, actor }: TeamScope) => ({
   closedAt: now,
   closedBy: actor?.id ?? null,
 });
@@ -45,13 +45,13 @@ export const insertPayment = (
       paidOn: scope.today,
       ...payment,
       ...stampOf(scope),
-      ...(payment.status === 'succeeded' && closingOf(scope)),
+      ...(payment.status === 'succeeded' && getClosingColumns(scope)),
       chargeIds: [...chargeIds],
     })
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const activityAbout = ({ id, memberId, amountCents }: PaymentRow) => ({
+export const getActivityColumns = ({ id, memberId, amountCents }: PaymentRow) => ({
   subjectId: id,
   memberId,
   amountCents,
@@ -90,18 +90,18 @@ export async function receiveMoney(
     cause: 'overpayment',
     amountCents: leftoverCents - donatedCents,
   });
-  await logActivity(scope, { action: 'payment_received', ...activityAbout(payment) });
+  await logActivity(scope, { action: 'payment_received', ...getActivityColumns(payment) });
   return { ...payment, donatedCents, leftoverCents };
 }
 
 /** The ticked charges, which must be open, or else everything payable, oldest first. */
-export async function chargesToPay(
+export async function listChargesToPay(
   scope: TeamScope,
   memberId: string,
   chargeIds?: readonly string[],
 ) {
-  if (!chargeIds?.length) return payableChargesOf(scope, memberId);
-  const charges = await findChargesOf(scope, memberId, chargeIds);
+  if (!chargeIds?.length) return listPayableCharges(scope, memberId);
+  const charges = await findMemberCharges(scope, memberId, chargeIds);
   await requireOpen(scope, charges);
   return charges;
 }
@@ -120,7 +120,7 @@ interface ReceivedMoney {
 export async function recordPayment(scope: TeamScope, received: ReceivedMoney) {
   const { memberId, amountCents, method, note, chargeIds, leftover } = received;
   const paidOn = dayUpToToday(scope, received.paidOn, 'paidOn');
-  const charges = await chargesToPay(scope, memberId, chargeIds);
+  const charges = await listChargesToPay(scope, memberId, chargeIds);
   const { currency } = scope.team;
   const limit = getPaymentLimit(currency, sumOf(charges, unpaidCents));
   if (amountCents > limit) throw invalidField('amountCents', 'amountTooLarge', { limit, currency });
@@ -138,9 +138,9 @@ export async function payWithCredit(
   memberId: string,
   chargeIds?: readonly string[],
 ) {
-  const credit = await creditOf(scope, memberId);
+  const credit = await getCreditCents(scope, memberId);
   if (credit === 0) throw conflict('noCredit');
-  const charges = await chargesToPay(scope, memberId, chargeIds);
+  const charges = await listChargesToPay(scope, memberId, chargeIds);
   const amountCents = Math.min(credit, sumOf(charges, unpaidCents));
   if (amountCents === 0) throw conflict('nothingOwed');
 
@@ -156,7 +156,7 @@ export async function payWithCredit(
     cause: 'used',
     sourceId: payment.id,
   });
-  await logActivity(scope, { action: 'credit_used', ...activityAbout(payment) });
+  await logActivity(scope, { action: 'credit_used', ...getActivityColumns(payment) });
   return payment;
 }
 
@@ -179,7 +179,11 @@ export async function payStraightToPayer(scope: TeamScope, share: ChargeRow) {
     sourceId: payment.id,
     subject: reason,
   });
-  await logActivity(scope, { action: 'paid_direct', subject: reason, ...activityAbout(payment) });
+  await logActivity(scope, {
+    action: 'paid_direct',
+    subject: reason,
+    ...getActivityColumns(payment),
+  });
   return { ...payment, payeeId };
 }
 
@@ -188,7 +192,7 @@ export async function payStraightToPayer(scope: TeamScope, share: ChargeRow) {
  * or paid in part or in full. Returns their sum.
  */
 async function voidOwedBackCharges(scope: TeamScope, paymentId: string, reason: string) {
-  const charges = (await chargesFrom(scope, paymentId)).filter(
+  const charges = (await listChargesBySource(scope, paymentId)).filter(
     charge => charge.paidCents === 0 && !charge.heldBy,
   );
   await excuseCharges(scope, charges, reason);
@@ -224,5 +228,9 @@ export async function reversePayment(scope: TeamScope, payment: PaymentRow, reas
       amountCents: amountCents - voidedCents,
     });
   }
-  await logActivity(scope, { action: 'payment_reversed', note: reason, ...activityAbout(payment) });
+  await logActivity(scope, {
+    action: 'payment_reversed',
+    note: reason,
+    ...getActivityColumns(payment),
+  });
 }

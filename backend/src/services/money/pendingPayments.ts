@@ -7,12 +7,12 @@ import type { PaymentRow } from '../../db/tables/money';
 import { conflict } from '../../refusals';
 import { cancelLinkQueue } from '../payments/provider';
 import { logActivity } from './activity';
-import { findChargesOf } from './charges';
+import { findMemberCharges } from './charges';
 import { dayUpToToday } from './lines';
 import {
-  activityAbout,
-  chargesToPay,
-  closingOf,
+  getActivityColumns,
+  listChargesToPay,
+  getClosingColumns,
   findPayment,
   insertPayment,
   receiveMoney,
@@ -28,7 +28,7 @@ interface Hold {
 
 /** Starts a payment for what is unpaid on the charges. A charge is held by at most one. */
 export async function holdCharges(scope: TeamScope, { memberId, chargeIds, method, status }: Hold) {
-  const charges = await chargesToPay(scope, memberId, chargeIds);
+  const charges = await listChargesToPay(scope, memberId, chargeIds);
   if (charges.length === 0) throw conflict('nothingOwed');
   const heldIds = charges.map(charge => charge.id);
   const payment = await insertPayment(
@@ -79,7 +79,7 @@ export async function abandonPayment(
   await releaseCharges(scope, payment.id);
   await scope.db
     .updateTable('payments')
-    .set({ status, reason, ...closingOf(scope) })
+    .set({ status, reason, ...getClosingColumns(scope) })
     .where('id', '=', payment.id)
     .execute();
   if (payment.providerRef) await cancelLinkQueue.add(scope, { providerRef: payment.providerRef });
@@ -87,7 +87,7 @@ export async function abandonPayment(
     await logActivity(scope, {
       action: 'payment_rejected',
       note: reason,
-      ...activityAbout(payment),
+      ...getActivityColumns(payment),
     });
   }
 }
@@ -118,13 +118,13 @@ export async function settlePayment(
       status: 'succeeded',
       amountCents: settlement.amountCents,
       paidOn: dayUpToToday(scope, settlement.paidOn, 'paidOn'),
-      ...closingOf(scope),
+      ...getClosingColumns(scope),
     })
     .where('id', '=', payment.id)
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  const charges = await findChargesOf(scope, payment.memberId, payment.chargeIds);
+  const charges = await findMemberCharges(scope, payment.memberId, payment.chargeIds);
   const { parts } = allocate(settled.amountCents, charges);
   const displaced: PaymentRow[] = [];
   for (const holderId of new Set(parts.flatMap(part => part.charge.heldBy ?? []))) {

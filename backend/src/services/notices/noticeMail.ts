@@ -4,9 +4,9 @@ import { unpaidCents } from '@benchpot/domain/rules/charges';
 import { getMailPreferenceKey } from '@benchpot/domain/rules/notices';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow } from '../../db/tables/money';
-import { wordingIn, type Wording } from '../../i18n/wording';
+import { getTranslator, type Translate } from '../../i18n/translate';
 import { composeMail } from '../mail/layout';
-import { payableChargesOf } from '../money/charges';
+import { listPayableCharges } from '../money/charges';
 import { getStatementUrl } from '../statementLinks';
 import type { DeliverableNotice } from './deliverableNotice';
 import { renderNotice } from './renderNotice';
@@ -14,7 +14,7 @@ import { createUnsubscribeUrl } from './unsubscribe';
 
 const MAX_LISTED_CHARGES = 25;
 
-function formatChargeLabel(translate: Wording, { kind, reason, times, chargedOn }: ChargeRow) {
+function formatChargeLabel(translate: Translate, { kind, reason, times, chargedOn }: ChargeRow) {
   if (kind === 'owed_back') return translate('teamMail.owedBack', { date: chargedOn });
   return translate('teamMail.charge', { reason, count: times, date: chargedOn });
 }
@@ -22,11 +22,11 @@ function formatChargeLabel(translate: Wording, { kind, reason, times, chargedOn 
 /** Returns undefined if none of the reminder's charges is still payable. */
 async function getReminderContent(scope: TeamScope, notice: DeliverableNotice) {
   const chargeIds = new Set(notice.chargeIds);
-  const payableCharges = await payableChargesOf(scope, notice.memberId);
+  const payableCharges = await listPayableCharges(scope, notice.memberId);
   const charges = payableCharges.filter(charge => chargeIds.has(charge.id));
   if (charges.length === 0) return undefined;
 
-  const translate = wordingIn(notice.language);
+  const translate = getTranslator(notice.language);
   const formatUnpaidSum = (rows: readonly ChargeRow[]) =>
     formatMoney(sumOf(rows, unpaidCents), scope.team.currency, notice.language);
   const table = charges.slice(0, MAX_LISTED_CHARGES).map(charge => ({
@@ -50,7 +50,7 @@ async function getReminderContent(scope: TeamScope, notice: DeliverableNotice) {
 /** Returns undefined for a reminder that no longer applies. */
 export async function composeNoticeMail(scope: TeamScope, notice: DeliverableNotice) {
   const { email, language, teamName } = notice;
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   const { title, body, path } = renderNotice(notice, language);
   const appLink = {
     label: translate('teamMail.open'),

@@ -1,13 +1,13 @@
 import type { Language } from '@benchpot/domain/i18n/languages';
 import type { NoticeRow } from '../../db/tables/notices';
-import { wordingIn } from '../../i18n/wording';
+import { getTranslator } from '../../i18n/translate';
 
 /** Returns the notice's text in `language`, and the absolute path of the screen that it opens. */
 export function renderNotice(
   notice: Pick<NoticeRow, 'kind' | 'params' | 'memberIdsByParam' | 'teamId' | 'path'>,
   language: Language,
 ) {
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   const { kind, teamId, path } = notice;
   const params = { ...notice.params };
   for (const param of Object.keys(notice.memberIdsByParam)) {

@@ -1,6 +1,6 @@
 import type { Language } from '@benchpot/domain/i18n/languages';
 import { htmlEscape as html } from 'escape-goat';
-import { wordingIn } from '../../i18n/wording';
+import { getTranslator } from '../../i18n/translate';
 import { getUnsubscribePath, type Subscription } from './unsubscribe';
 
 export type UnsubscribeStep = 'confirm' | 'unsubscribed' | 'resubscribed';
@@ -24,7 +24,7 @@ function renderPage(language: Language, title: string, message: string, formHtml
 
 export function renderUnsubscribePage(subscription: Subscription, step: UnsubscribeStep) {
   const { language, teamName, preferenceKey, token } = subscription;
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   const title = translate(
     step === 'confirm' ? `teamMail.stop.${preferenceKey}` : `teamMail.page.${step}.title`,
   );
@@ -39,7 +39,7 @@ export function renderUnsubscribePage(subscription: Subscription, step: Unsubscr
 }
 
 export function renderInvalidLinkPage(language: Language) {
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   return renderPage(
     language,
     translate('teamMail.page.invalid.title'),

@@ -13,7 +13,7 @@ import type { TeamScope } from '../../db/scope';
 import type { PaymentRow } from '../../db/tables/money';
 import type { MemberRow } from '../../db/tables/teams';
 import { found } from '../../refusals';
-import { creditOf } from '../money/credit';
+import { getCreditCents } from '../money/credit';
 
 /** `actor` is the signed-in member, or the member whom a statement link belongs to. */
 export interface PayerScope extends TeamScope {
@@ -136,7 +136,7 @@ export async function getPayOverview(
     currency: team.currency,
     today,
     charges,
-    creditCents: await creditOf(scope, actor.id),
+    creditCents: await getCreditCents(scope, actor.id),
     pendingPayments: await ownPayments.where('status', '=', 'pending').execute(),
     recentPayments: await ownPayments
       .where('status', '<>', 'pending')

@@ -1,9 +1,9 @@
-import { currencySymbol, decimalSeparator } from '@benchpot/domain/i18n/formats';
+import { getCurrencySymbol, getDecimalSeparator } from '@benchpot/domain/i18n/formats';
 import { parseAmount, toDecimalText } from '@benchpot/domain/rules/amounts';
 import { amountLimit } from '@benchpot/domain/rules/currencies';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { wordProblem } from '../../i18n';
+import { translateProblem } from '../../i18n';
 import { useLanguage } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
 import { Input } from '../ui/Input';
@@ -30,7 +30,7 @@ export function useAmountInput<Values extends FieldValues>({
   const field = useField(form, name);
   const cents = (field.value ?? null) as number | null;
   const toText = (amount: number | null) =>
-    amount ? toDecimalText(amount, currency, decimalSeparator(language)) : '';
+    amount ? toDecimalText(amount, currency, getDecimalSeparator(language)) : '';
 
   const [typed, setTyped] = useState({ text: toText(cents), cents });
   const text = Object.is(typed.cents, cents) ? typed.text : toText(cents);
@@ -52,7 +52,7 @@ export function useAmountInput<Values extends FieldValues>({
   };
   const error =
     field.error && 'problem' in parsed
-      ? wordProblem({ code: parsed.problem, params })
+      ? translateProblem({ code: parsed.problem, params })
       : field.error;
   const input = (
     <Input
@@ -64,8 +64,8 @@ export function useAmountInput<Values extends FieldValues>({
       invalid={!!error}
       inputMode="decimal"
       maxLength={24}
-      placeholder={toDecimalText(0, currency, decimalSeparator(language))}
-      before={<Text colour="muted">{currencySymbol(currency, language)}</Text>}
+      placeholder={toDecimalText(0, currency, getDecimalSeparator(language))}
+      before={<Text colour="muted">{getCurrencySymbol(currency, language)}</Text>}
     />
   );
   return { input, error };

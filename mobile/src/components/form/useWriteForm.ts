@@ -13,7 +13,7 @@ import {
 import { ApiError } from '../../api/client';
 import type { Write } from '../../api/writes';
 import { describeFailure } from '../../feedback/toasts';
-import { wordProblem } from '../../i18n';
+import { translateProblem } from '../../i18n';
 
 // Long enough for a screen to slide away after saving.
 const SECOND_TAP_MS = 800;
@@ -60,7 +60,7 @@ export function useWriteForm<E extends Endpoint>(
       const checked = checkInput(write.endpoint.input, prepare(values));
       const problems = 'problems' in checked ? Object.entries(checked.problems) : [];
       const messages = Object.fromEntries(
-        problems.map(([name, problem]) => [name, wordProblem(problem)]),
+        problems.map(([name, problem]) => [name, translateProblem(problem)]),
       );
       reportUnshown(messages);
       if (problems.length === 0) return { values, errors: {} };

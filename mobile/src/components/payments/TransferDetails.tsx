@@ -1,5 +1,5 @@
 import type { TransferTarget } from '@benchpot/domain/contract/payments';
-import { decimalSeparator } from '@benchpot/domain/i18n/formats';
+import { getDecimalSeparator } from '@benchpot/domain/i18n/formats';
 import { toDecimalText } from '@benchpot/domain/rules/amounts';
 import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ interface Props {
 export function TransferDetails({ target, amountCents, currency }: Props) {
   const { t } = useTranslation();
   const { accountHolder, iban, reference } = target;
-  const separator = decimalSeparator(useLanguage());
+  const separator = getDecimalSeparator(useLanguage());
   const formatMoney = useMoney(currency);
   return (
     <RowGroup>

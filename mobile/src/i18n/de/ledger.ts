@@ -72,7 +72,7 @@ export const ledger = {
     charges: 'Wofür es ist',
     paidInFull: '{{date}} · wird ganz bezahlt',
     staysOpen: '{{date}} · {{amount}} bleiben offen',
-    oldestFirst: 'Ohne Auswahl werden die ältesten Posten zuerst bezahlt.',
+    selectChargesOldestFirst: 'Ohne Auswahl werden die ältesten Posten zuerst bezahlt.',
     nothingOpen: '{{name}} hat keine offenen Posten, also wird alles Guthaben oder eine Spende.',
     submit: '{{amount}} von {{name}} buchen',
     done: '{{amount}} von {{name}} sind in der Kasse',

@@ -72,7 +72,7 @@ export const ledger = {
     charges: 'What it pays',
     paidInFull: '{{date}} · will be paid in full',
     staysOpen: '{{date}} · {{amount}} stays open',
-    oldestFirst: 'With nothing ticked, the oldest charges are paid first.',
+    selectChargesOldestFirst: 'With nothing ticked, the oldest charges are paid first.',
     nothingOpen: '{{name}} has no open charges, so all of it is credit or a donation.',
     submit: 'Record {{amount}} from {{name}}',
     done: '{{amount}} from {{name}} is in the pot',

@@ -75,7 +75,7 @@ export const ledger = {
     charges: 'Waarvoor het is',
     paidInFull: '{{date}} · wordt helemaal betaald',
     staysOpen: '{{date}} · {{amount}} blijft open',
-    oldestFirst: 'Vink je niets aan, dan gaan de oudste posten voor.',
+    selectChargesOldestFirst: 'Vink je niets aan, dan gaan de oudste posten voor.',
     nothingOpen: '{{name}} heeft geen open posten, dus alles wordt tegoed of een gift.',
     submit: 'Boek {{amount}} van {{name}}',
     done: '{{amount}} van {{name}} zit in de pot',

@@ -1,5 +1,5 @@
 import type { ExportFile } from '@benchpot/domain/contract/exports';
-import { decimalSeparator } from '@benchpot/domain/i18n/formats';
+import { getDecimalSeparator } from '@benchpot/domain/i18n/formats';
 import { addMonths, seasonOf, type DayRange } from '@benchpot/domain/rules/days';
 import type { DecimalMark } from '@benchpot/domain/rules/imports';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -63,7 +63,7 @@ export default function ExportsScreen() {
   );
   const seasonLabels = [...seasons.map(formatSeason), t('imports.exports.allSeasons')];
   const [seasonIndex, setSeasonIndex] = useState(0);
-  const [decimalMark, setDecimalMark] = useState<DecimalMark>(decimalSeparator(language));
+  const [decimalMark, setDecimalMark] = useState<DecimalMark>(getDecimalSeparator(language));
   const season = seasons[seasonIndex];
   const seasonLabel = seasonLabels[seasonIndex] ?? '';
   const hasUnprintableName = [team, ...team.members].some(({ name }) =>

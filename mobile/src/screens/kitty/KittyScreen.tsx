@@ -49,7 +49,7 @@ function renderSections(kitty: Kitty | undefined, isAdmin: boolean) {
 function KittyLayout({ kitty }: { kitty: Kitty | undefined }) {
   const isWide = useIsWide();
   const { summary, figures, balances } = renderSections(kitty, useTeam().isAdmin);
-  const activityLink = kitty?.setup === null && <ActivityLink />;
+  const activityLink = !kitty?.setup && <ActivityLink />;
   // Both layouts share one tree, so the list keeps its search and order when a tablet rotates.
   return (
     <Inline align="flex-start" gap={24}>

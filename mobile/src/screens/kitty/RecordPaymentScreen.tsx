@@ -115,7 +115,9 @@ function RecordPaymentForm({ read, payable }: { read: Read<unknown>; payable: Pa
           }
         }
       >
-        {charges.length > 0 && !hasSelection && <Hint>{t('ledger.record.oldestFirst')}</Hint>}
+        {charges.length > 0 && !hasSelection && (
+          <Hint>{t('ledger.record.selectChargesOldestFirst')}</Hint>
+        )}
       </Section>
     </>
   );

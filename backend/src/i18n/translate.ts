@@ -16,19 +16,19 @@ type KeysOf<Texts> = {
     : `${Key}.${KeysOf<Texts[Key]>}`;
 }[keyof Texts & string];
 
-export type Wording = (key: KeysOf<typeof en>, params?: MessageParams) => string;
+export type Translate = (key: KeysOf<typeof en>, params?: MessageParams) => string;
 
 const translator = createTranslator({ en: { translation: en } });
 addTranslation(translator, 'nl', nl);
 addTranslation(translator, 'de', de);
 
 /** The server's texts in one language: errors, notices, mails and documents. */
-export const wordingIn =
-  (language: Language): Wording =>
+export const getTranslator =
+  (language: Language): Translate =>
   (key, params) =>
     translator.t(key, { ...params, lng: language });
 
 export function createProblemTranslator(language: Language) {
-  const translate = wordingIn(language);
+  const translate = getTranslator(language);
   return ({ code, params }: Problem) => translate(`errors.${code}`, params);
 }
