@@ -24,14 +24,26 @@ const iconFiles: IconFile[] = [
     isTransparent: true,
   },
   { path: `${IOS_ASSETS}/AppIcon.appiconset/icon.png`, size: 1024, logoScale: 0.68 },
-  { path: `${IOS_ASSETS}/LaunchLogo.imageset/logo@2x.png`, size: 240, logoScale: 1, isTransparent: true },
-  { path: `${IOS_ASSETS}/LaunchLogo.imageset/logo@3x.png`, size: 360, logoScale: 1, isTransparent: true },
+  {
+    path: `${IOS_ASSETS}/LaunchLogo.imageset/logo@2x.png`,
+    size: 240,
+    logoScale: 1,
+    isTransparent: true,
+  },
+  {
+    path: `${IOS_ASSETS}/LaunchLogo.imageset/logo@3x.png`,
+    size: 360,
+    logoScale: 1,
+    isTransparent: true,
+  },
   { path: 'mobile/web/public/icon-192.png', size: 192, logoScale: 0.68 },
   { path: 'mobile/web/public/icon-512.png', size: 512, logoScale: 0.58 },
 ];
 
 for (const { path, size, logoScale, isTransparent } of iconFiles) {
-  const logo = await sharp(LOGO_PATH).resize(Math.round(size * logoScale)).toBuffer();
+  const logo = await sharp(LOGO_PATH)
+    .resize(Math.round(size * logoScale))
+    .toBuffer();
   const background = isTransparent ? 'transparent' : BACKGROUND_COLOUR;
   const icon = sharp({ create: { width: size, height: size, channels: 4, background } });
   icon.composite([{ input: logo }]);

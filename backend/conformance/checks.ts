@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import type { PaymentLink, PaymentLinkProvider, WebhookRequest } from '../src/ports/paymentLinkProvider';
+import type {
+  PaymentLink,
+  PaymentLinkProvider,
+  WebhookRequest,
+} from '../src/ports/paymentLinkProvider';
 import { paymentLinkSchema } from '../src/services/payments/links';
 import { enforceProviderTimeout, LINK_LIFETIME_HOURS } from '../src/services/payments/provider';
 import type { WebhookReceiver } from './webhookReceiver';
@@ -28,7 +32,11 @@ function createTestClient(options: ConformanceOptions) {
 
   const createLink = (idempotencyKey: string = randomUUID()) =>
     enforceProviderTimeout(
-      provider.createLink(chargeIds, AMOUNT_CENTS, currency, { account, returnUrl, idempotencyKey }),
+      provider.createLink(chargeIds, AMOUNT_CENTS, currency, {
+        account,
+        returnUrl,
+        idempotencyKey,
+      }),
     );
   const verifyWebhook = async (request: WebhookRequest) =>
     enforceProviderTimeout(provider.verifyWebhook(request));
@@ -48,8 +56,10 @@ function createTestClient(options: ConformanceOptions) {
   return {
     createLink,
     verifyWebhook,
-    getStatus: (link: PaymentLink) => enforceProviderTimeout(provider.getStatus(link.providerRef, account)),
-    cancelLink: (link: PaymentLink) => enforceProviderTimeout(provider.cancelLink(link.providerRef, account)),
+    getStatus: (link: PaymentLink) =>
+      enforceProviderTimeout(provider.getStatus(link.providerRef, account)),
+    cancelLink: (link: PaymentLink) =>
+      enforceProviderTimeout(provider.cancelLink(link.providerRef, account)),
     /** Memoised, so that an operator pays only one link per run. */
     getPaidLink: () => (paidLink ??= createPaidLink()),
   };
@@ -71,7 +81,10 @@ const CHECKS: Record<string, (client: TestClient) => Promise<void>> = {
   'createLink returns a link that expires within 24 hours': async client => {
     const { expiresAt } = await client.createLink();
     const lifetimeMs = expiresAt.getTime() - Date.now();
-    assert.ok(lifetimeMs > 0 && lifetimeMs <= MAX_LIFETIME_MS, `expiresAt is ${expiresAt.toISOString()}.`);
+    assert.ok(
+      lifetimeMs > 0 && lifetimeMs <= MAX_LIFETIME_MS,
+      `expiresAt is ${expiresAt.toISOString()}.`,
+    );
   },
   'createLink returns the same link for the same idempotencyKey': async client => {
     const idempotencyKey = randomUUID();
@@ -107,7 +120,10 @@ const CHECKS: Record<string, (client: TestClient) => Promise<void>> = {
   },
   'verifyWebhook returns no outcome for a modified body': async client => {
     const { request } = await client.getPaidLink();
-    await assertNoOutcome(client, { ...request, body: Buffer.concat([request.body, Buffer.from(' ')]) });
+    await assertNoOutcome(client, {
+      ...request,
+      body: Buffer.concat([request.body, Buffer.from(' ')]),
+    });
   },
   'verifyWebhook returns no outcome without the signature headers': async client => {
     const { request } = await client.getPaidLink();

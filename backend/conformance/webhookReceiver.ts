@@ -22,7 +22,9 @@ export async function startWebhookReceiver(port: number) {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     /** Buffers webhooks from this call on. Iteration rejects after `timeoutMs`. */
     subscribe: (timeoutMs: number) =>
-      on(emitter, 'webhook', { signal: AbortSignal.timeout(timeoutMs) }) as AsyncIterable<[WebhookRequest]>,
+      on(emitter, 'webhook', { signal: AbortSignal.timeout(timeoutMs) }) as AsyncIterable<
+        [WebhookRequest]
+      >,
     stop: () => server.close().closeAllConnections(),
   };
 }

@@ -32,7 +32,14 @@ export function createApp(runtime: Runtime, live: LiveUpdates) {
   app.use(healthRoutes(runtime), createWebhookRouter(runtime));
   app.use('/api', express.json({ limit: '5mb' }));
   app.use(mountEndpoints(runtime, handlers), liveRoutes(runtime, live));
-  app.use(createAvatarRouter(runtime), createPhotoRouter(runtime), createFeedRouter(runtime), createExportRouter(runtime), createUnsubscribeRouter(runtime), createOpenApiRouter(runtime.settings.PUBLIC_URL));
+  app.use(
+    createAvatarRouter(runtime),
+    createPhotoRouter(runtime),
+    createFeedRouter(runtime),
+    createExportRouter(runtime),
+    createUnsubscribeRouter(runtime),
+    createOpenApiRouter(runtime.settings.PUBLIC_URL),
+  );
   app.use('/api', () => {
     throw notFound();
   });

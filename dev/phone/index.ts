@@ -14,7 +14,9 @@ function getDevServerUrl() {
     TurboModuleRegistry.getEnforcing<SourceCodeModule>('SourceCode').getConstants();
   const host = /^https?:\/\/([^:/]+)/.exec(scriptURL)?.[1];
   if (!host) {
-    throw new Error(`This ${Platform.OS} debug build needs Metro, but was loaded from ${scriptURL}.`);
+    throw new Error(
+      `This ${Platform.OS} debug build needs Metro, but was loaded from ${scriptURL}.`,
+    );
   }
   return `http://${host}:${DEV_SERVER_PORT}`;
 }

@@ -8,7 +8,11 @@ const MAIL_TIMEOUT_MS = 15_000;
 type LinkPath = 'magic-link' | 'reset-password' | 'confirm-email';
 
 /** Runs the queue until `email` has a mail with a `path` link, and removes it from the mailbox. */
-export async function takeLinkMail({ runtime, mailbox }: Pick<Stack, 'runtime' | 'mailbox'>, email: string, path: LinkPath) {
+export async function takeLinkMail(
+  { runtime, mailbox }: Pick<Stack, 'runtime' | 'mailbox'>,
+  email: string,
+  path: LinkPath,
+) {
   const linkPattern = new RegExp(`http\\S+/${path}/(\\S+)`);
   // A worker that runs beside `drainQueue` may hold the job, so one pass is not always enough.
   const deadline = Date.now() + MAIL_TIMEOUT_MS;

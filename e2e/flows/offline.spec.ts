@@ -24,7 +24,10 @@ async function openCachedFines(server, openApp) {
   return { ada, page };
 }
 
-test('acceptance check 12: a fine given offline is refused, and does not arrive later', async ({ server, openApp }) => {
+test('acceptance check 12: a fine given offline is refused, and does not arrive later', async ({
+  server,
+  openApp,
+}) => {
   const { ada, page } = await openFilledFineForm(server, openApp);
   await page.context().setOffline(true);
   await clickButton(page, SUBMIT_LABEL);
@@ -49,7 +52,10 @@ test('a form that was refused offline keeps its values', async ({ server, openAp
   expect(await listFines(ada)).toMatchObject([{ reason: 'Late', amountCents: 250 }]);
 });
 
-test('after a lost response the app says so, and a retry gives one fine', async ({ server, openApp }) => {
+test('after a lost response the app says so, and a retry gives one fine', async ({
+  server,
+  openApp,
+}) => {
   const { ada, page } = await openFilledFineForm(server, openApp);
   const dropResponse = route => route.fetch().then(() => route.abort());
   await page.route('**/api/teams/*/fines', dropResponse, { times: 1 });
@@ -61,7 +67,10 @@ test('after a lost response the app says so, and a retry gives one fine', async 
   expect(await listFines(ada)).toHaveLength(1);
 });
 
-test('an unreachable server shows cached data and signs nobody out', async ({ server, openApp }) => {
+test('an unreachable server shows cached data and signs nobody out', async ({
+  server,
+  openApp,
+}) => {
   const { page } = await openCachedFines(server, openApp);
   await page.route('**/api/**', route => route.fulfill({ status: 502, body: 'Bad Gateway' }));
   await page.reload();

@@ -20,7 +20,10 @@ async function pressKeyOn(page: Page, control: Locator, key = 'Enter') {
   await page.keyboard.press(key);
 }
 
-test('signing in, giving a fine and paying it work by keyboard alone', async ({ server, openApp }) => {
+test('signing in, giving a fine and paying it work by keyboard alone', async ({
+  server,
+  openApp,
+}) => {
   const [ada] = await server.createTeam(['Ada', 'Ben']);
   await addRule(ada, 'Late', 250);
   const page = await openApp(null);

@@ -8,7 +8,8 @@ import { roundsContract } from '@benchpot/domain/contract/rounds';
 
 /** A value from the demo team for each parameter in the app's paths. */
 export async function getPathParams({ admin, getPlayer, getDate }: Demo) {
-  const getFirstId = async (endpoint, input = {}) => (await admin.call(endpoint, input)).items[0].id;
+  const getFirstId = async (endpoint, input = {}) =>
+    (await admin.call(endpoint, input)).items[0].id;
   return {
     teamId: admin.teamId,
     memberId: getPlayer('Sam').memberId,
@@ -22,4 +23,3 @@ export async function getPathParams({ admin, getPlayer, getDate }: Demo) {
     eventId: await getFirstId(eventsContract.list, { from: getDate(-10), to: getDate(0) }),
   };
 }
-

@@ -9,7 +9,9 @@ export async function loadAdapters(
   if (!modulePath) return {};
   const exports = (await import(pathToFileURL(modulePath).href)) as { default?: CreateAdapters };
   if (typeof exports.default !== 'function') {
-    throw new TypeError(`The default export of ADAPTERS_MODULE (${modulePath}) must be a function.`);
+    throw new TypeError(
+      `The default export of ADAPTERS_MODULE (${modulePath}) must be a function.`,
+    );
   }
   const { paymentProvider, purchaseVerifier, pushSender } = await exports.default(context);
   return { paymentProvider, purchaseVerifier, pushSender };

@@ -36,17 +36,22 @@ const environment = z
       .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
-  .refine(({ PUBLIC_URL, TRUSTED_PROXIES }) => PUBLIC_URL.startsWith('http:') || TRUSTED_PROXIES > 0, {
-    path: ['TRUSTED_PROXIES'],
-    error: 'must count the proxies that terminate TLS, or all clients share one rate limit',
-    when: ({ issues }) => issues.length === 0,
-  });
+  .refine(
+    ({ PUBLIC_URL, TRUSTED_PROXIES }) => PUBLIC_URL.startsWith('http:') || TRUSTED_PROXIES > 0,
+    {
+      path: ['TRUSTED_PROXIES'],
+      error: 'must count the proxies that terminate TLS, or all clients share one rate limit',
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
 
 export type Settings = z.infer<typeof environment>;
 
 /** Throws an error that lists every missing or invalid variable. An empty variable counts as unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
-  const definedVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const definedVariables = Object.fromEntries(
+    Object.entries(variables).filter(([, value]) => value),
+  );
   const { data, error } = environment.safeParse(definedVariables, {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
   });

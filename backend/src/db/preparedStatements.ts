@@ -25,7 +25,8 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     try {
       return await client.query({ name: getStatementName(text, values), text, values });
     } catch (error) {
-      if (error instanceof pg.DatabaseError && error.code === FEATURE_NOT_SUPPORTED) namesByText.clear();
+      if (error instanceof pg.DatabaseError && error.code === FEATURE_NOT_SUPPORTED)
+        namesByText.clear();
       throw error;
     }
   }
@@ -35,7 +36,10 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]) => runQuery(client, text, values);
       // Kysely's type also has an overload for cursors, which are not configured.
-      return { query: query as unknown as PostgresPoolClient['query'], release: client.release.bind(client) };
+      return {
+        query: query as unknown as PostgresPoolClient['query'],
+        release: client.release.bind(client),
+      };
     },
     end: () => pool.end(),
   };

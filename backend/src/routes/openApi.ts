@@ -17,10 +17,20 @@ function describeRequest(endpoint: Endpoint) {
   const pathNames = endpoint.path.match(PATH_PARAMETER)?.map(match => match.slice(1)) ?? [];
   const fields = Object.entries(properties).filter(([name]) => !pathNames.includes(name));
   const requiredNames = required.filter(name => !pathNames.includes(name));
-  const pathParameters = pathNames.map(name => ({ in: 'path', name, required: true, schema: { type: 'string' } }));
+  const pathParameters = pathNames.map(name => ({
+    in: 'path',
+    name,
+    required: true,
+    schema: { type: 'string' },
+  }));
 
   if (endpoint.method === 'GET') {
-    const queryParameters = fields.map(([name, schema]) => ({ in: 'query', name, required: requiredNames.includes(name), schema }));
+    const queryParameters = fields.map(([name, schema]) => ({
+      in: 'query',
+      name,
+      required: requiredNames.includes(name),
+      schema,
+    }));
     return { parameters: [...pathParameters, ...queryParameters] };
   }
   const schema = {
@@ -59,7 +69,10 @@ function buildOpenApiDocument(serverUrl: string) {
   const paths: Record<string, Record<string, object>> = {};
   for (const { name, endpoint } of endpoints) {
     const path = endpoint.path.replace(PATH_PARAMETER, '{$1}');
-    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: describeOperation(name, endpoint) };
+    paths[path] = {
+      ...paths[path],
+      [endpoint.method.toLowerCase()]: describeOperation(name, endpoint),
+    };
   }
   return {
     openapi: '3.1.0',

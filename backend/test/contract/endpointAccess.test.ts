@@ -8,7 +8,14 @@ import { createSampleTeam, createTeamHasher, sendAs } from './support';
 const ID_FIELD = /Ids?":/;
 
 // Samples act on the team or on the admin's own data. A plain member may repeat only these writes.
-const WRITES_OPEN_TO_MEMBERS = ['fines.give', 'members.leave', 'notices.markRead', 'notices.updatePreferences', 'events.createFeed', 'events.revokeFeed'];
+const WRITES_OPEN_TO_MEMBERS = [
+  'fines.give',
+  'members.leave',
+  'notices.markRead',
+  'notices.updatePreferences',
+  'events.createFeed',
+  'events.revokeFeed',
+];
 
 const server = useServer();
 let fixture, otherAdmin, hashTeam;
@@ -45,7 +52,9 @@ describe.each(endpoints)('$name', ({ name, endpoint }) => {
   if (endpoint.path.includes(':token')) {
     test('refuses an unknown token', async () => {
       const input = { ...request.input, token: 'unknown' };
-      expect([400, 404, 410]).toContain((await sendAs(otherAdmin, undefined, endpoint, { input })).status);
+      expect([400, 404, 410]).toContain(
+        (await sendAs(otherAdmin, undefined, endpoint, { input })).status,
+      );
     });
   }
 

@@ -55,13 +55,23 @@ test.each(endpointsWithInput)('$name refuses huge strings and NUL', async ({ end
   expect(await listUnacceptableResponses(endpoint, INVALID_VALUES, isClientError)).toEqual([]);
 });
 
-test.each(endpointsWithInput)('$name survives wrong types and extreme values', async ({ endpoint }) => {
-  expect(await listUnacceptableResponses(endpoint, EDGE_VALUES, status => status < 500)).toEqual([]);
-});
+test.each(endpointsWithInput)(
+  '$name survives wrong types and extreme values',
+  async ({ endpoint }) => {
+    expect(await listUnacceptableResponses(endpoint, EDGE_VALUES, status => status < 500)).toEqual(
+      [],
+    );
+  },
+);
 
 test.each([
   ['truncated JSON', '{"memberIds": [', 400, 'unreadableRequest'],
-  ['JSON nested 500,000 deep', `{"reason":${'['.repeat(500_000)}${']'.repeat(500_000)}}`, 400, 'invalidInput'],
+  [
+    'JSON nested 500,000 deep',
+    `{"reason":${'['.repeat(500_000)}${']'.repeat(500_000)}}`,
+    400,
+    'invalidInput',
+  ],
   ['a 6 MB body', JSON.stringify({ reason: 'x'.repeat(6e6) }), 413, 'requestTooLarge'],
 ])('%s is refused with a message', async (_description, body, expectedStatus, expectedCode) => {
   const response = await fetch(`${server.url}/api/teams/${fixture.admin.teamId}/fines`, {
@@ -70,5 +80,8 @@ test.each([
     body,
   });
   expect(response.status).toBe(expectedStatus);
-  expect((await response.json()).error).toMatchObject({ code: expectedCode, message: expect.any(String) });
+  expect((await response.json()).error).toMatchObject({
+    code: expectedCode,
+    message: expect.any(String),
+  });
 });

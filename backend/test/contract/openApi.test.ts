@@ -7,7 +7,9 @@ const fetchDocument = async () => (await fetch(`${server.url}/api/openapi.json`)
 
 test('the document has an operation for every endpoint', async () => {
   const operations = Object.values((await fetchDocument()).paths).flatMap(Object.values);
-  expect(operations.map(operation => operation.operationId).sort()).toEqual(endpoints.map(({ name }) => name).sort());
+  expect(operations.map(operation => operation.operationId).sort()).toEqual(
+    endpoints.map(({ name }) => name).sort(),
+  );
 });
 
 test('path parameters are separate from the body', async () => {

@@ -19,7 +19,9 @@ beforeAll(async () => {
 async function countAffectedRows(user, statement, values) {
   const client = await server.runtime.pool.connect();
   try {
-    await client.query(`begin; set local role ${REQUEST_ROLE}; set local benchpot.user_id = '${user.userId}'`);
+    await client.query(
+      `begin; set local role ${REQUEST_ROLE}; set local benchpot.user_id = '${user.userId}'`,
+    );
     return (await client.query(statement, values)).rowCount;
   } catch (error) {
     if (error.code === INSUFFICIENT_PRIVILEGE) return 0;
@@ -111,7 +113,9 @@ test("another team's admin inserts no copy of a foreign row", async () => {
 });
 
 test('every foreign key between team tables includes team_id', async () => {
-  const teamTables = tables.filter(table => table.teamColumn === 'team_id').map(table => table.name);
+  const teamTables = tables
+    .filter(table => table.teamColumn === 'team_id')
+    .map(table => table.name);
   const { rows } = await server.runtime.pool.query(
     `select conname from pg_constraint
      where conrelid = any($1::regclass[]) and confrelid = any($1::regclass[])

@@ -8,14 +8,28 @@ import { onTestFinished, vi } from 'vitest';
 import type { PaymentLink, PaymentLinkProvider } from '../../src/ports/paymentLinkProvider';
 
 /** The totals of `createFinedTeam` before and after its fines are paid once. */
-export const UNPAID_TOTALS = { collectedCents: 0, outstandingCents: 500, potCents: 0, creditCents: 0 };
-export const PAID_TOTALS = { collectedCents: 500, outstandingCents: 0, potCents: 500, creditCents: 0 };
+export const UNPAID_TOTALS = {
+  collectedCents: 0,
+  outstandingCents: 500,
+  potCents: 0,
+  creditCents: 0,
+};
+export const PAID_TOTALS = {
+  collectedCents: 500,
+  outstandingCents: 0,
+  potCents: 500,
+  creditCents: 0,
+};
 
 /** Gives one fine per amount, and returns the charge ids in that order. */
 export async function giveFines(admin: Player, memberId: string, amounts: number[]) {
   const chargeIds: string[] = [];
   for (const amountCents of amounts) {
-    const fine = await admin.call(finesContract.give, { memberIds: [memberId], reason: 'Late', amountCents });
+    const fine = await admin.call(finesContract.give, {
+      memberIds: [memberId],
+      reason: 'Late',
+      amountCents,
+    });
     chargeIds.push(...fine.chargeIds);
   }
   return chargeIds;
@@ -34,7 +48,10 @@ export async function createTeamWithLink(server: ScratchServer) {
 }
 
 export async function getTotals(admin: Player) {
-  const { collectedCents, outstandingCents, potCents, creditCents } = await admin.call(kittyContract.get, {});
+  const { collectedCents, outstandingCents, potCents, creditCents } = await admin.call(
+    kittyContract.get,
+    {},
+  );
   return { collectedCents, outstandingCents, potCents, creditCents };
 }
 
@@ -49,7 +66,9 @@ export const getPayment = (player: Player, { id }: { id: string }) =>
 
 /** Includes reservations, which the API hides. */
 export async function countPaymentRows(server: ScratchServer, { teamId }: Player) {
-  const { rowCount } = await server.runtime.pool.query('select from payments where team_id = $1', [teamId]);
+  const { rowCount } = await server.runtime.pool.query('select from payments where team_id = $1', [
+    teamId,
+  ]);
   return rowCount;
 }
 
@@ -62,14 +81,20 @@ export async function listPaymentNoticeKinds(server: ScratchServer, { userId }: 
 }
 
 /** The spy is removed when the current test ends. */
-export function spyOnProvider<Method extends keyof PaymentLinkProvider>(server: ScratchServer, method: Method) {
+export function spyOnProvider<Method extends keyof PaymentLinkProvider>(
+  server: ScratchServer,
+  method: Method,
+) {
   const spy = vi.spyOn(server.payments.adapter, method);
   onTestFinished(() => spy.mockRestore());
   return spy;
 }
 
 /** Runs `action` after the provider has created the next link and before the server stores it. */
-export function interceptNextLink(server: ScratchServer, action: (link: PaymentLink) => Promise<unknown>) {
+export function interceptNextLink(
+  server: ScratchServer,
+  action: (link: PaymentLink) => Promise<unknown>,
+) {
   const { createLink } = server.payments.adapter;
   spyOnProvider(server, 'createLink').mockImplementationOnce(async (...args) => {
     const link = await createLink(...args);

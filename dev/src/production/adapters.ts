@@ -19,7 +19,10 @@ export default function createAdapters(): Adapters {
     pushSender: { send: (deviceToken, message) => postJson('/pushes', { deviceToken, message }) },
     purchaseVerifier: {
       async verify(purchaseToken) {
-        const purchase = await postJson<{ purchaseId: string; premiumUntil: string } | null>('/purchases', { purchaseToken });
+        const purchase = await postJson<{ purchaseId: string; premiumUntil: string } | null>(
+          '/purchases',
+          { purchaseToken },
+        );
         return purchase && { ...purchase, premiumUntil: new Date(purchase.premiumUntil) };
       },
     },

@@ -22,24 +22,48 @@ async function requestLink(fixture: Fixture, path: 'magic-link' | 'reset-passwor
 }
 
 export const accountSamples = [
-  ...defineEmptyInputs(accountContract.get, accountContract.exportData, accountContract.cancelEmailChange),
-  defineInput(authContract.signUp, () => ({ email: createEmail(), password: PASSWORD, displayName: 'Robin' })),
-  defineInput(authContract.signIn, async fixture => ({ email: (await fixture.createAccount()).email, password: PASSWORD })),
+  ...defineEmptyInputs(
+    accountContract.get,
+    accountContract.exportData,
+    accountContract.cancelEmailChange,
+  ),
+  defineInput(authContract.signUp, () => ({
+    email: createEmail(),
+    password: PASSWORD,
+    displayName: 'Robin',
+  })),
+  defineInput(authContract.signIn, async fixture => ({
+    email: (await fixture.createAccount()).email,
+    password: PASSWORD,
+  })),
   defineInput(authContract.requestMagicLink, () => ({ email: createEmail() })),
   defineInput(authContract.requestPasswordReset, () => ({ email: createEmail() })),
   defineInput(authContract.getLink, fixture => requestLink(fixture, 'magic-link')),
   defineInput(authContract.signInWithLink, fixture => requestLink(fixture, 'magic-link')),
   defineInput(authContract.signInWithCode, fixture => requestLink(fixture, 'magic-link')),
-  defineInput(authContract.resetPasswordWithLink, fixture => requestLink(fixture, 'reset-password')),
-  defineInput(authContract.resetPasswordWithCode, fixture => requestLink(fixture, 'reset-password')),
+  defineInput(authContract.resetPasswordWithLink, fixture =>
+    requestLink(fixture, 'reset-password'),
+  ),
+  defineInput(authContract.resetPasswordWithCode, fixture =>
+    requestLink(fixture, 'reset-password'),
+  ),
   defineForNewAccount(authContract.signOut, {}),
   defineForNewAccount(authContract.signOutEverywhere, {}),
 
   defineInput(accountContract.update, ({ admin }) => ({ displayName: admin.name })),
-  defineRequest(accountContract.setPicture, async () => ({ input: {}, file: await createPhotoFile() })),
+  defineRequest(accountContract.setPicture, async () => ({
+    input: {},
+    file: await createPhotoFile(),
+  })),
   defineForNewAccount(accountContract.removePicture, {}),
-  defineForNewAccount(accountContract.changePassword, { currentPassword: PASSWORD, newPassword: 'another password' }),
-  defineForNewAccount(accountContract.changeEmail, { email: createEmail(), currentPassword: PASSWORD }),
+  defineForNewAccount(accountContract.changePassword, {
+    currentPassword: PASSWORD,
+    newPassword: 'another password',
+  }),
+  defineForNewAccount(accountContract.changeEmail, {
+    email: createEmail(),
+    currentPassword: PASSWORD,
+  }),
   defineForNewAccount(accountContract.resendConfirmation, {}),
   defineForNewAccount(accountContract.delete, { currentPassword: PASSWORD }),
   defineRequest(accountContract.confirmEmail, async fixture => {

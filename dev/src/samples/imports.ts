@@ -22,7 +22,8 @@ function createCalendarFile({ getDate }: Fixture) {
 export function createStatementFile({ getDate, member }: Fixture, lineCount: number) {
   const lines = Array.from(
     { length: lineCount },
-    (_, index) => `${getDate(-(index % 300))},${member.name},${1 + (index % 40)}.37,${randomUUID()}`,
+    (_, index) =>
+      `${getDate(-(index % 300))},${member.name},${1 + (index % 40)}.37,${randomUUID()}`,
   );
   return { name: 'bank.csv', bytes: ['Date,Name,Amount,Description', ...lines].join('\n') };
 }
@@ -42,11 +43,17 @@ export async function prepareStatementImport(fixture: Fixture, lineCount: number
 }
 
 export const importSamples = [
-  defineRequest(fixturesContract.preview, fixture => ({ input: {}, file: createCalendarFile(fixture) })),
+  defineRequest(fixturesContract.preview, fixture => ({
+    input: {},
+    file: createCalendarFile(fixture),
+  })),
   defineInput(fixturesContract.import, fixture =>
     fixture.admin.call(fixturesContract.preview, {}, { file: createCalendarFile(fixture) }),
   ),
-  defineRequest(importsContract.previewStatement, fixture => ({ input: {}, file: createStatementFile(fixture, 20) })),
+  defineRequest(importsContract.previewStatement, fixture => ({
+    input: {},
+    file: createStatementFile(fixture, 20),
+  })),
   defineInput(importsContract.confirmStatement, fixture => prepareStatementImport(fixture, 20)),
   defineRequest(importsContract.previewRoster, () => ({
     input: {},
@@ -54,7 +61,10 @@ export const importSamples = [
   })),
   // Each request gets a new session, because this endpoint is rate-limited per session.
   defineRequest(importsContract.confirmRoster, async ({ admin }) => {
-    const { token } = await admin.call(authContract.signIn, { email: admin.email, password: PASSWORD });
+    const { token } = await admin.call(authContract.signIn, {
+      email: admin.email,
+      password: PASSWORD,
+    });
     return {
       caller: createClient(admin.url, { token, teamId: admin.teamId }),
       input: { members: [{ name: createUniqueName('Ana'), owesCents: 1250 }] },

@@ -21,7 +21,8 @@ const samples = [
 
 export async function prepareSampleRequest(endpoint: Endpoint, fixture: Fixture) {
   const sample = samples.find(candidate => candidate.endpoint === endpoint);
-  if (!sample) throw new Error(`Add a sample for ${endpoint.method} ${endpoint.path} to dev/src/samples.`);
+  if (!sample)
+    throw new Error(`Add a sample for ${endpoint.method} ${endpoint.path} to dev/src/samples.`);
   const { caller = fixture.admin, ...request } = await sample.prepareRequest(fixture);
   return { caller, ...request };
 }

@@ -23,7 +23,10 @@ export const moneySamples = [
   ),
   defineInput(chargesContract.list, () => ({ kind: 'fine' as const })),
   defineInput(chargesContract.void, async fixture => ({ chargeId: await fixture.createCharge() })),
-  defineInput(chargesContract.correct, async fixture => ({ chargeId: await fixture.createCharge(), amountCents: 100 })),
+  defineInput(chargesContract.correct, async fixture => ({
+    chargeId: await fixture.createCharge(),
+    amountCents: 100,
+  })),
   defineInput(chargesContract.payDirectly, async fixture => {
     const { receiptId } = await createReceipt(fixture);
     const { items } = await fixture.admin.call(chargesContract.list, { sourceId: receiptId });
@@ -32,7 +35,9 @@ export const moneySamples = [
 
   defineInput(ledgerContract.list, ({ member }) => ({ memberId: member.memberId })),
   defineInput(ledgerContract.getPayableCharges, ({ member }) => ({ memberId: member.memberId })),
-  defineInput(ledgerContract.getCharge, async fixture => ({ chargeId: await fixture.createCharge() })),
+  defineInput(ledgerContract.getCharge, async fixture => ({
+    chargeId: await fixture.createCharge(),
+  })),
   defineInput(ledgerContract.getBreakdown, () => ({ figure: 'collected' as const })),
 
   defineInput(cashBookContract.add, () => INCOME),
@@ -40,8 +45,14 @@ export const moneySamples = [
     entryId: (await admin.call(cashBookContract.add, INCOME)).id,
     reason: 'Entered twice',
   })),
-  defineInput(bookkeepingContract.recordPayment, ({ member }) => ({ memberId: member.memberId, amountCents: 500 })),
-  defineInput(bookkeepingContract.reversePayment, async fixture => ({ paymentId: await fixture.createOverpayment(), reason: 'Wrong member' })),
+  defineInput(bookkeepingContract.recordPayment, ({ member }) => ({
+    memberId: member.memberId,
+    amountCents: 500,
+  })),
+  defineInput(bookkeepingContract.reversePayment, async fixture => ({
+    paymentId: await fixture.createOverpayment(),
+    reason: 'Wrong member',
+  })),
   defineInput(bookkeepingContract.payWithCredit, async fixture => {
     await fixture.createOverpayment();
     return { memberId: fixture.admin.memberId, chargeIds: [await fixture.createCharge()] };
@@ -51,8 +62,15 @@ export const moneySamples = [
     return { memberId: fixture.admin.memberId, amountCents: 100 };
   }),
 
-  defineInput(finesContract.give, ({ member }) => ({ memberIds: [member.memberId], reason: 'Late', amountCents: 250 })),
-  defineInput(finesContract.contest, async fixture => ({ chargeId: await fixture.createCharge(), message: 'I was on time' })),
+  defineInput(finesContract.give, ({ member }) => ({
+    memberIds: [member.memberId],
+    reason: 'Late',
+    amountCents: 250,
+  })),
+  defineInput(finesContract.contest, async fixture => ({
+    chargeId: await fixture.createCharge(),
+    message: 'I was on time',
+  })),
   defineInput(finesContract.uphold, async fixture => {
     const chargeId = await fixture.createCharge(fixture.member.memberId);
     await fixture.member.call(finesContract.contest, { chargeId, message: 'I was on time' });
@@ -60,5 +78,8 @@ export const moneySamples = [
   }),
   defineInput(finesContract.addRule, buildRule),
   defineInput(finesContract.addRules, () => ({ rules: [buildRule(), buildRule()] })),
-  defineInput(finesContract.updateRule, async fixture => ({ ruleId: await fixture.createRule(), archived: true })),
+  defineInput(finesContract.updateRule, async fixture => ({
+    ruleId: await fixture.createRule(),
+    archived: true,
+  })),
 ];

@@ -7,7 +7,10 @@ import { defineEmptyInputs, defineInput, defineRequest } from './sample';
 const selectNewCharge = async (fixture: Fixture) => ({ chargeIds: [await fixture.createCharge()] });
 
 async function claimTransfer(fixture: Fixture) {
-  const { id } = await fixture.admin.call(paymentsContract.claimTransfer, await selectNewCharge(fixture));
+  const { id } = await fixture.admin.call(
+    paymentsContract.claimTransfer,
+    await selectNewCharge(fixture),
+  );
   return { paymentId: id };
 }
 
@@ -27,16 +30,26 @@ const selectPaymentOnStatement = async (fixture: Fixture) => ({
 });
 
 export const paymentSamples = [
-  ...defineEmptyInputs(paymentsContract.getOverview, paymentsContract.listPending, paymentsContract.getProviderAccount),
+  ...defineEmptyInputs(
+    paymentsContract.getOverview,
+    paymentsContract.listPending,
+    paymentsContract.getProviderAccount,
+  ),
   defineInput(paymentsContract.list, () => ({ view: 'team' as const })),
   defineInput(paymentsContract.get, claimTransfer),
   defineInput(paymentsContract.createLink, selectNewCharge),
   defineInput(paymentsContract.claimTransfer, selectNewCharge),
   defineInput(paymentsContract.cancel, claimTransfer),
   defineInput(paymentsContract.confirmTransfer, claimTransfer),
-  defineInput(paymentsContract.rejectTransfer, async fixture => ({ ...(await claimTransfer(fixture)), reason: 'Not received' })),
+  defineInput(paymentsContract.rejectTransfer, async fixture => ({
+    ...(await claimTransfer(fixture)),
+    reason: 'Not received',
+  })),
   defineInput(paymentsContract.getReturn, async fixture => {
-    const { url } = await fixture.admin.call(paymentsContract.createLink, await selectNewCharge(fixture));
+    const { url } = await fixture.admin.call(
+      paymentsContract.createLink,
+      await selectNewCharge(fixture),
+    );
     const checkoutPage = await (await fetch(url)).text();
     return { token: /payment-return\/([\w-]+)/.exec(checkoutPage)?.[1] ?? '' };
   }),

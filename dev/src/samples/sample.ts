@@ -17,14 +17,19 @@ export interface Sample {
 
 export const defineRequest = <E extends Endpoint>(
   endpoint: E,
-  prepareRequest: (fixture: Fixture) => SampleRequest<NoInfer<E>> | Promise<SampleRequest<NoInfer<E>>>,
+  prepareRequest: (
+    fixture: Fixture,
+  ) => SampleRequest<NoInfer<E>> | Promise<SampleRequest<NoInfer<E>>>,
 ): Sample => ({ endpoint, prepareRequest });
 
 /** A request from the fixture's admin, without a file. */
 export const defineInput = <E extends Endpoint>(
   endpoint: E,
   prepareInput: (fixture: Fixture) => InputOf<E> | Promise<InputOf<E>>,
-): Sample => ({ endpoint, prepareRequest: async fixture => ({ input: await prepareInput(fixture) }) });
+): Sample => ({
+  endpoint,
+  prepareRequest: async fixture => ({ input: await prepareInput(fixture) }),
+});
 
 export const defineEmptyInputs = (...endpoints: Endpoint[]) =>
   endpoints.map(endpoint => defineInput(endpoint, () => ({})));

@@ -8,7 +8,12 @@ import { createTeam } from '../apiClient';
 import { BANK_DETAILS, createUniqueName, type Fixture } from './fixture';
 import { defineEmptyInputs, defineInput, defineRequest } from './sample';
 
-const NEW_TEAM = { name: 'Veterans', sport: 'Football', currency: 'EUR', timeZone: 'Europe/Amsterdam' };
+const NEW_TEAM = {
+  name: 'Veterans',
+  sport: 'Football',
+  currency: 'EUR',
+  timeZone: 'Europe/Amsterdam',
+};
 
 async function createInvite({ admin }: Fixture) {
   const { id, token } = await admin.call(invitesContract.create, {});
@@ -36,7 +41,10 @@ export const teamSamples = [
     noticesContract.markRead,
     noticesContract.getPreferences,
   ),
-  defineRequest(teamSettingsContract.create, async fixture => ({ caller: await fixture.createAccount(), input: NEW_TEAM })),
+  defineRequest(teamSettingsContract.create, async fixture => ({
+    caller: await fixture.createAccount(),
+    input: NEW_TEAM,
+  })),
   defineInput(teamSettingsContract.update, () => ({ seasonStart: '08-01' })),
   defineInput(teamSettingsContract.setBankDetails, () => BANK_DETAILS),
   defineRequest(teamSettingsContract.delete, async fixture => ({
@@ -51,22 +59,36 @@ export const teamSamples = [
 
   defineInput(membersContract.add, () => ({ name: createUniqueName('Jonas') })),
   defineInput(membersContract.addMany, () => ({ names: ['Ana', 'Bo'].map(createUniqueName) })),
-  defineInput(membersContract.rename, async fixture => ({ memberId: await fixture.createMember(), name: 'Jonas' })),
-  defineInput(membersContract.setRole, async fixture => ({ memberId: (await fixture.createPlayer()).memberId, role: 'admin' as const })),
-  defineInput(membersContract.remove, async fixture => ({ memberId: await fixture.createMember() })),
+  defineInput(membersContract.rename, async fixture => ({
+    memberId: await fixture.createMember(),
+    name: 'Jonas',
+  })),
+  defineInput(membersContract.setRole, async fixture => ({
+    memberId: (await fixture.createPlayer()).memberId,
+    role: 'admin' as const,
+  })),
+  defineInput(membersContract.remove, async fixture => ({
+    memberId: await fixture.createMember(),
+  })),
   defineInput(membersContract.restore, async fixture => {
     const memberId = await fixture.createMember();
     await fixture.admin.call(membersContract.remove, { memberId });
     return { memberId };
   }),
-  defineRequest(membersContract.leave, async fixture => ({ caller: await fixture.createPlayer(), input: {} })),
+  defineRequest(membersContract.leave, async fixture => ({
+    caller: await fixture.createPlayer(),
+    input: {},
+  })),
   defineInput(membersContract.previewMerge, prepareMerge),
   defineInput(membersContract.merge, prepareMerge),
 
   defineInput(invitesContract.revoke, createInvite),
   defineInput(invitesContract.previewAsVisitor, createInvite),
   defineInput(invitesContract.previewAsUser, createInvite),
-  defineRequest(invitesContract.join, async fixture => ({ caller: await fixture.createAccount(), input: await createInvite(fixture) })),
+  defineRequest(invitesContract.join, async fixture => ({
+    caller: await fixture.createAccount(),
+    input: await createInvite(fixture),
+  })),
 
   defineInput(noticesContract.updatePreferences, () => ({ duties: false })),
   defineInput(remindersContract.send, async fixture => {

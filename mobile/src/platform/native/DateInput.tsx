@@ -57,7 +57,12 @@ export function DateInput(props: DateInputProps) {
   const valueText = value && mode === 'date' ? dates.day(value, 'withYear') : value;
   return (
     <>
-      <Press aria-label={label} aria-valuetext={valueText} onPress={openPicker} style={styles.input}>
+      <Press
+        aria-label={label}
+        aria-valuetext={valueText}
+        onPress={openPicker}
+        style={styles.input}
+      >
         <Text colour={value ? 'ink' : 'muted'}>{valueText || t('common.choose')}</Text>
       </Press>
       {draftDate && (
