@@ -48,7 +48,10 @@ export default defineConfig(
   },
   {
     files: ['mobile/*.config.js', 'mobile/test/**'],
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      '@react-native/no-deep-imports': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

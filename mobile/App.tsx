@@ -8,7 +8,7 @@ import { Background } from './src/Background';
 import { Toasts } from './src/components/ui/Toasts';
 import { showFailure } from './src/feedback/toasts';
 import { translator } from './src/i18n';
-import { RootNavigator } from './src/navigation/RootNavigator';
+import { preloadStartScreens, RootNavigator } from './src/navigation/RootNavigator';
 import { installPlatform, type Platform } from './src/platform';
 import { listenForPushes } from './src/push/listenForPushes';
 import { useConnection } from './src/stores/connection';
@@ -56,6 +56,7 @@ function App() {
 export function createApp(platform: Platform) {
   installPlatform(platform);
   listenForPushes();
+  preloadStartScreens().catch(showFailure);
   platform.watchConnection(hasNetwork => useConnection.setState({ hasNetwork }));
   return App;
 }

@@ -19,8 +19,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 // A module goes to the first group that needs it. A few large chunks load faster than one per screen.
 const chunkGroups: Rolldown.CodeSplittingGroup[] = [
-  { name: 'app', tags: ['$initial'] },
-  { name: 'kitty', test: /(Kitty|Teams)Screen/ },
+  { name: 'app', test: /web[\\/]main|(Kitty|Teams)Screen/ },
   { name: 'signIn', test: /screens[\\/]auth|JoinScreen/ },
   { name: 'pay', test: /screens[\\/](payments|statement)/ },
   { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen/ },

@@ -122,10 +122,21 @@ describe('refusals', () => {
     await expect(previewInLosAngeles(bytes)).rejects.toMatchObject({ code });
   });
 
-  test('a rule that never matches is stopped by the timeout', async () => {
-    const lines = ['DTSTART:20200101T100000Z', 'RRULE:FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30'];
-    const file = buildCalendarFile(...Array<string[]>(1000).fill(lines));
+  test('rules that take too long together are stopped by the timeout', async () => {
+    const lines = [
+      'DTSTART:19800101T100000Z',
+      'RRULE:FREQ=DAILY;BYHOUR=10,11;BYSETPOS=1;COUNT=5000',
+    ];
+    const file = buildCalendarFile(...Array<string[]>(5000).fill(lines));
     await expect(previewInLosAngeles(file)).rejects.toMatchObject({ code: 'calendarTooComplex' });
+  });
+
+  // The machine's speed decides whether the iteration limit or the timeout is reached first.
+  test('a rule that never matches is refused', async () => {
+    const lines = ['DTSTART:20200101T100000Z', 'RRULE:FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30'];
+    await expect(previewInLosAngeles(buildCalendarFile(lines))).rejects.toMatchObject({
+      code: expect.toBeOneOf(['tooManyFixtures', 'calendarTooComplex']),
+    });
   });
 
   test('a daily rule that lists every second is refused', async () => {

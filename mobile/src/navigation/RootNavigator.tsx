@@ -32,6 +32,10 @@ const signedInScreens = [
 
 const PRELOAD_AFTER_MS = 2500;
 
+/** These screens are in the first chunk. Loading them before the first render avoids a skeleton. */
+export const preloadStartScreens = () =>
+  Promise.all([signedInRoutes.Teams, tabRoutes.Kitty].map(preload));
+
 /** Once the first screen is up, the others are fetched so that each opens at once. */
 function usePreloadedScreens() {
   useEffect(() => {
@@ -42,7 +46,6 @@ function usePreloadedScreens() {
       ...signedOutRoutes,
     });
     // A screen that cannot be fetched now says so when it is opened.
-    void Promise.allSettled([preload(tabRoutes.Kitty)]);
     const timer = setTimeout(() => void Promise.allSettled(routes.map(preload)), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -13,6 +13,7 @@ export const palette = {
   danger: '#C81E1E',
   muted: '#5B6270',
   tint: '#F0F6FF',
+  skeleton: '#E6EAF0',
   line: '#0A0A0A1A',
   scrim: '#0A0A0A80',
 };

@@ -3,33 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { palette } from '../../theme';
+import { palette, sizes } from '../../theme';
 import { useReducedMotion } from '../../theme/layout';
 import { Inline, Stack } from './Stack';
 
-const SHADES = ['#E6EAF0', '#F7F9FC', '#E6EAF0'];
+const HIGHLIGHT_OPACITIES = [0, 0.7, 0];
 
 // The shimmer library takes its gradient as a class component.
-class Gleam extends Component<ViewProps> {
+class HighlightGradient extends Component<ViewProps> {
   override render() {
     return (
       <View style={this.props.style}>
         <Svg width="100%" height="100%">
           <Defs>
-            <LinearGradient id="gleam">
-              {SHADES.map((shade, index) => (
-                <Stop key={index} offset={index / 2} stopColor={shade} />
+            <LinearGradient id="highlight">
+              {HIGHLIGHT_OPACITIES.map((opacity, index) => (
+                <Stop
+                  key={index}
+                  offset={index / 2}
+                  stopColor={palette.paper}
+                  stopOpacity={opacity}
+                />
               ))}
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill="url(#gleam)" />
+          <Rect width="100%" height="100%" fill="url(#highlight)" />
         </Svg>
       </View>
     );
   }
 }
 
-const Shimmer = createShimmerPlaceholder(Gleam);
+const Shimmer = createShimmerPlaceholder(HighlightGradient);
 
 export interface SkeletonShape {
   /** The heights of the cards above the rows. */
@@ -37,33 +42,46 @@ export interface SkeletonShape {
   rows?: number;
 }
 
-/** Shimmer in the shape of what is loading. */
+/** Grey blocks in the shape of what is loading, under one shimmer: one per block is slow to mount. */
 export function Skeleton({ cards = [], rows = 6 }: SkeletonShape) {
   const { t } = useTranslation();
-  const shimmer = { shimmerColors: SHADES, stopAutoRun: useReducedMotion(), isInteraction: false };
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack role="progressbar" aria-label={t('common.loading')} gap={14}>
       {cards.map((height, index) => (
-        <Shimmer key={index} {...shimmer} width={600} height={height} style={styles.card} />
+        <View key={index} style={[styles.block, { height }]} />
       ))}
       <View style={rows > 0 && styles.rows}>
         {Array.from({ length: rows }, (_, index) => (
           <Inline key={index} style={styles.row}>
-            <Shimmer {...shimmer} width={36} height={36} />
+            <View style={[styles.block, styles.icon]} />
             <Stack gap={6} grow>
-              <Shimmer {...shimmer} width={140 - (index % 3) * 20} height={13} />
-              <Shimmer {...shimmer} width={84} height={10} />
+              <View style={[styles.block, styles.title, { width: 140 - (index % 3) * 20 }]} />
+              <View style={[styles.block, styles.detail]} />
             </Stack>
-            <Shimmer {...shimmer} width={48} height={14} />
+            <View style={[styles.block, styles.amount]} />
           </Inline>
         ))}
       </View>
+      {!isMotionReduced && (
+        <Shimmer
+          shimmerColors={['transparent']}
+          width={sizes.narrowColumn}
+          isInteraction={false}
+          style={styles.shimmer}
+        />
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: '100%' },
+  block: { backgroundColor: palette.skeleton },
   rows: { borderWidth: 2, borderColor: palette.line },
   row: { paddingHorizontal: 12, paddingVertical: 9 },
+  icon: { width: 36, height: 36 },
+  title: { height: 13 },
+  detail: { width: 84, height: 10 },
+  amount: { width: 48, height: 14 },
+  shimmer: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
 });
