@@ -49,6 +49,8 @@ const worker = await startWorker(stack.runtime);
 console.log(`
 Benchpot   ${stack.url}
 Mailbox    ${stack.url}/dev/mailbox
+Pushes     ${stack.url}/dev/push
+App store  ${stack.url}/dev/store
 Treasurer  ${getDemoEmail('Daan')}
 Player     ${getDemoEmail('Sam')}
 Password   ${PASSWORD}

@@ -1,11 +1,14 @@
 import { launchOptions } from '@benchpot/dev/chromium';
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 export default defineConfig({
   globalSetup: './support/buildWeb.ts',
   outputDir: '../test-results',
   reporter: 'list',
   forbidOnly: true,
+  // Each worker runs up to two servers, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

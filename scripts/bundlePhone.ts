@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { promisify } from 'node:util';
 import mobilePackage from '../mobile/package.json' with { type: 'json' };
 import { assertNoDevModules } from './assertNoDevModules';
 
@@ -18,16 +19,18 @@ interface AutolinkingConfig {
   dependencies: Partial<Record<string, { platforms: Record<Platform, object | null> }>>;
 }
 
-function runReactNativeCli(...args: string[]) {
+const runProgram = promisify(execFile);
+
+async function runReactNativeCli(...args: string[]) {
   const cliPath = resolve('node_modules/react-native/cli.js');
-  return execFileSync(process.execPath, [cliPath, ...args], { cwd: 'mobile', encoding: 'utf8' });
+  return (await runProgram(process.execPath, [cliPath, ...args], { cwd: 'mobile' })).stdout;
 }
 
 const hasNativeCode = (packageName: string) =>
   readdirSync(`node_modules/${packageName}`).includes('android');
 
-function assertNativeModulesAreLinked() {
-  const { dependencies } = JSON.parse(runReactNativeCli('config')) as AutolinkingConfig;
+async function assertNativeModulesAreLinked() {
+  const { dependencies } = JSON.parse(await runReactNativeCli('config')) as AutolinkingConfig;
   const nativeModules = Object.keys(mobilePackage.dependencies).filter(hasNativeCode);
   for (const platform of PLATFORMS) {
     const unlinked = nativeModules.filter(name => !dependencies[name]?.platforms[platform]);
@@ -38,9 +41,9 @@ function assertNativeModulesAreLinked() {
   console.log(`Autolinking finds all ${nativeModules.length} native modules.`);
 }
 
-function createReleaseBundle(platform: Platform) {
+async function createReleaseBundle(platform: Platform) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle.js`;
-  runReactNativeCli(
+  await runReactNativeCli(
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
@@ -58,18 +61,17 @@ function createReleaseBundle(platform: Platform) {
   return bundlePath;
 }
 
-function compileWithHermes(bundlePath: string) {
+async function compileWithHermes(bundlePath: string) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(`Skipped Hermes: its Linux compiler is published for x64, not ${process.arch}.`);
+    return;
+  }
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`;
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
-  execFileSync(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  await runProgram(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
   console.log(`${bytecodePath}: ${Math.round(statSync(bytecodePath).size / 1000)} kB`);
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-assertNativeModulesAreLinked();
-const bundlePaths = PLATFORMS.map(createReleaseBundle);
-if (process.platform === 'linux' && process.arch !== 'x64') {
-  console.warn(`Skipped Hermes: its Linux compiler is published for x64, not ${process.arch}.`);
-} else {
-  bundlePaths.forEach(compileWithHermes);
-}
+await assertNativeModulesAreLinked();
+await Promise.all(PLATFORMS.map(platform => createReleaseBundle(platform).then(compileWithHermes)));

@@ -13,6 +13,7 @@ import { installPlatform } from '../src/platform';
 import { createNativeDevice } from '../src/platform/native';
 import { DateInput } from '../src/platform/native/DateInput';
 
+jest.useFakeTimers();
 installPlatform(createNativeDevice('https://benchpot.test'));
 
 const renderTranslated = element =>

@@ -15,8 +15,8 @@ interface Props<Values extends FieldValues> {
 
 /** Submits `form` and shows its error. In a sheet, it also guards the form against dismissal. */
 export function SubmitButton<Values extends FieldValues>({ form, label, look }: Props<Values>) {
-  const { isSubmitting, isDirty } = useFormState({ control: form.control });
-  useSheetDiscardGuard(isDirty);
+  const { isSubmitting } = useFormState({ control: form.control });
+  useSheetDiscardGuard(form.hasUnsavedChanges);
   return (
     <>
       <ErrorText message={form.failure} />

@@ -60,7 +60,7 @@ interface TitleInputProps {
 
 function TitleInput({ transaction, value, isDirty, onChange }: TitleInputProps) {
   const { t } = useTranslation();
-  useSheetDiscardGuard(isDirty);
+  useSheetDiscardGuard(() => isDirty);
   const defaultTitles = useDefaultTitles();
   const label = t('imports.line.cashTitle');
   const bankName = transaction.name.slice(0, MAX_LINE_TITLE_LENGTH);

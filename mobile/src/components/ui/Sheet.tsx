@@ -20,15 +20,15 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-const SetDirtyContext = createContext<((isDirty: boolean) => void) | null>(null);
+const UnsavedChecksContext = createContext<Set<() => boolean> | null>(null);
 
-/** While `isDirty`, the enclosing sheet, if any, asks for confirmation before it is dismissed. */
-export function useSheetDiscardGuard(isDirty: boolean) {
-  const setIsDirty = use(SetDirtyContext);
+/** The enclosing sheet, if any, asks for confirmation when it is dismissed with unsaved changes. */
+export function useSheetDiscardGuard(hasUnsavedChanges: () => boolean) {
+  const unsavedChecks = use(UnsavedChecksContext);
   useEffect(() => {
-    setIsDirty?.(isDirty);
-    return () => setIsDirty?.(false);
-  }, [setIsDirty, isDirty]);
+    unsavedChecks?.add(hasUnsavedChanges);
+    return () => void unsavedChecks?.delete(hasUnsavedChanges);
+  }, [unsavedChecks, hasUnsavedChanges]);
 }
 
 /** Rendered inline, so that discarding does not dismiss two native modals in one commit. */
@@ -54,11 +54,15 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [dragOffset, setDragOffset] = useState(0);
-  const [isDirty, setIsDirty] = useState(false);
+  const [unsavedChecks] = useState(() => new Set<() => boolean>());
   const [isPromptVisible, setIsPromptVisible] = useState(false);
   useEffect(() => restoreToast, []);
 
-  const requestClose = () => (isDirty ? setIsPromptVisible(true) : onClose());
+  function requestClose() {
+    if ([...unsavedChecks].some(hasUnsavedChanges => hasUnsavedChanges())) setIsPromptVisible(true);
+    else onClose();
+  }
+
   const { SheetDragHandle } = platform();
   const position = { paddingBottom: insets.bottom, transform: [{ translateY: dragOffset }] };
   const titleRow = (
@@ -89,14 +93,14 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           ) : (
             titleRow
           )}
-          <SetDirtyContext value={setIsDirty}>
+          <UnsavedChecksContext value={unsavedChecks}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
             {!!footer && (
               <View style={[styles.content, isPromptVisible && styles.hidden]}>{footer}</View>
             )}
-          </SetDirtyContext>
+          </UnsavedChecksContext>
           {isPromptVisible && (
             <DiscardPrompt onDiscard={onClose} onCancel={() => setIsPromptVisible(false)} />
           )}
