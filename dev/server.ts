@@ -27,11 +27,13 @@ const databaseUrl = await prepareDatabase().catch((error: Error) => {
 });
 
 const { PORT = 3000, HOST, PUBLIC_URL } = process.env;
+let isReady = false;
 const stack = await startStack({
   databaseUrl,
   port: Number(PORT),
   host: HOST,
   publicUrl: PUBLIC_URL,
+  isReady: () => isReady,
 });
 
 if ((await runSql(databaseUrl, 'select from users limit 1')).length === 0) {
@@ -45,6 +47,7 @@ const vite = await createViteServer({
 });
 stack.app.use(vite.middlewares);
 const worker = await startWorker(stack.runtime);
+isReady = true;
 
 console.log(`
 Benchpot   ${stack.url}

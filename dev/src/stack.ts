@@ -4,7 +4,7 @@ import { migrate } from '@benchpot/backend/db/migrate';
 import { createRuntime } from '@benchpot/backend/runtime';
 import { listenForChanges } from '@benchpot/backend/services/liveUpdates';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createMovableClock } from './standIns/clock';
 import { startMailbox } from './standIns/mailbox';
@@ -19,6 +19,12 @@ export interface StackOptions {
   publicUrl?: string;
   /** Runs as an operator's server does before any adapter is plugged in. */
   withoutAdapters?: boolean;
+  /** The health check answers 503 while this returns false. */
+  isReady?: () => boolean;
+}
+
+function sendUnavailable(_request: IncomingMessage, response: ServerResponse) {
+  response.writeHead(503).end('Benchpot is starting.');
 }
 
 /** The real server with the stand-ins handed in. Development and the tests both run on this. */
@@ -28,8 +34,12 @@ export async function startStack({
   host = '127.0.0.1',
   publicUrl,
   withoutAdapters,
+  isReady = () => true,
 }: StackOptions) {
-  const httpServer = createServer({ keepAliveTimeout: 120_000 }).listen(port, host);
+  const httpServer = createServer({ keepAliveTimeout: 120_000 }, sendUnavailable).listen(
+    port,
+    host,
+  );
   await once(httpServer, 'listening');
   const url = publicUrl ?? `http://localhost:${(httpServer.address() as AddressInfo).port}`;
 
@@ -58,7 +68,10 @@ export async function startStack({
   if (runtime.paymentProvider) await runtime.pool.query(DEFAULT_PROVIDER_ACCOUNT_SQL);
   const live = await listenForChanges(runtime);
   const app = createApp(runtime, live).use(mailbox.pages, payments.pages, store.pages, push.pages);
-  httpServer.on('request', (request, response) => void app(request, response));
+  httpServer.off('request', sendUnavailable).on('request', (request, response) => {
+    if (request.url === '/api/health' && !isReady()) sendUnavailable(request, response);
+    else void app(request, response);
+  });
 
   async function stop() {
     await live.stop();

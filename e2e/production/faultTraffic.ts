@@ -25,6 +25,11 @@ export async function retryUntilAnswered(send) {
   }
 }
 
+async function readCheckoutCents(url) {
+  const [, euros, cents] = /Pay €(\d+)\.(\d\d)/.exec(await (await fetch(url)).text());
+  return Number(euros + cents);
+}
+
 /** Random money actions for one team, with a record of what the servers acknowledged. */
 export function createTeamTraffic(players, serverUrls, random) {
   const [admin] = players;
@@ -86,9 +91,11 @@ export function createTeamTraffic(players, serverUrls, random) {
     // A payer who gets no link gives up, which may leave a reservation or a pending link behind.
     const [link] = await Promise.allSettled([send(player, paymentsContract.createLink, charges)]);
     if (link.status === 'rejected') return;
+    // Another client's payment may already have paid part of the fine.
+    const linkCents = await readCheckoutCents(link.value.url);
     const outcome = random.pick(['succeeded', 'succeeded', 'failed']);
     await retryUntilAnswered(() => submitCheckout(link.value.url, outcome));
-    if (outcome === 'succeeded') acknowledged.potCents += amountCents;
+    if (outcome === 'succeeded') acknowledged.potCents += linkCents;
   }
 
   async function requestMail() {
