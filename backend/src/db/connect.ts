@@ -13,7 +13,7 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 
-function createPool(config: pg.PoolConfig, logger: Logger) {
+export function createPool(config: pg.PoolConfig, logger: Logger) {
   const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, ...config });
   // Without both listeners a dropped connection ends the process.
   const report = (error: Error) =>

@@ -1,6 +1,8 @@
 import { parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import { setTimeout as delay } from 'node:timers/promises';
+import type pg from 'pg';
 import { jobs } from '.';
+import { createPool } from '../db/connect';
 import type { Runtime } from '../runtime';
 import { HIGH_PRIORITY } from '../services/queue';
 import { queueLogger } from '../support/queueLogger';
@@ -11,8 +13,8 @@ const RESTART_DELAY_MS = 1000;
 // A scheduled job is not retried, because its next run processes whatever is still due.
 const SCHEDULED_JOB_OPTIONS = { maxAttempts: 1, priority: HIGH_PRIORITY };
 
-const buildRunnerOptions = (runtime: Runtime): RunnerOptions => ({
-  connectionString: runtime.settings.DATABASE_URL,
+const buildRunnerOptions = (runtime: Runtime, pgPool?: pg.Pool): RunnerOptions => ({
+  ...(pgPool ? { pgPool } : { connectionString: runtime.settings.DATABASE_URL }),
   maxPoolSize: CONCURRENCY,
   noHandleSignals: true,
   logger: queueLogger(runtime.logger),
@@ -22,12 +24,15 @@ const buildRunnerOptions = (runtime: Runtime): RunnerOptions => ({
 });
 
 /** Runs queued jobs until it is stopped, and scheduled jobs too if `scheduled` is true. */
-export function startWorker(runtime: Runtime, { scheduled = true } = {}) {
+export function startWorker(
+  runtime: Runtime,
+  { scheduled = true, pgPool }: { scheduled?: boolean; pgPool?: pg.Pool } = {},
+) {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     scheduled && schedule ? { task: name, match: schedule, options: SCHEDULED_JOB_OPTIONS } : [],
   );
   return run({
-    ...buildRunnerOptions(runtime),
+    ...buildRunnerOptions(runtime, pgPool),
     concurrency: CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
     // Without batching, a connection lost while a job's result is saved is an unhandled rejection.
@@ -38,9 +43,12 @@ export function startWorker(runtime: Runtime, { scheduled = true } = {}) {
 /** Graphile Worker stops itself after some database errors. This restarts it until `signal` aborts. */
 export async function runWorkerUntilAborted(runtime: Runtime, signal: AbortSignal) {
   const logError = (error: unknown) => runtime.logger.error({ err: error }, 'job worker failed');
+  // A runner removes its own pool's error handlers as it stops, while connections can still fail.
+  const poolConfig = { connectionString: runtime.settings.DATABASE_URL, max: CONCURRENCY };
+  const pgPool = createPool(poolConfig, runtime.logger);
 
   async function runUntilStopped() {
-    const worker = await startWorker(runtime);
+    const worker = await startWorker(runtime, { pgPool });
     const stopWorker = () => void worker.stop().catch(logError);
     if (signal.aborted) stopWorker();
     signal.addEventListener('abort', stopWorker);
@@ -51,6 +59,7 @@ export async function runWorkerUntilAborted(runtime: Runtime, signal: AbortSigna
     await runUntilStopped().catch(logError);
     if (!signal.aborted) await delay(RESTART_DELAY_MS);
   }
+  await pgPool.end();
 }
 
 /** Runs the jobs that are in the queue now, then returns. */

@@ -112,7 +112,10 @@ async function answerEvents(demo: Demo) {
       await demo.admin.call(attendanceContract.answer, { eventId, memberId, answer, reason });
     }
   }
-  await saveAnswers(match.id, 'yes', [...REGULARS, 'Daan', 'Otto', 'Pim']);
+  const todaysEvents = events.filter(event => event.startsOn === demo.getDate(0));
+  for (const event of [...todaysEvents, match]) {
+    await saveAnswers(event.id, 'yes', [...REGULARS, 'Daan', 'Otto', 'Pim']);
+  }
   await saveAnswers(match.id, 'no', ['Kees']);
   await saveAnswers(match.id, 'maybe', ['Tariq'], 'on call');
   await saveAnswers(training.id, 'yes', REGULARS);
