@@ -1,8 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const path = require('node:path');
 
-const watchFolders = ['domain', 'dev', 'node_modules'].map(name =>
-  path.join(__dirname, '..', name),
-);
+const workspaceRoot = path.join(__dirname, '..');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), { watchFolders });
+module.exports = mergeConfig(getDefaultConfig(__dirname), { watchFolders: [workspaceRoot] });
