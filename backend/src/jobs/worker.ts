@@ -17,6 +17,8 @@ const buildRunnerOptions = (runtime: Runtime, pgPool?: pg.Pool): RunnerOptions =
   ...(pgPool ? { pgPool } : { connectionString: runtime.settings.DATABASE_URL }),
   maxPoolSize: CONCURRENCY,
   noHandleSignals: true,
+  // Without batching, nothing awaits the saving of a job's result or handles its failure.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: queueLogger(runtime.logger),
   taskList: Object.fromEntries(
     jobs.map(job => [job.name, (payload: unknown) => job.run(runtime, payload)]),
@@ -35,8 +37,6 @@ export function startWorker(
     ...buildRunnerOptions(runtime, pgPool),
     concurrency: CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
-    // Without batching, a connection lost while a job's result is saved is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 
