@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useRefresh } from '../../api/freshness';
 import { palette, sizes } from '../../theme';
+import { ListCell } from './ListCell';
 import { Failed, Loaded, type Read } from './Loaded';
 import { useColumnStyle } from './Screen';
 import { Skeleton } from './Skeleton';
@@ -64,6 +65,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
