@@ -17,8 +17,11 @@ import {
 import { readStatement } from '../../src/services/bankStatements/readStatement';
 import { createCsv } from './files';
 
-export const parseStatement = (content: Buffer | string, currency = 'EUR') =>
-  readStatement(Buffer.from(content), { currency, today: '2025-01-01' }, async () => undefined);
+export const parseStatement = (
+  content: Buffer | string,
+  currency = 'EUR',
+  layout?: StatementLayout,
+) => readStatement(Buffer.from(content), { currency, today: '2025-01-01' }, async () => layout);
 
 export const getPastDay = (daysAgo: number) => addDays(toDay(new Date()), -daysAgo);
 

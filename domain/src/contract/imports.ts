@@ -8,6 +8,7 @@ import {
   DUPLICATE_REASONS,
   EXCLUSION_REASONS,
   MATCH_BASES,
+  MAX_DIRECTION_VALUES,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_ROWS,
@@ -36,6 +37,10 @@ const layout = z.object({
   dateOrder: z.enum(DATE_ORDERS).nullable(),
   decimalMark: z.enum(DECIMAL_MARKS).nullable(),
   amountUnit: z.enum(AMOUNT_UNITS).nullish(),
+  /** The answer to `directionQuestion`. It holds for one file and is never stored. */
+  directionAnswer: z
+    .object({ columnIndex: z.int(), outgoingValues: z.array(z.string()).max(MAX_DIRECTION_VALUES) })
+    .optional(),
 });
 export type StatementLayout = z.infer<typeof layout>;
 
@@ -65,8 +70,11 @@ const statementTable = z.object({
   ambiguousAmount: z.string().nullable(),
   /** One of the amounts, when all are integers and so can be in minor units. */
   integerAmount: z.int().nullable(),
+  /** Column values that may mean outgoing money. No line is read until this is answered. */
+  directionQuestion: z.object({ columnIndex: z.int(), values: z.array(z.string()) }).nullable(),
 });
 export type StatementTable = z.infer<typeof statementTable>;
+export type DirectionQuestion = NonNullable<StatementTable['directionQuestion']>;
 
 const transaction = z.object({
   /** A fingerprint: equal for the same transaction in an overlapping statement. */
@@ -190,6 +198,9 @@ export const importsContract = {
       'statementAmountAmbiguous',
       'statementDateUnreadable',
       'statementDirectionUnreadable',
+      'statementDirectionConflict',
+      'statementSignMissing',
+      'statementBalanceFalls',
       'statementRowMisaligned',
       'camtDamaged',
       'camtEntryUnreadable',

@@ -1,6 +1,7 @@
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_ROWS = 20_000;
 export const MAX_IMPORT_COLUMNS = 100;
+export const MAX_DIRECTION_VALUES = 50;
 export const MAX_LINE_TITLE_LENGTH = 80;
 
 /** `name` is the other party in both directions; `payer` and `payee` are for one direction each. */

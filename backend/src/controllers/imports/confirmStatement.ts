@@ -66,10 +66,12 @@ async function saveImportedLines({ db, team }: TeamScope, lines: readonly NewImp
 }
 
 function saveLayout({ db, team }: TeamScope, { signature, layout }: NonNullable<Input['table']>) {
+  const { roles, dateOrder, decimalMark, amountUnit } = layout;
+  const choices = { roles, dateOrder, decimalMark, amountUnit };
   return db
     .insertInto('statementLayouts')
-    .values({ teamId: team.id, signature, ...layout })
-    .onConflict(onConflict => onConflict.columns(['teamId', 'signature']).doUpdateSet(layout))
+    .values({ teamId: team.id, signature, ...choices })
+    .onConflict(onConflict => onConflict.columns(['teamId', 'signature']).doUpdateSet(choices))
     .execute();
 }
 

@@ -36,6 +36,16 @@ const isEmpty = (column: TableColumn) => listAmountCells(column).length === 0;
 const isNumeric = (column: TableColumn) =>
   isMajority(listAmountCells(column), cell => isAmountCell(cell) && !isDateCell(cell));
 
+/** True when another column holds the money of exactly the rows in which `amount` has none. */
+function hasComplement(amount: TableColumn, columns: readonly TableColumn[]) {
+  const isNonZero = (cell = '') => /[1-9]/.test(cell);
+  return columns.some(
+    ({ cells }) =>
+      cells.every((cell, row) => isNonZero(cell) !== isNonZero(amount.cells[row])) &&
+      cells.some(cell => isNonZero(cell) && isAmountCell(cell)),
+  );
+}
+
 export function findAmountsByHeading(
   columns: readonly TableColumn[],
   currency: string,
@@ -56,7 +66,7 @@ export function findAmountsByHeading(
   const isTwoWay = amount && amount !== credit && amount !== debit;
   if (isTwoWay && amount.values.some(isNegativeCell)) return { amount };
   if (credit && debit && (isNumeric(credit) || isNumeric(debit))) return { credit, debit };
-  return isTwoWay ? { amount } : undefined;
+  return isTwoWay && !hasComplement(amount, candidates) ? { amount } : undefined;
 }
 
 function toNumericColumn(column: TableColumn, currency: string): NumericColumn {

@@ -41,14 +41,27 @@ function findDateColumn(columns: readonly TableColumn[]) {
   return findColumnByHeading(candidates, vocabulary.BOOKING_DATE_HEADINGS);
 }
 
-function findDirectionColumn(columns: readonly TableColumn[], hasSignedAmounts: boolean) {
+/** True when most rows that `column` marks as outgoing have an amount without a minus sign. */
+function hasUnsignedDebits(column: TableColumn, amount: TableColumn) {
+  const debitCells = amount.cells.filter(
+    (_, row) => parseDirection(column.cells[row] ?? '') === -1,
+  );
+  return debitCells.length > 0 && !isMajority(debitCells, isNegativeCell);
+}
+
+function findDirectionColumn(columns: readonly TableColumn[], amount: TableColumn) {
   const candidates = columns.filter(({ cells }) =>
     isMajority(cells, cell => !!parseDirection(cell)),
   );
-  const namedColumn = findColumnByHeading(candidates, [vocabulary.DIRECTION_HEADING]);
-  if (namedColumn || hasSignedAmounts) return namedColumn;
-  return candidates.find(
-    ({ keyword, values }) => !vocabulary.TEXT_HEADING.test(keyword) && values.every(parseDirection),
+  const hasSignedAmounts = amount.values.some(isNegativeCell);
+  return (
+    findColumnByHeading(candidates, [vocabulary.DIRECTION_HEADING]) ??
+    candidates.find(
+      column =>
+        !vocabulary.TEXT_HEADING.test(column.keyword) &&
+        column.values.every(parseDirection) &&
+        (!hasSignedAmounts || hasUnsignedDebits(column, amount)),
+    )
   );
 }
 
@@ -114,11 +127,6 @@ function findTextColumns(columns: readonly TableColumn[]) {
   return columns.filter(({ values }) => isMajority(values, isFreeText));
 }
 
-/** True for a column with a word for outgoing money, or with two words in an unknown language. */
-const isPossibleDirection = ({ cells }: TableColumn) =>
-  cells.some(cell => cell.length > 1 && parseDirection(cell) === -1) ||
-  (cells.length > 2 && countDistinct(cells) === 2 && cells.every(cell => /^\p{L}+$/u.test(cell)));
-
 /** Assigns a role to each column, by its heading where that is known and else by its contents. */
 export function detectColumnRoles(columns: readonly TableColumn[], currency: string) {
   const roles = columns.map((): ColumnRole => 'ignored');
@@ -137,9 +145,8 @@ export function detectColumnRoles(columns: readonly TableColumn[], currency: str
   if (!amounts || !amountColumn || !roles.includes('date')) throw invalid('statementNotRecognised');
   assignRoles(amounts);
 
-  const hasSignedAmounts = !amounts.amount || amounts.amount.values.some(isNegativeCell);
   if (amounts.amount)
-    assignRoles({ direction: findDirectionColumn(listUnassigned(), hasSignedAmounts) });
+    assignRoles({ direction: findDirectionColumn(listUnassigned(), amounts.amount) });
   assignRoles({ status: findColumnByHeading(listUnassigned(), vocabulary.STATUS_HEADINGS) });
   assignRoles({ fee: findColumnByHeading(listUnassigned(), vocabulary.FEE_HEADINGS) });
   const names = findNameColumns(listUnassigned());
@@ -147,8 +154,5 @@ export function detectColumnRoles(columns: readonly TableColumn[], currency: str
   assignRoles({ currency: findCurrencyColumn(listUnassigned(), amountColumn.index) });
   assignRoles({ account: findAccountColumn(listUnassigned(), names.name ?? names.payer) });
   for (const text of findTextColumns(listUnassigned())) assignRoles({ text });
-
-  const isDirectionKnown =
-    hasSignedAmounts || roles.includes('direction') || !listUnassigned().some(isPossibleDirection);
-  return { roles, isCertain: namedAmounts !== undefined && isDirectionKnown };
+  return { roles, isCertain: namedAmounts !== undefined };
 }

@@ -1,4 +1,4 @@
-import type { StatementLayout } from '@benchpot/domain/contract/imports';
+import type { StatementLayout, StatementTable } from '@benchpot/domain/contract/imports';
 import { decimalsOf } from '@benchpot/domain/rules/currencies';
 import {
   AMOUNT_ROLES,
@@ -8,6 +8,7 @@ import {
 import { invalid } from '../../refusals';
 import {
   createCurrencyMatcher,
+  hasPositiveMark,
   isAmountCell,
   isNegativeCell,
   parseAmountCell,
@@ -16,8 +17,8 @@ import {
 } from '../files/amountCells';
 import { parseDateCell } from '../files/dateCells';
 import { cleanText, isMajority, isTotalLabel, toKeyword, type TableRow } from '../files/tableRows';
-import { parseDirection } from './detectColumnRoles';
 import { isOtherHeaderRow, isTransactionRow, type LocatedTable } from './locateTable';
+import { createDirectionReader, listAmountRows } from './resolveDirections';
 import type { StatementContext, StatementLine } from './types';
 import { BALANCE_DESCRIPTION, CANCELLED_WORD, PENDING_WORD, SUMMARY_WORD } from './vocabulary';
 
@@ -27,6 +28,9 @@ interface TableFormat extends StatementLayout, StatementContext {
   headingCurrency: string;
   /** -1 when the debit column holds outgoing money as positive numbers. */
   debitSign: 1 | -1;
+  /** True when only incoming amounts are marked, so that an unmarked amount can be outgoing. */
+  isSignRequired: boolean;
+  readDirection: (row: TableRow) => 1 | -1 | undefined;
   isTeamCurrency: (mark: string) => boolean;
 }
 
@@ -48,9 +52,16 @@ function getText({ cells }: TableRow, { roles }: TableFormat) {
   return cleanText([...new Set(parts)].join(' '));
 }
 
+function hasOnlyPositiveSigns(table: LocatedTable, layout: StatementLayout) {
+  const cells = listAmountRows(table, layout.roles).map(row =>
+    getCell(row.cells, layout, 'amount'),
+  );
+  return cells.some(hasPositiveMark) && !cells.some(isNegativeCell);
+}
+
 function createFormat(
   table: LocatedTable,
-  layout: StatementLayout,
+  { layout, directionQuestion }: StatementTable,
   context: StatementContext,
 ): TableFormat {
   const amountHeadings = AMOUNT_ROLES.map(role => getCell(table.headings, layout, role)).join(' ');
@@ -61,6 +72,8 @@ function createFormat(
     headings: table.headings,
     headingCurrency: amountHeadings.match(/\b[A-Z]{3}\b|\p{Sc}/gu)?.find(parseCurrencyMark) ?? '',
     debitSign: isMajority(debitCells, isNegativeCell) ? 1 : -1,
+    isSignRequired: hasOnlyPositiveSigns(table, layout),
+    readDirection: createDirectionReader(layout, directionQuestion),
     isTeamCurrency: createCurrencyMatcher(context.currency),
   };
 }
@@ -81,11 +94,15 @@ function readSignedCents(row: TableRow, format: TableFormat) {
     return readCents(row, format, 'credit') + format.debitSign * readCents(row, format, 'debit');
   }
   const cents = readCents(row, format, 'amount');
-  if (cents === 0 || !format.roles.includes('direction')) return cents;
-  const value = getCell(row.cells, format, 'direction');
-  const sign = parseDirection(value);
-  if (!sign) throw invalid('statementDirectionUnreadable', { row: row.rowNumber, value });
-  return sign * Math.abs(cents);
+  if (cents === 0) return cents;
+  const sign = format.readDirection(row);
+  const params = { row: row.rowNumber, value: getCell(row.cells, format, 'amount') };
+  if (sign === 1 && cents < 0) throw invalid('statementDirectionConflict', params);
+  if (sign) return sign * Math.abs(cents);
+  if (format.isSignRequired && !hasPositiveMark(params.value)) {
+    throw invalid('statementSignMissing', params);
+  }
+  return cents;
 }
 
 /** Refuses a row that ends before its amount, or whose cells an unquoted delimiter has shifted. */
@@ -168,8 +185,8 @@ const excludeOtherTable = (rows: readonly TableRow[]) =>
   }));
 
 /** Reads the data rows of a statement table. An unreadable date or amount refuses the file. */
-export function readRows(table: LocatedTable, layout: StatementLayout, context: StatementContext) {
-  const format = createFormat(table, layout, context);
+export function readRows(table: LocatedTable, resolved: StatementTable, context: StatementContext) {
+  const format = createFormat(table, resolved, context);
   const lines: StatementLine[] = [];
   for (const [index, row] of table.rows.entries()) {
     const dateCell = getCell(row.cells, format, 'date');

@@ -12,7 +12,9 @@ import { createRowLimitError } from '../files/tableRows';
 import { extractParty } from './extractParty';
 import { isHeaderRow, locateTable } from './locateTable';
 import { readRows } from './readRows';
-import { getTableSignature, hasUnsignedAmounts, resolveLayout } from './resolveLayout';
+import { requireRisingBalance } from './requireRisingBalance';
+import { hasUnsignedAmounts } from './resolveDirections';
+import { getTableSignature, resolveLayout } from './resolveLayout';
 import {
   isExcluded,
   type BankTransaction,
@@ -56,9 +58,17 @@ async function readTableStatement(
   const located = locateTable(rows);
   const chosenLayout = await findLayout(getTableSignature(located));
   const { table, warning } = resolveLayout(located, chosenLayout, context);
-  if (hasUnsignedAmounts(located, table.layout)) notes.push({ code: 'statementAmountsUnsigned' });
+  const { layout, directionQuestion } = table;
+  if (directionQuestion && directionQuestion.columnIndex !== layout.directionAnswer?.columnIndex) {
+    return { lines: [], table, warning: warning ?? { code: 'statementDirectionUncertain' }, notes };
+  }
+  const hasOutgoingValues = directionQuestion && layout.directionAnswer?.outgoingValues.length;
   try {
-    return { lines: readRows(located, table.layout, context), table, warning, notes };
+    if (!hasOutgoingValues && hasUnsignedAmounts(located, layout.roles)) {
+      requireRisingBalance(located, layout, context.currency);
+      notes.push({ code: 'statementAmountsUnsigned' });
+    }
+    return { lines: readRows(located, table, context), table, warning, notes };
   } catch (error) {
     // A row that fails under guessed columns must not keep the admin from choosing the right ones.
     const isGuess = warning?.code === 'statementColumnsUncertain';

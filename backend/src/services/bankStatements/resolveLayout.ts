@@ -2,13 +2,13 @@ import type { StatementLayout, StatementTable } from '@benchpot/domain/contract/
 import type { Problem } from '@benchpot/domain/i18n/problems';
 import { AMOUNT_ROLES, validateColumnRoles, type ColumnRole } from '@benchpot/domain/rules/imports';
 import { invalid } from '../../refusals';
-import { isSignedCell } from '../files/amountCells';
 import { isDateCell } from '../files/dateCells';
 import { listColumns, toKeyword } from '../files/tableRows';
 import { detectColumnRoles } from './detectColumnRoles';
 import { hashValues } from './fingerprints';
 import { guessAmountUnit, inferAmountSpelling, inferDateSpelling } from './inferSpellings';
 import { isTransactionRow, type LocatedTable } from './locateTable';
+import { findDirectionQuestion } from './resolveDirections';
 import type { StatementContext } from './types';
 
 const SAMPLE_ROW_COUNT = 300;
@@ -73,6 +73,7 @@ export function resolveLayout(
       dateOrder: (ambiguousDate && chosenLayout?.dateOrder) || dateOrder,
       decimalMark: (ambiguousAmount && chosenLayout?.decimalMark) || decimalMark,
       amountUnit: unitGuess && (chosenLayout?.amountUnit ?? unitGuess.amountUnit),
+      directionAnswer: chosenLayout?.directionAnswer,
     },
     columns: columns.map(({ heading, values }) => ({
       heading,
@@ -83,12 +84,7 @@ export function resolveLayout(
     ambiguousDate,
     ambiguousAmount,
     integerAmount: unitGuess?.integerAmount ?? null,
+    directionQuestion: findDirectionQuestion(located, roles),
   };
   return { table, warning: warnings[0] };
-}
-
-/** True when nothing in the table tells incoming from outgoing money. */
-export function hasUnsignedAmounts({ rows }: LocatedTable, { roles }: StatementLayout) {
-  const cells = rows.flatMap(row => row.cells[roles.indexOf('amount')] || []);
-  return cells.length > 0 && !roles.includes('direction') && !cells.some(isSignedCell);
 }

@@ -25,14 +25,16 @@ export const AMOUNT_HEADINGS = [
 
 export const CREDIT_HEADINGS = [
   compilePattern(`
-    ^[ck]r.?dit creditamount amountcredit ^haben gutschrift eingang einnahme deposit inflow received
+    ^[ck]r.?dit creditamount (amount|montant)cr.?dit ^(betrag|umsatz)?haben bedragbij gutschrift
+    eingang einnahme deposit inflow received
     (paid|money|amount)in([a-z]{3})?$ ^inn?([a-z]{3})?$ ^incom ^innp.?konto ^bij ontvangen inkomsten
     ^abono ingreso ^haber entra[dt] accredit ^avere ins.?tt indsat indbetal uznani wp.?yw приход`),
 ];
 
 export const DEBIT_HEADINGS = [
   compilePattern(`
-    ^d.?b[ie]t debitamount amountdebit ^soll lastschrift belastung ausgang ausgabe withdraw outflow
+    ^d.?b[ie]t debitamount (amount|montant)d.?bit ^(betrag|umsatz)?soll bedragaf lastschrift
+    belastung ausgang ausgabe withdraw outflow
     spent (paid|money|amount)out ^o?ut([a-z]{3})?$ ^outgoing ^expense ^payments?$ ^ut(fra|av)konto
     ^af([a-z]{3})?$ ^afschrijving ^afgeschreven ^uit ^cargo gasto ^debe$ salida saida uscit addebit ^dare uttag h.{0,2}vet
     udbetal obci.{0,2}eni wydatk расход`),

@@ -7,7 +7,7 @@ const MAX_TYPED_DECIMALS = 5;
 
 const NUMBER = /(?:\d[\d.,' ]*)?\d(?:e[+-]\d+|(?<=[.,]\d+)e\d+)?|(?<!\p{L})[.,]\d+/iu;
 const NEGATIVE_MARK = /-|^\(.*\)$|\b(?:DR|DB|D|S|Af)$/i;
-const POSITIVE_MARK = /\+|\b(?:CR|C|H|Bij)$/i;
+const POSITIVE_MARK = /(?<!\de)\+|\b(?:CR|C|H|Bij)$/i;
 const SIGN_MARKS = /[-+()]|\b(?:DR|DB|D|S|Af|CR|C|H|Bij)$/gi;
 const CURRENCY_SYMBOL = /^(?:[a-z]{0,2}\p{Sc}|kr|zł|kč|ft|lei|r|rp|rm|円)$/iu;
 const CURRENCY_WORDS = new Map([
@@ -65,8 +65,10 @@ export const isAmountCell = (cell: string) => splitAmount(cell) !== undefined;
 
 export const isNegativeCell = (cell: string) => splitAmount(cell)?.isNegative === true;
 
+export const hasPositiveMark = (cell: string) => POSITIVE_MARK.test(cell);
+
 /** True when the cell has a plus or minus sign, or a credit or debit mark. */
-export const isSignedCell = (cell: string) => POSITIVE_MARK.test(cell) || isNegativeCell(cell);
+export const isSignedCell = (cell: string) => hasPositiveMark(cell) || isNegativeCell(cell);
 
 /** True for an empty cell, and for the dash that stands for zero in accounting formats. */
 export const isBlankAmount = (cell: string) => /^[\p{Sc} –—-]*$/u.test(cell);

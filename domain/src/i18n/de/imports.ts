@@ -20,7 +20,15 @@ export const errors = {
   statementDateUnreadable:
     'Zeile {{row}}: „{{value}}“ ist kein Datum oder anders geschrieben als die übrigen.',
   statementDirectionUnreadable:
-    'Zeile {{row}}: „{{value}}“ sagt nicht, ob Geld ein- oder ausging. Verwende „Haben“ oder „Soll“.',
+    'Spalte {{column}} hat zu viele verschiedene Werte, um Ein- und Ausgänge zu unterscheiden. Lade den Auszug mit Vorzeichen oder als CAMT.053 herunter.',
+  statementDirectionConflict:
+    'Zeile {{row}} ist als Eingang markiert, aber „{{value}}“ ist negativ. Korrigiere die Zeile oder lade den Auszug als CAMT.053 herunter.',
+  statementSignMissing:
+    'Zeile {{row}}: „{{value}}“ hat kein Vorzeichen, andere Beträge sind aber als Eingang markiert. Setz ein Plus oder ein Minus davor.',
+  statementBalanceFalls:
+    'Der Kontostand sinkt in Zeile {{row}}, aber der Betrag dort hat kein Minuszeichen. Lade den Auszug mit Vorzeichen oder als CAMT.053 herunter.',
+  statementDirectionUncertain:
+    'Die Beträge in dieser Datei zeigen nicht, welche Zeilen Ausgänge sind.',
   statementRowMisaligned:
     'Zeile {{row}} hat {{cellCount}} Zellen unter {{headingCount}} Überschriften. Sie ist unvollständig, oder ein Wert enthält ein Trennzeichen.',
   statementColumnsUncertain:

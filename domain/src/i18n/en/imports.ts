@@ -19,7 +19,15 @@ export const errors = {
   statementDateUnreadable:
     'Row {{row}}: “{{value}}” is not a date, or is not written like the other dates.',
   statementDirectionUnreadable:
-    'Row {{row}}: “{{value}}” does not say whether money came in or went out. Use “Credit” or “Debit”.',
+    'Column {{column}} has too many different values to tell money in from money out. Download the statement with signed amounts, or as CAMT.053.',
+  statementDirectionConflict:
+    'Row {{row}} is marked as money in, but “{{value}}” is below zero. Correct that row, or download the statement as CAMT.053.',
+  statementSignMissing:
+    'Row {{row}}: “{{value}}” has no sign, while other amounts are marked as money in. Put a plus or a minus before it.',
+  statementBalanceFalls:
+    'The balance falls in row {{row}}, but the amount there has no minus sign. Download the statement with signed amounts, or as CAMT.053.',
+  statementDirectionUncertain:
+    'The amounts in this file do not show which lines are money going out.',
   statementRowMisaligned:
     'Row {{row}} has {{cellCount}} cells under {{headingCount}} headings. It is cut off, or a value holds a separator.',
   statementColumnsUncertain: 'The headings in this file do not make clear what each column holds.',

@@ -21,7 +21,15 @@ export const errors = {
   statementDateUnreadable:
     'Rij {{row}}: “{{value}}” is geen datum, of is anders geschreven dan de andere datums.',
   statementDirectionUnreadable:
-    'Rij {{row}}: uit “{{value}}” blijkt niet of er geld bij kwam of af ging. Gebruik “Bij” of “Af”.',
+    'Kolom {{column}} heeft te veel verschillende waarden om bij- en afschrijvingen te onderscheiden. Download het afschrift met plus- en mintekens, of als CAMT.053.',
+  statementDirectionConflict:
+    'Rij {{row}} staat aangegeven als bijschrijving, maar “{{value}}” is negatief. Verbeter die rij, of download het afschrift als CAMT.053.',
+  statementSignMissing:
+    'Rij {{row}}: “{{value}}” heeft geen teken, terwijl andere bedragen als bijschrijving zijn aangegeven. Zet er een plus of een min voor.',
+  statementBalanceFalls:
+    'Het saldo daalt in rij {{row}}, maar het bedrag daar heeft geen minteken. Download het afschrift met plus- en mintekens, of als CAMT.053.',
+  statementDirectionUncertain:
+    'Uit de bedragen in dit bestand blijkt niet welke regels afschrijvingen zijn.',
   statementRowMisaligned:
     'Rij {{row}} heeft {{cellCount}} cellen onder {{headingCount}} koppen. De rij is onvolledig, of een waarde bevat een scheidingsteken.',
   statementColumnsUncertain: 'Uit de koppen in dit bestand blijkt niet wat er in elke kolom staat.',
