@@ -98,6 +98,22 @@ test('the columns of a file without headings are checked once', async ({ server,
   await expectText(page, '6 May');
 });
 
+test('an unknown direction value is read as the admin answers', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  const reference = await getReference(ada);
+  const page = await openApp(ada, 'import/statement');
+  await uploadCsv(page, [
+    'Date;Description;Amount;Typ',
+    `${getPastDay(2)};${reference};5,00;Uznanie`,
+    `${getPastDay(1)};Refund ${reference};48,20;Obciążenie`,
+  ]);
+  await expect(getButton(page, 'Continue')).toBeDisabled();
+
+  await page.getByRole('checkbox', { name: 'Obciążenie' }).click();
+  await clickButton(page, 'Continue');
+  await expect(getButton(page, 'Record 1 payment · €5.00')).toBeEnabled();
+});
+
 test('an unreadable file names the row and the value', async ({ server, openApp }) => {
   const [ada] = await server.createTeam(['Ada']);
   const page = await openApp(ada, 'import/statement');

@@ -73,6 +73,18 @@ test('statement columns', async ({ demo, openApp }) => {
   await captureScreen(page, 'import-columns');
 });
 
+test('statement direction', async ({ demo, openApp }) => {
+  const page = await openApp(demo.admin, 'import/statement');
+  await uploadCsv(page, [
+    'Date,Name,Amount,Type',
+    '2024-04-03,J KRAMER,19.50,Transfer received',
+    '2024-04-05,SPORTSHOP,48.20,Card payment',
+    '2024-04-06,BANK,2.50,Account fee',
+  ]);
+  await page.getByRole('checkbox', { name: 'Card payment' }).click();
+  await captureScreen(page, 'import-direction');
+});
+
 test('roster import', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, 'import/roster');
   await expectText(page, 'Bring your spreadsheet');

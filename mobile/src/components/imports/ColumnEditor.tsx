@@ -17,6 +17,7 @@ import { ChipGroup, type OneOfProps } from '../ui/Chip';
 import { Screen } from '../ui/Screen';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { DirectionPicker } from './DirectionPicker';
 import { ImportFooter } from './ImportFooter';
 
 function Question<Value>(props: OneOfProps<Value>) {
@@ -43,7 +44,14 @@ export function ColumnEditor({ table, warning, onSubmit }: Props) {
   const formatMoney = useMoney();
   const { currency } = useTeam();
   const [layout, setLayout] = useState(table.layout);
-  const { columns, ambiguousDate, ambiguousAmount, integerAmount } = table;
+  const { columns, ambiguousDate, ambiguousAmount, integerAmount, directionQuestion } = table;
+  const { directionAnswer } = layout;
+  const outgoingValues =
+    directionAnswer?.columnIndex === directionQuestion?.columnIndex
+      ? directionAnswer?.outgoingValues
+      : undefined;
+  const getColumnLabel = (index: number) =>
+    columns[index]?.heading || t('imports.columns.unnamed', { number: index + 1 });
   const roleOptions = COLUMN_ROLES.map(role => ({
     value: role,
     label: t(`imports.columns.roles.${role}`),
@@ -63,10 +71,30 @@ export function ColumnEditor({ table, warning, onSubmit }: Props) {
     <Screen
       title={t('imports.columns.title')}
       footer={
-        <ImportFooter label={t('imports.columns.continue')} onSubmit={() => onSubmit(layout)} />
+        <ImportFooter
+          label={t('imports.columns.continue')}
+          isDisabled={!!directionQuestion && !outgoingValues}
+          onSubmit={() => onSubmit(layout)}
+        />
       }
     >
       {!!warning && <Callout colour="yellow" message={warning} />}
+      {directionQuestion && (
+        <DirectionPicker
+          columnLabel={getColumnLabel(directionQuestion.columnIndex)}
+          values={directionQuestion.values}
+          outgoingValues={outgoingValues}
+          onChange={values =>
+            setLayout({
+              ...layout,
+              directionAnswer: {
+                columnIndex: directionQuestion.columnIndex,
+                outgoingValues: values,
+              },
+            })
+          }
+        />
+      )}
       <Hint>{t('imports.columns.remembered')}</Hint>
       {ambiguousDate && (
         <Question
@@ -104,8 +132,8 @@ export function ColumnEditor({ table, warning, onSubmit }: Props) {
       <Text variant="heading" role="heading" aria-level={2}>
         {t('imports.columns.section')}
       </Text>
-      {columns.map(({ heading, samples }, index) => {
-        const label = heading || t('imports.columns.unnamed', { number: index + 1 });
+      {columns.map(({ samples }, index) => {
+        const label = getColumnLabel(index);
         const role = layout.roles[index] ?? 'ignored';
         if (samples.length === 0 && role === 'ignored') return null;
         return (

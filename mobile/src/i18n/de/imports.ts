@@ -9,7 +9,7 @@ export const imports = {
   },
   columns: {
     title: 'Spalten prüfen',
-    remembered: 'Dein Team merkt sich diese Auswahl für den nächsten Auszug dieser Bank.',
+    remembered: 'Dein Team merkt sich die folgende Auswahl für den nächsten Auszug dieser Bank.',
     section: 'Was in jeder Spalte steht',
     unnamed: 'Spalte {{number}}',
     dateQuestion: 'Welches Datum ist „{{value}}“?',
@@ -17,6 +17,10 @@ export const imports = {
     decimalPoint: 'Mit Punkt: 1,234.50',
     decimalComma: 'Mit Komma: 1.234,50',
     unitQuestion: 'Wie viel ist „{{value}}“?',
+    directionQuestion: 'Was davon steht unter „{{column}}“ für einen Ausgang?',
+    allIncoming: 'Nichts: alles sind Eingänge',
+    emptyValue: '(leer)',
+    directionHint: 'Das wird bei jeder Datei gefragt.',
     continue: 'Weiter',
     roles: {
       ignored: 'Nicht benötigt',

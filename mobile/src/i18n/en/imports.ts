@@ -9,7 +9,7 @@ export const imports = {
   },
   columns: {
     title: 'Check the columns',
-    remembered: 'Your team remembers these choices for the next statement from this bank.',
+    remembered: 'Your team remembers the choices below for the next statement from this bank.',
     section: 'What each column holds',
     unnamed: 'Column {{number}}',
     dateQuestion: 'Which date is “{{value}}”?',
@@ -17,6 +17,10 @@ export const imports = {
     decimalPoint: 'With a point: 1,234.50',
     decimalComma: 'With a comma: 1.234,50',
     unitQuestion: 'How much is “{{value}}”?',
+    directionQuestion: 'Which of these under “{{column}}” mean money going out?',
+    allIncoming: 'None: it is all money in',
+    emptyValue: '(empty)',
+    directionHint: 'This is asked for each file.',
     continue: 'Continue',
     roles: {
       ignored: 'Not needed',

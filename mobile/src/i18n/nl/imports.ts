@@ -9,7 +9,7 @@ export const imports = {
   },
   columns: {
     title: 'Kolommen nakijken',
-    remembered: 'Je team onthoudt deze keuzes voor het volgende afschrift van deze bank.',
+    remembered: 'Je team onthoudt de keuzes hieronder voor het volgende afschrift van deze bank.',
     section: 'Wat er in elke kolom staat',
     unnamed: 'Kolom {{number}}',
     dateQuestion: 'Welke datum is “{{value}}”?',
@@ -17,6 +17,10 @@ export const imports = {
     decimalPoint: 'Met een punt: 1,234.50',
     decimalComma: 'Met een komma: 1.234,50',
     unitQuestion: 'Hoeveel is “{{value}}”?',
+    directionQuestion: 'Welke hiervan onder “{{column}}” zijn afschrijvingen?',
+    allIncoming: 'Geen: alles komt binnen',
+    emptyValue: '(leeg)',
+    directionHint: 'Dit wordt bij elk bestand gevraagd.',
     continue: 'Verder',
     roles: {
       ignored: 'Niet nodig',
