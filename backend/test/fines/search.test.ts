@@ -26,3 +26,15 @@ test('an admin finds a removed member’s fines by name', async () => {
 test('a member does not find a removed member’s fines', async () => {
   expect(await searchFines(ben, 'emile')).toEqual([]);
 });
+
+test.each([
+  ['cafe', { reason: 'Café' }],
+  ['CRÈME', { reason: 'Creme' }],
+  ['fussball', { reason: 'Fußball vergessen' }],
+  ['lodz', { reason: 'Away', note: 'Bus to Łódź' }],
+  ['spat', { reason: 'Zu spät'.normalize('NFD') }],
+  ['αγωνας', { reason: 'ΑΓΏΝΑΣ' }],
+])('a search for "%s" finds the fine %j', async (search, details) => {
+  const id = await giveFine(ada, ben, details);
+  expect(await searchFines(ben, search)).toMatchObject([{ id }]);
+});

@@ -8,7 +8,7 @@ import { selectChargePage } from '../../services/money/queries';
 import { isMemberVisible } from '../../services/money/visibility';
 import { handle } from '../handler';
 
-/** Matches `search` against the member's name, the reason and the note. */
+/** Matches `search` against the member's name, the reason and the note, ignoring case and accents. */
 async function buildSearchCondition(scope: MemberScope, search: string) {
   const members = await scope.db
     .selectFrom('members')
@@ -18,8 +18,9 @@ async function buildSearchCondition(scope: MemberScope, search: string) {
   const memberIds = members
     .filter(member => member.name !== null && matchesSearch(member.name, search))
     .map(member => member.id);
+  // The subquery folds `search` once, not once per row.
   return sql<boolean>`(${isAnyOf('memberId', memberIds)}
-    or strpos(lower(concat(reason, ' ', note)), lower(${search})) > 0)`;
+    or strpos(search_text, (select fold_text(${search}))) > 0)`;
 }
 
 export const listCharges = handle(chargesContract.list, async (scope, filter) => {

@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { calendar } from './calendar';
+import { chargeSearch } from './chargeSearch';
 import { costs } from './costs';
 import { duties } from './duties';
 import { fines } from './fines';
@@ -27,4 +28,5 @@ export const migrations = {
   '011-calendar': calendar,
   '012-duties': duties,
   '013-imports': imports,
+  '014-chargeSearch': chargeSearch,
 };

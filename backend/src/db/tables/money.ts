@@ -30,6 +30,8 @@ interface Charges extends Line {
   reason: string;
   times: Generated<number>;
   note: string | null;
+  /** `reason` and `note` without case or accents. */
+  searchText: GeneratedAlways<string>;
   contest: string | null;
   chargedOn: string;
   dueOn: string | null;
