@@ -7,8 +7,11 @@ import { teamsContract } from '@benchpot/domain/contract/teams';
 import Papa from 'papaparse';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from 'vitest';
+import { ALL_SEASONS, buildReportContent } from '../../src/controllers/exports/reportContent';
 import { loadReportFigures } from '../../src/controllers/exports/reportFigures';
 import { asMember } from '../../src/db/asUser';
+import type { MemberScope } from '../../src/db/scope';
+import { embedFonts, toPrintableText } from '../../src/services/reports/fonts';
 import { useServer } from '../support/server';
 import { getKitty, getPastDay, giveFine } from './support';
 
@@ -29,10 +32,18 @@ const fetchReport = async (admin: Player) =>
 const addSpending = (admin: Player, amountCents: number, bookedOn?: string) =>
   admin.call(cashBookContract.add, { kind: 'spending', amountCents, title: 'Balls', bookedOn });
 
-const loadRecentFigures = ({ token, teamId }: Player) =>
-  asMember(server.runtime, { token, language: 'en' }, { teamId, permission: 'admin' }, scope =>
-    loadReportFigures(scope, { from: getPastDay(30), to: scope.today }),
-  );
+const runAsAdmin = <Result>(
+  { token, teamId }: Player,
+  work: (scope: MemberScope) => Promise<Result>,
+) => asMember(server.runtime, { token, language: 'en' }, { teamId, permission: 'admin' }, work);
+
+const loadRecentFigures = (admin: Player) =>
+  runAsAdmin(admin, scope => loadReportFigures(scope, { from: getPastDay(30), to: scope.today }));
+
+async function createTextConverter() {
+  const { regular } = await embedFonts(await PDFDocument.create());
+  return (text: string) => toPrintableText(text, regular);
+}
 
 test.each([
   ['Café, "third half"', 'Café, "third half"'],
@@ -149,6 +160,30 @@ test('the report renders names with characters that DM Sans lacks', async () => 
   }));
   await ada.call(importsContract.confirmRoster, { members });
   expect((await fetchReport(ada)).getTitle()).toBe('Žilina ⚽ 東京: season report');
+});
+
+test.each([
+  ['Nguyễn Дмитро', 'Nguyễn Дмитро'],
+  ['محمد صلاح', 'محمد صلاح'],
+  ['Žilina ⚽ 李明', 'Žilina LiMing'],
+  ['김민준', 'GimMinJun'],
+  ['राहुल', 'rahul'],
+  ['فاطمہ', 'ftmh'],
+  ['🦊', ':fox:'],
+])('the report prints "%s" as "%s"', async (text, expected) => {
+  expect((await createTextConverter())(text)).toBe(expected);
+});
+
+test('the report numbers members whose names print alike', async () => {
+  const [ada] = await server.createTeam(['Ada']);
+  const members = ['李明', '黎明'].map(name => ({ name, owesCents: 100 }));
+  await ada.call(importsContract.confirmRoster, { members });
+  const getPrintedText = await createTextConverter();
+  const { sections } = await runAsAdmin(ada, scope =>
+    buildReportContent(scope, ALL_SEASONS, getPrintedText),
+  );
+  const labels = sections.flat().flatMap(table => table.rows.map(row => row.label));
+  expect(labels).toEqual(['LiMing', 'LiMing (2)']);
 });
 
 test('a long list of debtors continues on further pages', async () => {

@@ -17,7 +17,7 @@ export async function createExport(scope: MemberScope, file: ExportFile, query: 
   const range = query.season ? seasonOf(query.season, team.seasonStart) : ALL_SEASONS;
   if (file === 'season-report.pdf') {
     const { renderReport } = await import('../../services/reports/renderReport');
-    return renderReport(await buildReportContent(scope, range));
+    return renderReport(getPrintedText => buildReportContent(scope, range, getPrintedText));
   }
   const decimalMark = query.decimalMark ?? getDecimalSeparator(language);
   return writeCsv(await TABLE_BUILDERS[file](scope, range), {

@@ -2,7 +2,12 @@ import { formatDay, formatMoney } from '@benchpot/domain/i18n/formats';
 import type { DayRange } from '@benchpot/domain/rules/days';
 import type { MemberScope } from '../../db/scope';
 import { getTranslator, type Translate } from '../../i18n/translate';
-import type { ReportContent, ReportRow, ReportTable } from '../../services/reports/types';
+import type {
+  ReportContent,
+  ReportRow,
+  ReportTable,
+  TextConverter,
+} from '../../services/reports/types';
 import { loadMemberLabels } from './memberLabels';
 import { loadReportFigures, type ReportFigures } from './reportFigures';
 
@@ -107,11 +112,12 @@ function buildSections(sources: Sources): ReportTable[][] {
 export async function buildReportContent(
   scope: MemberScope,
   range: DayRange,
+  getPrintedText: TextConverter,
 ): Promise<ReportContent> {
   const { team, today, language } = scope;
   const translate = getTranslator(language);
   const figures = await loadReportFigures(scope, range);
-  const getMemberLabel = await loadMemberLabels(scope);
+  const getMemberLabel = await loadMemberLabels(scope, getPrintedText);
   const date = formatDay(today, language, 'withYear');
   const period = {
     from: formatDay(range.from, language, 'withYear'),

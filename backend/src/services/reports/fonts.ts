@@ -1,4 +1,5 @@
 import fontkit from '@pdf-lib/fontkit';
+import anyAscii from 'any-ascii';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import type { PDFDocument, PDFFont } from 'pdf-lib';
@@ -18,6 +19,8 @@ const FONT_FILES: Record<FontWeight, string[]> = {
     'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf',
   ],
 };
+
+const NON_LATIN_LETTER = /(?!\p{Script=Latin})[\p{L}\p{M}]/u;
 
 export interface EmbeddedFont {
   font: PDFFont;
@@ -44,22 +47,37 @@ export async function embedFonts(
   return { regular: await embedWeight('regular'), bold: await embedWeight('bold') };
 }
 
-/** Splits text by the first font that has each character. A letter that none has becomes "?". */
+const findFont = (character: string, fonts: readonly EmbeddedFont[]) =>
+  fonts.find(({ codePoints }) => codePoints.has(character.codePointAt(0) ?? 0))?.font;
+
+/**
+ * Drops the symbols that `fonts` lack, or spells them out if nothing else remains. If `fonts` lack
+ * any letter, every non-Latin letter is transliterated, so that no word mixes two scripts.
+ */
+export function toPrintableText(text: string, fonts: readonly EmbeddedFont[]) {
+  const characters = [...text.normalize('NFC')];
+  const hasMissingLetter = characters.some(
+    character => /\p{L}/u.test(character) && !findFont(character, fonts),
+  );
+  const printedCharacters = characters.map(character => {
+    if (hasMissingLetter && NON_LATIN_LETTER.test(character)) return anyAscii(character);
+    if (findFont(character, fonts)) return character;
+    return /\p{S}/u.test(character) ? '' : anyAscii(character);
+  });
+  return printedCharacters.join('').replace(/\s+/g, ' ').trim() || anyAscii(text).trim();
+}
+
+/** Splits the printable form of `text` by the first font that has each character. */
 export function splitIntoRuns(text: string, fonts: readonly EmbeddedFont[]): TextRun[] {
-  const findFont = (character: string) =>
-    fonts.find(({ codePoints }) => codePoints.has(character.codePointAt(0) ?? 0))?.font;
-  const printableText = text
-    .normalize('NFC')
-    .replace(/\s/g, ' ')
-    .replace(/\p{L}/gu, letter => (findFont(letter) ? letter : '?'))
-    .replace(/\P{L}/gu, symbol => (findFont(symbol) ? symbol : ''))
-    .trim();
+  const characters = [...toPrintableText(text, fonts)];
   const runs: TextRun[] = [];
-  for (const character of printableText) {
+  for (const [index, character] of characters.entries()) {
     const run = runs.at(-1);
-    // A space stays in its run, which keeps the words of a right-to-left name in order.
-    const font = run && character === ' ' ? run.font : findFont(character);
-    if (run && run.font === font) run.text += character;
+    const font = findFont(character, fonts);
+    // A space between two words of one font stays in their run, which keeps right-to-left order.
+    const isInnerSpace =
+      character === ' ' && run?.font === findFont(characters[index + 1] ?? '', fonts);
+    if (run && (run.font === font || isInnerSpace)) run.text += character;
     else if (font) runs.push({ font, text: character });
   }
   return runs;

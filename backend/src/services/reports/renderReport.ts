@@ -1,8 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
 import { drawSection } from './drawSection';
-import { embedFonts } from './fonts';
+import { embedFonts, toPrintableText } from './fonts';
 import { CONTENT_BOTTOM, CONTENT_WIDTH, GAP, MARGIN, PdfCanvas, type TextStyle } from './PdfCanvas';
-import type { ReportColour, ReportContent } from './types';
+import type { ReportColour, ReportContent, TextConverter } from './types';
 
 const RIGHT = MARGIN + CONTENT_WIDTH;
 const HERO = { x: MARGIN, y: 82, width: CONTENT_WIDTH - 4, height: 88 };
@@ -84,13 +84,17 @@ function drawFooters(canvas: PdfCanvas, document: PDFDocument, content: ReportCo
   });
 }
 
-/** Renders the season report as an A4 PDF. */
-export async function renderReport(content: ReportContent): Promise<Buffer> {
+/** Renders the season report as an A4 PDF. `buildContent` learns how a text will be printed. */
+export async function renderReport(
+  buildContent: (getPrintedText: TextConverter) => Promise<ReportContent>,
+): Promise<Buffer> {
   const document = await PDFDocument.create();
+  const fonts = await embedFonts(document);
+  const content = await buildContent(text => toPrintableText(text, fonts.regular));
   document.setTitle(content.documentTitle, { showInWindowTitleBar: true });
   document.setLanguage(content.language);
   document.setCreator('Benchpot');
-  const canvas = new PdfCanvas(document, await embedFonts(document));
+  const canvas = new PdfCanvas(document, fonts);
 
   drawMasthead(canvas, content);
   drawHero(canvas, content);

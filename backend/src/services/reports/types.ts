@@ -48,3 +48,5 @@ export interface ReportContent {
   formatAmount: (cents: number) => string;
   formatPageNumber: (page: number, pageCount: number) => string;
 }
+
+export type TextConverter = (text: string) => string;
