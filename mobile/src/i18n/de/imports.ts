@@ -199,7 +199,7 @@ export const imports = {
       'Für die Jahresversammlung: Anfangs- und Endbestand, Einnahmen und Ausgaben, wer noch zahlen muss, und die Strafen-Rangliste.',
     getReport: 'PDF erstellen',
     unprintableNames:
-      'Der Bericht kann die Buchstaben einiger Namen nicht darstellen. In den Tabellen stehen sie vollständig.',
+      'Der Bericht schreibt einige Namen in lateinischen Buchstaben. In den Tabellen bleiben sie unverändert.',
     spreadsheets: 'Für deine Tabelle',
     numberFormat: 'Meine Tabelle schreibt Zahlen als',
     numberFormatHint: 'Landet alles in einer Spalte, wähle das andere Format.',

@@ -192,7 +192,7 @@ export const imports = {
       'For the annual meeting: opening and closing balance, income and spending, who still owes, and the fines ranking.',
     getReport: 'Get the PDF',
     unprintableNames:
-      'The report cannot print the letters of some names. The spreadsheets have them in full.',
+      'The report spells some names in Latin letters. The spreadsheets keep them as they are.',
     spreadsheets: 'For your spreadsheet',
     numberFormat: 'My spreadsheet writes numbers as',
     numberFormatHint: 'If everything lands in one column, pick the other format.',

@@ -195,7 +195,7 @@ export const imports = {
       'Voor de jaarvergadering: begin- en eindsaldo, inkomsten en uitgaven, wie nog moet betalen en het boeteklassement.',
     getReport: 'Pdf ophalen',
     unprintableNames:
-      'Het verslag kan de letters van sommige namen niet weergeven. In de spreadsheets staan ze volledig.',
+      'Het verslag schrijft sommige namen in Latijnse letters. In de spreadsheets blijven ze ongewijzigd.',
     spreadsheets: 'Voor je spreadsheet',
     numberFormat: 'Mijn spreadsheet schrijft getallen als',
     numberFormatHint: 'Komt alles in één kolom terecht? Kies dan de andere notatie.',
