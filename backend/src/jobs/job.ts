@@ -1,3 +1,4 @@
+import type { Clock } from '../ports/clock';
 import type { Runtime } from '../runtime';
 import type { Queue } from '../services/queue';
 
@@ -19,6 +20,12 @@ export const onSchedule = (
   schedule: string,
   run: (runtime: Runtime) => Promise<void>,
 ): Job => ({ name, schedule, run });
+
+/** Returns a function that tells whether `timeoutMs` has passed on `clock` since this call. */
+export function startRunTimeout(clock: Clock, timeoutMs: number) {
+  const deadlineMs = clock.now().getTime() + timeoutMs;
+  return () => clock.now().getTime() >= deadlineMs;
+}
 
 /** Goes through all of them even if some fail, so that one team's trouble holds up no other. */
 export async function forEachDespiteFailures<Item>(

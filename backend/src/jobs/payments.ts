@@ -7,7 +7,7 @@ import { deleteReservation } from '../services/money/pendingPayments';
 import { applyOutcome } from '../services/payments/outcomes';
 import { cancelLinkQueue, enforceProviderTimeout } from '../services/payments/provider';
 import { findLinkPayment } from '../services/payments/webhooks';
-import { forEachDespiteFailures, onQueue, onSchedule } from './job';
+import { forEachDespiteFailures, onQueue, onSchedule, startRunTimeout } from './job';
 
 const RESERVATION_LIFETIME_MINUTES = 1;
 const EXPIRY_RUN_TIMEOUT_MS = 60_000;
@@ -31,18 +31,19 @@ async function getExpiryOutcome(
 
 /** After its timeout a run leaves the remaining links to the next, so runs never overlap. */
 async function expireLinks(runtime: Runtime) {
-  const timeout = AbortSignal.timeout(EXPIRY_RUN_TIMEOUT_MS);
+  const hasTimedOut = startRunTimeout(runtime.clock, EXPIRY_RUN_TIMEOUT_MS);
   const links = await asSystem(runtime, ({ db, now }) =>
     db
       .selectFrom('payments')
       .select(['id', 'teamId', 'providerRef', 'providerAccount'])
       .where('status', '=', 'pending')
       .where('expiresAt', '<=', now.toISOString())
+      .orderBy('expiresAt')
       .$narrowType<{ providerRef: NotNull; providerAccount: NotNull }>()
       .execute(),
   );
   await forEachDespiteFailures(links, async link => {
-    if (timeout.aborted) return;
+    if (hasTimedOut()) return;
     const outcome = await getExpiryOutcome(runtime, link);
     await asSystemInTeam(runtime, link.teamId, scope => applyOutcome(scope, link.id, outcome));
   });

@@ -3,7 +3,7 @@ import { asSystem, asSystemInTeam } from '../db/asSystem';
 import type { Scope } from '../db/scope';
 import type { Runtime } from '../runtime';
 import { applyPurchase, fetchPurchase, processPremiumLapse } from '../services/premium';
-import { forEachDespiteFailures, onSchedule } from './job';
+import { forEachDespiteFailures, onSchedule, startRunTimeout } from './job';
 
 // The stores retry a failed renewal payment for up to 60 days.
 const RENEWAL_RETRY_DAYS = 60;
@@ -28,17 +28,18 @@ const listPurchasesToVerify = (runtime: Runtime) =>
       .where(builder =>
         builder('expiresAt', '>', getTimestamp(-1)).or('verifiedAt', '<=', getTimestamp(-1)),
       )
+      .orderBy('verifiedAt')
       .execute();
   });
 
-/** After its timeout a run leaves the remaining purchases to the next, so runs never overlap. */
+/** A run stops at its timeout, so runs never overlap. The next starts with the purchases it left. */
 async function verifyRenewals(runtime: Runtime) {
   const { purchaseVerifier } = runtime;
   if (!purchaseVerifier) return;
-  const timeout = AbortSignal.timeout(RENEWAL_RUN_TIMEOUT_MS);
+  const hasTimedOut = startRunTimeout(runtime.clock, RENEWAL_RUN_TIMEOUT_MS);
   const purchases = await listPurchasesToVerify(runtime);
   await forEachDespiteFailures(purchases, async ({ purchaseId, teamId, purchaseToken }) => {
-    if (timeout.aborted) return;
+    if (hasTimedOut()) return;
     const purchase = await fetchPurchase(purchaseVerifier, purchaseToken);
     await asSystemInTeam(runtime, teamId, async scope => {
       if (purchase) await applyPurchase(scope, purchaseToken, purchase);

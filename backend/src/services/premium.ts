@@ -13,7 +13,7 @@ import { isAnyOf } from '../db/expressions';
 
 const STORE_TIMEOUT_MS = 8000;
 
-export const fetchPurchase = (verifier: PurchaseVerifier, purchaseToken: string) =>
+export const fetchPurchase = async (verifier: PurchaseVerifier, purchaseToken: string) =>
   enforceTimeout(verifier.verify(purchaseToken), STORE_TIMEOUT_MS, 'purchaseVerifier');
 
 /** Never shortens premium: the team may also hold a grant or another purchase. */
