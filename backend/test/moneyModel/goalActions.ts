@@ -14,6 +14,7 @@ interface ModelGoal {
 function addContributions(model: MoneyModel, goal: ModelGoal, chargedOn: string) {
   const { id: sourceId, contributionCents: amountCents } = goal;
   for (const memberId of model.listActiveMemberIds()) {
+    if (model.getJoinDate(memberId) > chargedOn) continue;
     model.addCharge({ memberId, kind: 'contribution', amountCents, sourceId, chargedOn });
   }
 }

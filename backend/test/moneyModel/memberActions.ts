@@ -18,6 +18,7 @@ export const memberActions = [
     async run({ admin, model }, memberId) {
       await admin.call(membersContract.restore, { memberId });
       model.removedMemberIds.delete(memberId);
+      model.joinDatesByMemberId.set(memberId, model.today);
     },
   }),
 ];

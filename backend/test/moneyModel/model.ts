@@ -50,6 +50,12 @@ export class MoneyModel {
   /** A reversal deletes its entry. */
   readonly cashEntries = new Set<ModelCashEntry>();
   readonly removedMemberIds = new Set<string>();
+  /** Only for members who joined, or were restored, after the start. */
+  readonly joinDatesByMemberId = new Map<string, string>();
+  /** The target of each merge, by the id of its source. */
+  readonly mergeTargetIds = new Map<string, string>();
+  /** There is at most one such member at a time. */
+  memberIdWithoutAccount: string | undefined;
   /** Receipt costs that the kitty covers: credited to a member and charged to nobody. */
   coveredCents = 0;
   private readonly creditByMemberId = new Map<string, number>();
@@ -61,6 +67,11 @@ export class MoneyModel {
   ) {}
 
   listActiveMemberIds = () => this.memberIds.filter(id => !this.removedMemberIds.has(id));
+
+  listActiveAccountMemberIds = () =>
+    this.listActiveMemberIds().filter(id => id !== this.memberIdWithoutAccount);
+
+  getJoinDate = (memberId: string) => this.joinDatesByMemberId.get(memberId) ?? '';
 
   getPaidCents = (charge: ModelCharge) =>
     sum(this.payments.map(payment => payment.allocations.get(charge) ?? 0));
@@ -102,6 +113,27 @@ export class MoneyModel {
     this.changeCredit(charge.memberId, this.getPaidCents(charge));
     for (const payment of this.payments) payment.allocations.delete(charge);
     charge.isVoid = true;
+  }
+
+  /** Moves everything of the member without an account to `targetId`. */
+  mergeMember(sourceId: string, targetId: string) {
+    for (const item of [...this.charges, ...this.payments, ...this.cashEntries]) {
+      if (item.memberId === sourceId) item.memberId = targetId;
+    }
+    for (const charge of this.charges) {
+      if (charge.payeeId === sourceId) charge.payeeId = targetId;
+    }
+    this.changeCredit(targetId, this.getCreditCents(sourceId));
+    this.creditByMemberId.delete(sourceId);
+
+    const hasJoinedEarlier = this.getJoinDate(sourceId) < this.getJoinDate(targetId);
+    if (hasJoinedEarlier && !this.removedMemberIds.has(sourceId)) {
+      this.joinDatesByMemberId.set(targetId, this.getJoinDate(sourceId));
+    }
+    this.memberIds.splice(this.memberIds.indexOf(sourceId), 1);
+    this.removedMemberIds.delete(sourceId);
+    this.mergeTargetIds.set(sourceId, targetId);
+    this.memberIdWithoutAccount = undefined;
   }
 
   /** Adds a pending payment. */

@@ -10,6 +10,7 @@ import { bookkeepingActions } from './bookkeepingActions';
 import { chargeActions } from './chargeActions';
 import { createGoalActions } from './goalActions';
 import { memberActions } from './memberActions';
+import { mergeActions } from './mergeActions';
 import { MoneyModel } from './model';
 import { createPaymentActions } from './paymentActions';
 import { createReceiptActions } from './receiptActions';
@@ -30,6 +31,7 @@ const createActions = (): Action[] => [
   ...createGoalActions(),
   ...createPaymentActions(),
   ...memberActions,
+  ...mergeActions,
 ];
 
 async function createContext(seed: string): Promise<ActionContext> {

@@ -4,7 +4,7 @@ import { defineAction, pickAmount, pickSubset, type ActionContext } from './acti
 import { sum, type ModelPayment, type MoneyModel } from './model';
 
 const listPayers = (model: MoneyModel) =>
-  model.listActiveMemberIds().filter(memberId => model.listOpenCharges(memberId).length > 0);
+  model.listActiveAccountMemberIds().filter(memberId => model.listOpenCharges(memberId).length > 0);
 
 const listPendingPayments = (model: MoneyModel, method?: ModelPayment['method']) =>
   model.payments.filter(

@@ -63,6 +63,10 @@ function unpostReceipt(model: MoneyModel, receiptId: string, input: ReceiptInput
   return chargedCents + coveredCents;
 }
 
+/** The payer now, who differs from `paidBy` after a merge. */
+const getPayerId = (model: MoneyModel, { paidBy }: ReceiptInput) =>
+  model.mergeTargetIds.get(paidBy) ?? paidBy;
+
 export function createReceiptActions() {
   const receiptsById = new Map<string, ReceiptInput>();
   const listUnlockedReceipts = (model: MoneyModel) =>
@@ -94,9 +98,10 @@ export function createReceiptActions() {
         const input = pickReceipt(context);
         await admin.call(receiptsContract.update, { ...input, receiptId });
         const previousCreditCents = unpostReceipt(model, receiptId, previous);
-        const hasSamePayer = previous.paidBy === input.paidBy;
-        if (previous.paidBy && !hasSamePayer) {
-          model.changeCredit(previous.paidBy, -previousCreditCents);
+        const previousPayerId = getPayerId(model, previous);
+        const hasSamePayer = previousPayerId === input.paidBy;
+        if (previousPayerId && !hasSamePayer) {
+          model.changeCredit(previousPayerId, -previousCreditCents);
         }
         const creditCents = postReceipt(model, receiptId, input);
         if (input.paidBy) {
@@ -112,7 +117,7 @@ export function createReceiptActions() {
       async run({ admin, model }, [receiptId, input]) {
         await admin.call(receiptsContract.void, { receiptId });
         const creditCents = unpostReceipt(model, receiptId, input);
-        if (input.paidBy) model.changeCredit(input.paidBy, -creditCents);
+        if (input.paidBy) model.changeCredit(getPayerId(model, input), -creditCents);
         receiptsById.delete(receiptId);
       },
     }),
