@@ -1,4 +1,5 @@
-import type { Player } from '@benchpot/dev/apiClient';
+import { PASSWORD, type Player } from '@benchpot/dev/apiClient';
+import { accountContract } from '@benchpot/domain/contract/account';
 import { attendanceContract } from '@benchpot/domain/contract/attendance';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { chargesContract } from '@benchpot/domain/contract/charges';
@@ -6,15 +7,17 @@ import { eventsContract } from '@benchpot/domain/contract/events';
 import { goalsContract } from '@benchpot/domain/contract/goals';
 import { invitesContract } from '@benchpot/domain/contract/invites';
 import { kittyContract } from '@benchpot/domain/contract/kitty';
+import { ledgerContract } from '@benchpot/domain/contract/ledger';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { paymentsContract } from '@benchpot/domain/contract/payments';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { roundsContract } from '@benchpot/domain/contract/rounds';
 import { statementsContract } from '@benchpot/domain/contract/statements';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { assignDuty, createDutyType, createMatch, getDate, listDuties } from '../duties/support';
+import { listNotices } from '../notices/support';
 import { useServer } from '../support/server';
-import { addMemberByName, fineMember, getMember, listMembers } from './support';
+import { addMemberByName, fineMember, getMember, listMembers, removeMember } from './support';
 
 const server = useServer();
 
@@ -143,6 +146,50 @@ test('a merge keeps both payment references', async () => {
   const expected = [...(await getReferences(jonas.memberId)), ...(await getReferences(sourceId))];
   await mergeMembers();
   expect(await getReferences(jonas.memberId)).toEqual(expected);
+});
+
+describe('when the target joined ten days after the source', () => {
+  beforeEach(async () => {
+    await removeMember(ada, jonas.memberId);
+    server.clock.advance({ days: 10 });
+    await ada.call(membersContract.restore, { memberId: jonas.memberId });
+  });
+
+  test('a merge keeps the join date of the source', async () => {
+    const { joinedOn } = await getMember(ada, sourceId);
+    await mergeMembers();
+    expect(await getTarget()).toMatchObject({ joinedOn });
+  });
+
+  test('a merge of a removed source keeps the join date of the target', async () => {
+    await removeMember(ada, sourceId);
+    const { joinedOn } = await getTarget();
+    await mergeMembers();
+    expect(await getTarget()).toMatchObject({ joinedOn });
+  });
+});
+
+describe('deleting the account of the target', () => {
+  async function mergeAndDeleteAccount() {
+    await mergeMembers();
+    await jonas.call(accountContract.delete, { currentPassword: PASSWORD });
+  }
+
+  test('erases the name of the source from the activity log', async () => {
+    await mergeAndDeleteAccount();
+    const { items } = await ada.call(ledgerContract.listActivity, {});
+    expect(items).toMatchObject([{ action: 'members_merged', subject: null }]);
+  });
+
+  test('erases the name of the source from notices', async () => {
+    const { chargeIds } = await fineMember(ada, sourceId, 250);
+    const { token } = await ada.call(statementsContract.createLink, { memberId: sourceId });
+    await server.anonymousClient.call(statementsContract.claimTransfer, { token, chargeIds });
+    await mergeAndDeleteAccount();
+    const [{ title, body }] = await listNotices(ada);
+    expect(title + body).toContain('Former member');
+    expect(title + body).not.toContain('Jonas');
+  });
 });
 
 test('a merge revokes the old statement link', async () => {

@@ -7,7 +7,7 @@ import { conflict } from '../../refusals';
 import { requireCurrentPassword } from '../../services/accounts/passwords';
 import { listActiveMembers } from '../../services/members';
 import { removeMember } from '../../services/membership';
-import { eraseMemberName } from '../../services/notices/eraseMemberName';
+import { eraseMemberName } from '../../services/notices/memberNames';
 import { lockMemberships } from './memberships';
 
 /** Erases reasons for not coming, and the former name that the log of a merge holds. */

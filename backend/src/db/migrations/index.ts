@@ -7,6 +7,7 @@ import { fines } from './fines';
 import { goals } from './goals';
 import { imports } from './imports';
 import { invites } from './invites';
+import { mergedNoticeNames } from './mergedNoticeNames';
 import { money } from './money';
 import { notices } from './notices';
 import { payments } from './payments';
@@ -29,4 +30,5 @@ export const migrations = {
   '012-duties': duties,
   '013-imports': imports,
   '014-chargeSearch': chargeSearch,
+  '015-mergedNoticeNames': mergedNoticeNames,
 };
