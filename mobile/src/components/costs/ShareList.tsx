@@ -3,8 +3,8 @@ import { byName } from '@benchpot/domain/rules/names';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../stores/team';
+import { FormerMembersRow } from '../team/FormerMembersRow';
 import { PagedList } from '../ui/PagedList';
-import { FormerMembersRow } from './FormerMembersRow';
 import { ShareRow } from './ShareRow';
 
 const GROUPS = ['unpaid', 'paid', 'void'] as const;
@@ -42,7 +42,7 @@ export function ShareList({ shares, formerMembers, header, pinnedIds = [], rende
       headingOf={item => ('total' in item ? '' : t(`costs.shares.${getGroup(item)}`))}
       renderRow={item =>
         'total' in item ? (
-          <FormerMembersRow total={item.total} />
+          <FormerMembersRow {...item.total} />
         ) : (
           <ShareRow share={item} control={renderControl?.(item)} />
         )

@@ -6,7 +6,7 @@ import { useMoney } from '../../i18n/formats';
 import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
-import { FormerMembersRow } from '../costs/FormerMembersRow';
+import { FormerMembersRow } from '../team/FormerMembersRow';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
@@ -72,7 +72,7 @@ export function ContributorList({ goal, header }: { goal: Goal; header: ReactNod
       }
       renderRow={item =>
         'total' in item ? (
-          <FormerMembersRow total={item.total} />
+          <FormerMembersRow {...item.total} />
         ) : (
           <ContributorRow contributor={item} />
         )

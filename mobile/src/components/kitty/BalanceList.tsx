@@ -5,6 +5,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../stores/team';
+import { FormerMembersRow } from '../team/FormerMembersRow';
 import { Button } from '../ui/Button';
 import { TickRow } from '../ui/Choices';
 import { SearchBox } from '../ui/Input';
@@ -13,7 +14,7 @@ import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { BalanceRow, FormerMembersRow } from './BalanceRow';
+import { BalanceRow } from './BalanceRow';
 import { useShareBalances } from './useShareBalances';
 
 const MIN_SEARCHABLE_COUNT = 12;

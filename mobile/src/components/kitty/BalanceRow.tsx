@@ -1,13 +1,11 @@
 import type { MemberBalance } from '@benchpot/domain/contract/kitty';
 import { getOverdueDayCount } from '@benchpot/domain/rules/balances';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
 import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { Avatar } from '../ui/Avatar';
-import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 
@@ -54,29 +52,6 @@ export function BalanceRow({ balance }: Props) {
       badge={<BalancePill balance={balance} />}
       amount={balanceCents > 0 ? formatMoney(balanceCents) : undefined}
       onPress={() => navigator.navigate('Ledger', { memberId })}
-    />
-  );
-}
-
-export function FormerMembersRow({
-  amountCents,
-  creditCents = 0,
-}: {
-  amountCents: number;
-  creditCents?: number;
-}) {
-  const { t } = useTranslation();
-  const formatMoney = useMoney();
-  return (
-    <ListRow
-      leading={<IconTile icon={UserMinus} colour="tint" />}
-      title={t('kitty.formerMembers')}
-      detail={
-        creditCents > 0
-          ? t('kitty.formerMembersCredit', { amount: formatMoney(creditCents) })
-          : null
-      }
-      amount={formatMoney(amountCents)}
     />
   );
 }
