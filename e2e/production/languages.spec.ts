@@ -1,7 +1,7 @@
 import { createTeamWithPlayers } from '@benchpot/dev/apiClient';
 import { clickButton, expectText } from '../support/locators';
 import { waitForStoredText } from '../support/storedCache';
-import { expect, test } from './support';
+import { restartOffline, test } from './support';
 
 test('the chosen language is kept when the web app restarts with no network', async ({
   deployment,
@@ -14,13 +14,8 @@ test('the chosen language is kept when the web app restarts with no network', as
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await expectText(page, 'Sprache');
   await waitForStoredText(page, ada.email);
-  await expect
-    .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 60_000 })
-    .toBe(true);
 
-  await page.context().setOffline(true);
-  await server.stop();
-  await page.reload();
+  await restartOffline(page, server);
 
   await expectText(page, 'Du bist offline');
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { giveFine } from '../../backend/test/fines/support';
 import { clickButton, expectText, fillField, getButton } from '../support/locators';
 import { waitForStoredText } from '../support/storedCache';
-import { expect, test } from './support';
+import { expect, restartOffline, test } from './support';
 
 async function submitSignUp(page: Page, name: string) {
   await fillField(page, 'Your name', name);
@@ -76,13 +76,8 @@ test('the web app restarts with no network and shows what it has seen', async ({
   await giveFine(ada, ada, { reason: 'Wrong socks' });
   const page = await openApp(ada, 'fines', { serviceWorkers: 'allow' });
   await waitForStoredText(page, 'Wrong socks');
-  await expect
-    .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 60_000 })
-    .toBe(true);
 
-  await page.context().setOffline(true);
-  await server.stop();
-  await page.reload();
+  await restartOffline(page, server);
 
   await expectText(page, "You're offline");
   await expectText(page, /Wrong socks/);

@@ -1,7 +1,8 @@
 import { createDeployment, type Deployment } from '@benchpot/dev/production/deployment';
-import { test as base } from '../support/test';
+import type { Page } from '@playwright/test';
+import { test as base, expect } from '../support/test';
 
-export { expect } from '../support/test';
+export { expect };
 
 /** Tests against the production build in `dist/`. */
 export const test = base.extend<{ deployment: Deployment }>({
@@ -12,3 +13,13 @@ export const test = base.extend<{ deployment: Deployment }>({
   },
   appUrl: ({ deployment }, use) => use(deployment.url),
 });
+
+/** Waits until the service worker controls `page`, then reloads it with no network and no server. */
+export async function restartOffline(page: Page, server: { stop: () => Promise<unknown> }) {
+  await expect
+    .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 60_000 })
+    .toBe(true);
+  await page.context().setOffline(true);
+  await server.stop();
+  await page.reload();
+}
