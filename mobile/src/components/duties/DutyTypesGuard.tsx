@@ -30,7 +30,7 @@ export function DutyTypesGuard({ title, initialTypeId, children }: Props) {
         children({ dutyTypes, initialType })
       ) : (
         <Screen title={title}>
-          <Loaded read={read} skeleton={{ cards: [48, 48] }}>
+          <Loaded read={read} skeleton={{ fields: 3 }}>
             {() => <NoDutyTypes />}
           </Loaded>
         </Screen>

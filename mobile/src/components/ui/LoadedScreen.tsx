@@ -10,7 +10,7 @@ export function LoadedScreen<Data>({ title, read, skeleton, children }: Props<Da
   if (read.data !== undefined && !isRefusal(read.error, 'notFound')) return children(read.data);
   return (
     <Screen title={title}>
-      <Loaded read={read} skeleton={skeleton ?? { cards: [68, 68], rows: 0 }}>
+      <Loaded read={read} skeleton={skeleton ?? { fields: 2, rows: 0 }}>
         {() => null}
       </Loaded>
     </Screen>

@@ -6,7 +6,7 @@ import { palette, sizes } from '../../theme';
 import { ListCell } from './ListCell';
 import { Failed, Loaded, type Read } from './Loaded';
 import { useColumnStyle } from './Screen';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 import { Text } from './Text';
 
 interface Props<Item> {
@@ -18,6 +18,7 @@ interface Props<Item> {
   /** Scrolls away above the rows. */
   header?: ReactNode;
   empty: ReactNode;
+  skeleton?: SkeletonShape;
 }
 
 /** A virtualised list in outlined groups, with its loading, failed and empty states. */
@@ -27,6 +28,7 @@ export function PagedList<Item extends { id: string }>({
   headingOf = () => '',
   header,
   empty,
+  skeleton,
 }: Props<Item>) {
   const column = useColumnStyle();
   const refresh = useRefresh();
@@ -75,7 +77,9 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         <View style={[column, styles.footer]}>
           {items.length === 0 ? (
-            <Loaded read={list}>{() => empty}</Loaded>
+            <Loaded read={list} skeleton={skeleton}>
+              {() => empty}
+            </Loaded>
           ) : (
             list.hasMore && nextPage
           )}

@@ -39,11 +39,13 @@ const Shimmer = createShimmerPlaceholder(HighlightGradient);
 export interface SkeletonShape {
   /** The heights of the cards above the rows. */
   cards?: readonly number[];
+  /** The number of form fields between the cards and the rows. */
+  fields?: number;
   rows?: number;
 }
 
 /** Grey blocks in the shape of what is loading, under one shimmer: one per block is slow to mount. */
-export function Skeleton({ cards = [], rows = 6 }: SkeletonShape) {
+export function Skeleton({ cards = [], fields = 0, rows = 6 }: SkeletonShape) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   return (
@@ -51,18 +53,26 @@ export function Skeleton({ cards = [], rows = 6 }: SkeletonShape) {
       {cards.map((height, index) => (
         <View key={index} style={[styles.block, { height }]} />
       ))}
-      <View style={rows > 0 && styles.rows}>
-        {Array.from({ length: rows }, (_, index) => (
-          <Inline key={index} style={styles.row}>
-            <View style={[styles.block, styles.icon]} />
-            <Stack gap={6} grow>
-              <View style={[styles.block, styles.title, { width: 140 - (index % 3) * 20 }]} />
-              <View style={[styles.block, styles.detail]} />
-            </Stack>
-            <View style={[styles.block, styles.amount]} />
-          </Inline>
-        ))}
-      </View>
+      {Array.from({ length: fields }, (_, index) => (
+        <Stack key={index} gap={8}>
+          <View style={[styles.block, styles.label]} />
+          <View style={styles.input} />
+        </Stack>
+      ))}
+      {rows > 0 && (
+        <View style={styles.rows}>
+          {Array.from({ length: rows }, (_, index) => (
+            <Inline key={index} style={styles.row}>
+              <View style={[styles.block, styles.icon]} />
+              <Stack gap={6} grow>
+                <View style={[styles.block, styles.title, { width: 140 - (index % 3) * 20 }]} />
+                <View style={[styles.block, styles.detail]} />
+              </Stack>
+              <View style={[styles.block, styles.amount]} />
+            </Inline>
+          ))}
+        </View>
+      )}
       {!isMotionReduced && (
         <Shimmer
           shimmerColors={['transparent']}
@@ -77,6 +87,8 @@ export function Skeleton({ cards = [], rows = 6 }: SkeletonShape) {
 
 const styles = StyleSheet.create({
   block: { backgroundColor: palette.skeleton },
+  label: { width: 84, height: 11, marginTop: 2 },
+  input: { height: sizes.control, borderWidth: 2, borderColor: palette.line },
   rows: { borderWidth: 2, borderColor: palette.line },
   row: { paddingHorizontal: 12, paddingVertical: 9 },
   icon: { width: 36, height: 36 },

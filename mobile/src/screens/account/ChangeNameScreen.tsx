@@ -36,7 +36,7 @@ function NameForm({ displayName }: { displayName: string }) {
 export default function ChangeNameScreen() {
   const { t } = useTranslation();
   return (
-    <LoadedScreen title={t('account.name')} read={useAccount()}>
+    <LoadedScreen title={t('account.name')} read={useAccount()} skeleton={{ fields: 1, rows: 0 }}>
       {account => <NameForm displayName={account.displayName} />}
     </LoadedScreen>
   );

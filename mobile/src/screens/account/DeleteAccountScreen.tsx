@@ -46,7 +46,11 @@ export default function DeleteAccountScreen() {
     },
   });
   return (
-    <LoadedScreen title={title} read={useAccount()}>
+    <LoadedScreen
+      title={title}
+      read={useAccount()}
+      skeleton={{ cards: [96, 64], fields: 1, rows: 0 }}
+    >
       {({ hasPassword }) => (
         <Screen title={title} footer={<SubmitButton form={form} label={title} look="danger" />}>
           <Callout

@@ -119,6 +119,7 @@ export default function AttendanceScreen() {
       <PagedList
         list={{ data: data && rows, error, refetch }}
         header={header}
+        skeleton={{ cards: [112] }}
         empty={
           <Empty
             icon={ChartBar}

@@ -58,5 +58,10 @@ function EventAnswers({ event }: { event: EventDetail }) {
 }
 
 export default function EventAnswersScreen() {
-  return <AdminEventScreen>{event => <EventAnswers event={event} />}</AdminEventScreen>;
+  const { t } = useTranslation();
+  return (
+    <AdminEventScreen title={t('attendance.answerForOthers')} skeleton={{ cards: [40, 72] }}>
+      {event => <EventAnswers event={event} />}
+    </AdminEventScreen>
+  );
 }

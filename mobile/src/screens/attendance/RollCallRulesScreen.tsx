@@ -13,7 +13,7 @@ export default function RollCallRulesScreen() {
   return (
     <Screen title={t('calendar.links.RollCallRules.title')}>
       <Text>{t('attendance.rules.introduction')}</Text>
-      <Loaded read={rulesRead} skeleton={{ cards: [70, 70, 70], rows: 0 }}>
+      <Loaded read={rulesRead} skeleton={{ fields: 3, rows: 0 }}>
         {rules => (
           <>
             {rules.options.length === 0 && <NoRulesCallout />}

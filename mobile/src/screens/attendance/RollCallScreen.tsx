@@ -104,5 +104,10 @@ function RollCallForm({ event }: { event: EventDetail }) {
 }
 
 export default function RollCallScreen() {
-  return <AdminEventScreen>{event => <RollCallForm event={event} />}</AdminEventScreen>;
+  const { t } = useTranslation();
+  return (
+    <AdminEventScreen title={t('attendance.rollCall.title')} skeleton={{ cards: [72] }}>
+      {event => <RollCallForm event={event} />}
+    </AdminEventScreen>
+  );
 }

@@ -12,11 +12,12 @@ const getCopyDayOffset = (startsOn: string, today: string) =>
 export default function DuplicateEventScreen() {
   const { t } = useTranslation();
   const { today } = useTeam();
+  const title = t('calendar.form.duplicateTitle');
   return (
-    <AdminEventScreen>
+    <AdminEventScreen title={title} skeleton={{ fields: 6, rows: 0 }}>
       {event => (
         <CreateEventForm
-          title={t('calendar.form.duplicateTitle')}
+          title={title}
           initialValues={toFormValues(event, getCopyDayOffset(event.startsOn, today))}
         />
       )}

@@ -36,5 +36,10 @@ function EditEventForm({ event }: { event: EventDetail }) {
 }
 
 export default function EditEventScreen() {
-  return <AdminEventScreen>{event => <EditEventForm event={event} />}</AdminEventScreen>;
+  const { t } = useTranslation();
+  return (
+    <AdminEventScreen title={t('calendar.form.editTitle')} skeleton={{ fields: 6, rows: 0 }}>
+      {event => <EditEventForm event={event} />}
+    </AdminEventScreen>
+  );
 }

@@ -11,7 +11,7 @@ export default function EditReceiptScreen() {
   const { receiptId } = useParams<'EditReceipt'>();
   const read = useReceipt(receiptId);
   return (
-    <LoadedScreen title={t('costs.receipts.edit')} read={read}>
+    <LoadedScreen title={t('costs.receipts.edit')} read={read} skeleton={{ fields: 4 }}>
       {receipt => {
         const { title, totalCents, paidBy, paidOn, eventId, split } = receipt;
         return split ? (

@@ -35,7 +35,7 @@ export default function NewReceiptScreen() {
   if (!canAdd) return <AdminOnly title={t('costs.receipts.new')}>{null}</AdminOnly>;
   if (!eventId) return <NewReceiptForm />;
   return (
-    <LoadedScreen title={t('costs.receipts.new')} read={events}>
+    <LoadedScreen title={t('costs.receipts.new')} read={events} skeleton={{ fields: 4 }}>
       {({ items }) => <NewReceiptForm event={items.find(event => event.id === eventId)} />}
     </LoadedScreen>
   );

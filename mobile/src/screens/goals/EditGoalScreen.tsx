@@ -18,7 +18,7 @@ export default function EditGoalScreen() {
 
   return (
     <AdminOnly title={t('goals.edit')}>
-      <LoadedScreen title={t('goals.edit')} read={read} skeleton={{ cards: [68, 68, 68], rows: 0 }}>
+      <LoadedScreen title={t('goals.edit')} read={read} skeleton={{ fields: 3, rows: 0 }}>
         {goal => <GoalForm goal={goal} onSaved={handleSaved} />}
       </LoadedScreen>
     </AdminOnly>

@@ -100,6 +100,7 @@ export default function BreakdownScreen() {
     <Screen title={t(`kitty.figures.${figure}.title`)} scrolls={false}>
       <PagedList
         list={breakdown}
+        skeleton={{ cards: [128] }}
         header={header}
         headingOf={charge => formatMonth(charge.chargedOn)}
         renderRow={charge => <BreakdownRow charge={charge} figure={figure} />}

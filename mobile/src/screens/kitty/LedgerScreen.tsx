@@ -85,6 +85,7 @@ export default function LedgerScreen() {
     >
       <PagedList
         list={ledger}
+        skeleton={{ cards: [64, 36] }}
         header={
           balance && <LedgerHeader balance={balance} filter={filter} onFilterChange={setFilter} />
         }

@@ -146,7 +146,7 @@ export default function RecordPaymentScreen() {
   const title = t('ledger.record.title');
   return (
     <AdminOnly title={title}>
-      <LoadedScreen title={title} read={read} skeleton={{ cards: [36, 68, 68], rows: 3 }}>
+      <LoadedScreen title={title} read={read} skeleton={{ cards: [36], fields: 4, rows: 3 }}>
         {payable => <RecordPaymentForm read={read} payable={payable} />}
       </LoadedScreen>
     </AdminOnly>
