@@ -12,12 +12,16 @@ export function Tick({ checked }: { checked: boolean }) {
   );
 }
 
+function RadioMark({ checked }: { checked: boolean }) {
+  return <View style={[styles.tick, styles.radio]}>{checked && <View style={styles.dot} />}</View>;
+}
+
 interface Props extends Omit<ListRowProps, 'onPress' | 'toggles'> {
   checked: boolean;
   onChange: (checked: boolean) => void;
 }
 
-/** A row with a tick box. With `single`, it is one of several of which only one can be ticked. */
+/** A row with a checkbox, or with a radio button when `single` is true. */
 export function TickRow({
   checked,
   onChange,
@@ -30,7 +34,7 @@ export function TickRow({
       {...row}
       leading={
         <>
-          <Tick checked={checked} />
+          {single ? <RadioMark checked={checked} /> : <Tick checked={checked} />}
           {leading}
         </>
       }
@@ -57,6 +61,8 @@ export function SwitchRow({ checked, onChange, ...row }: Props) {
 
 const styles = StyleSheet.create({
   tick: { ...outline, width: 26, height: 26, alignItems: 'center', justifyContent: 'center' },
+  radio: { borderRadius: 13 },
+  dot: { width: 14, height: 14, borderRadius: 7, backgroundColor: palette.blue },
   track: { ...outline, width: 50, padding: 2, backgroundColor: palette.line },
   trackOn: { alignItems: 'flex-end', backgroundColor: palette.green },
   thumb: { ...outline, width: 20, height: 20, backgroundColor: palette.paper },

@@ -9,18 +9,20 @@ import { Text } from './Text';
 interface Props {
   label: string;
   value: string;
+  /** Truncates `value` to one line. For URLs, which have no usable break points. */
+  isSingleLine?: boolean;
   /** Adds a button that copies this text to the clipboard. */
   copyValue?: string;
 }
 
 /** A labelled value, as a row of a `RowGroup`. */
-export function DetailRow({ label, value, copyValue }: Props) {
+export function DetailRow({ label, value, isSingleLine, copyValue }: Props) {
   const { t } = useTranslation();
   return (
     <Inline style={styles.row}>
       <Stack gap={1} grow>
         <Text variant="label">{label}</Text>
-        <Text variant="strong" selectable>
+        <Text variant="strong" selectable numberOfLines={isSingleLine ? 1 : undefined}>
           {value}
         </Text>
       </Stack>

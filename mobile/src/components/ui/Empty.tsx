@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { palette, type Colour } from '../../theme';
+import { useIsCramped } from '../../theme/layout';
 import { Button, type Action } from './Button';
 import { IconTile, type Glyph } from './Icon';
 import { Stack } from './Stack';
@@ -17,7 +18,7 @@ interface Props {
 /** Nothing to show: an icon sits on the bench, with one sentence and the next step. */
 export function Empty({ icon, colour = 'yellow', title, message, action }: Props) {
   return (
-    <Stack align="center" gap={16} style={styles.empty}>
+    <Stack align="center" gap={16} style={useIsCramped() ? styles.cramped : styles.empty}>
       <Stack aria-hidden align="center" gap={0}>
         <View style={styles.seated}>
           <IconTile icon={icon} colour={colour} size={56} />
@@ -39,13 +40,19 @@ export function Empty({ icon, colour = 'yellow', title, message, action }: Props
           {message}
         </Text>
       </Stack>
-      {action && <Button {...action} look="plain" />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} look="plain" />
+        </View>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: 36 },
+  cramped: { paddingVertical: 16 },
   seated: { marginBottom: 2, transform: [{ rotate: '-7deg' }] },
+  action: { minWidth: 140, maxWidth: '100%' },
   words: { maxWidth: 320, width: '100%' },
 });

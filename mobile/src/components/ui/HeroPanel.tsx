@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { colourOn, type Colour } from '../../theme';
 import { HeroText } from './HeroText';
 import { Panel } from './Panel';
@@ -21,8 +22,8 @@ export function HeroPanel({ label, value, detail, colour = 'blue', trailing, chi
   const textColour = colourOn(colour);
   return (
     <Panel colour={colour} raised>
-      <Inline wrap justify="space-between">
-        <Stack gap={0} shrink>
+      <Inline wrap>
+        <Stack gap={0} shrink style={styles.figure}>
           <Text variant="label" colour={textColour}>
             {label}
           </Text>
@@ -39,3 +40,8 @@ export function HeroPanel({ label, value, detail, colour = 'blue', trailing, chi
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes all spare width of a shared line, so a growing `trailing` stretches only after wrapping.
+  figure: { flexGrow: 1000 },
+});

@@ -27,39 +27,65 @@ export interface ListRowProps {
   toggles?: { role: 'checkbox' | 'radio' | 'switch'; checked: boolean };
 }
 
+type RowTextProps = Pick<ListRowProps, 'title' | 'detail' | 'badge' | 'amount' | 'struck'>;
+
+function renderRowText({ title, detail, badge, amount, struck }: RowTextProps, isCramped: boolean) {
+  const titleText = (
+    <Text variant="strong" struck={struck}>
+      {title}
+    </Text>
+  );
+  const detailText = !!detail && <Text variant="detail">{detail}</Text>;
+  const amountText = !!amount && (
+    <Text variant="strong" align="right" struck={struck} style={styles.amount}>
+      {amount}
+    </Text>
+  );
+  // Two lines instead of two columns, so that `detail` can use the width below `amount`.
+  if (isCramped && detailText && amountText) {
+    return (
+      <Stack gap={badge ? 2 : 0} grow>
+        <Inline align="flex-start" gap={8}>
+          <Stack grow>{titleText}</Stack>
+          {amountText}
+        </Inline>
+        <Inline gap={8}>
+          <Stack grow>{detailText}</Stack>
+          {badge}
+        </Inline>
+      </Stack>
+    );
+  }
+  return (
+    <>
+      <Stack gap={0} grow>
+        {titleText}
+        {detailText}
+      </Stack>
+      {(!!badge || amountText) && (
+        <View style={isCramped ? styles.stackedEnd : styles.end}>
+          {badge}
+          {amountText}
+        </View>
+      )}
+    </>
+  );
+}
+
 export function ListRow({
-  title,
-  detail,
   leading,
-  badge,
-  amount,
   controls,
-  struck,
   chevron,
   onPress,
   disabled,
   toggles,
+  ...text
 }: ListRowProps) {
-  const cramped = useIsCramped();
+  const isCramped = useIsCramped();
   const content = (
     <>
       {leading}
-      <Stack gap={0} grow>
-        <Text variant="strong" struck={struck}>
-          {title}
-        </Text>
-        {!!detail && <Text variant="detail">{detail}</Text>}
-      </Stack>
-      {(!!badge || !!amount) && (
-        <View style={cramped ? styles.stackedEnd : styles.end}>
-          {badge}
-          {!!amount && (
-            <Text variant="strong" align="right" struck={struck} style={styles.amount}>
-              {amount}
-            </Text>
-          )}
-        </View>
-      )}
+      {renderRowText(text, isCramped)}
       {chevron && <Icon icon={ChevronRight} size={18} />}
     </>
   );

@@ -48,8 +48,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const column = useColumnStyle(wide);
   const refresh = useRefresh();
+  const isWide = useIsWide();
   const isOffline = useIsOffline();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // In a wide window, the footer follows short content instead of staying at the bottom edge.
+  const isFooterInline = isWide && scrolls && !!footer;
   const clear = {
     paddingBottom: aboveTabs ? 0 : insets.bottom,
     paddingLeft: insets.left,
@@ -65,6 +68,7 @@ export function Screen({
           {scrolls ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              style={isFooterInline && styles.contentHeight}
               refreshControl={<RefreshControl {...refresh} />}
               contentContainerStyle={[column, styles.content, !!floating && styles.underFloating]}
             >
@@ -75,8 +79,10 @@ export function Screen({
           )}
           {!!floating && <View style={styles.floating}>{floating}</View>}
           {!!footer && (
-            <View style={styles.footer}>
-              <View style={[column, styles.footerContent]}>{footer}</View>
+            <View style={isWide ? column : styles.footerRule}>
+              <View style={[isWide ? styles.footerRule : column, styles.footerContent]}>
+                {footer}
+              </View>
             </View>
           )}
         </View>
@@ -98,6 +104,7 @@ const styles = StyleSheet.create({
   content: { paddingTop: sizes.gutter, paddingBottom: 24, gap: 16 },
   underFloating: { paddingBottom: 92 },
   floating: { position: 'absolute', right: 20, bottom: 20 },
-  footer: { borderTopWidth: sizes.outline, borderTopColor: palette.ink },
+  contentHeight: { flexGrow: 0 },
+  footerRule: { borderTopWidth: sizes.outline, borderTopColor: palette.ink },
   footerContent: { paddingTop: 14, paddingBottom: 18, gap: 12 },
 });

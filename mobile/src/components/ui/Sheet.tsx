@@ -66,8 +66,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { SheetDragHandle } = platform();
   const position = { paddingBottom: insets.bottom, transform: [{ translateY: dragOffset }] };
   const titleRow = (
-    <Inline style={styles.titleRow}>
-      <Text variant="title" role="heading" aria-level={2} grow>
+    <Inline align="flex-start" style={styles.titleRow}>
+      <Text variant="title" role="heading" aria-level={2} grow style={styles.title}>
         {title}
       </Text>
       <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
   },
   dialog: { ...outline, ...hardShadow(), maxWidth: 480, marginBottom: 24 },
   titleRow: { paddingLeft: sizes.gutter, paddingRight: 6, paddingVertical: 8 },
+  title: { paddingVertical: 9 },
   content: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 18, gap: 14 },
   hidden: { display: 'none' },
   prompt: { marginHorizontal: sizes.gutter, marginBottom: 18 },
