@@ -1,4 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsCramped } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
 import { Panel } from '../ui/Panel';
 import { Inline, Stack } from '../ui/Stack';
@@ -12,6 +14,7 @@ interface Props {
 }
 
 export function ProfileCard({ person, email, trailing, onPress }: Props) {
+  const isCramped = useIsCramped();
   return (
     <Panel colour="blue" raised onPress={onPress}>
       <Inline gap={12}>
@@ -23,9 +26,12 @@ export function ProfileCard({ person, email, trailing, onPress }: Props) {
           <Text variant="detail" colour="paper" numberOfLines={1}>
             {email}
           </Text>
+          {isCramped && !!trailing && <Inline style={styles.badgeLine}>{trailing}</Inline>}
         </Stack>
-        {trailing}
+        {!isCramped && trailing}
       </Inline>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ badgeLine: { marginTop: 4 } });

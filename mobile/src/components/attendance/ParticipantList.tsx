@@ -2,8 +2,9 @@ import type { EventDetail, Participant } from '@benchpot/domain/contract/events'
 import { byName, matchesSearch } from '@benchpot/domain/rules/names';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTeam } from '../../stores/team';
+import { useIsWide } from '../../theme/layout';
 import { useScheduleFormat } from '../calendar/useScheduleFormat';
 import { SearchBox } from '../ui/Input';
 import { PagedList } from '../ui/PagedList';
@@ -26,6 +27,7 @@ export function ParticipantList({ event, header, renderControl, renderAction }: 
   const { t } = useTranslation();
   const team = useTeam();
   const { formatSchedule } = useScheduleFormat();
+  const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const rows = event.participants
     .map(participant => ({ ...team.member(participant.memberId), participant }))
@@ -50,8 +52,8 @@ export function ParticipantList({ event, header, renderControl, renderAction }: 
         </>
       }
       renderRow={({ participant, ...member }) => (
-        <Stack gap={8} style={styles.row}>
-          <Inline>
+        <Stack gap={isWide ? 16 : 8} style={isWide ? styles.wideRow : styles.row}>
+          <Inline grow={isWide}>
             <Avatar of={member} />
             <Stack gap={0} grow>
               <Text variant="strong">{member.label}</Text>
@@ -59,11 +61,22 @@ export function ParticipantList({ event, header, renderControl, renderAction }: 
             </Stack>
             {renderAction?.(participant, member.label)}
           </Inline>
-          {renderControl(participant, member.label)}
+          <View style={isWide && styles.wideControl}>
+            {renderControl(participant, member.label)}
+          </View>
         </Stack>
       )}
     />
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: 12, paddingTop: 10 } });
+const styles = StyleSheet.create({
+  row: { padding: 12, paddingTop: 10 },
+  wideRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  wideControl: { width: 250 },
+});

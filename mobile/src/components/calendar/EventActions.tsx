@@ -2,7 +2,7 @@ import type { EventDetail } from '@benchpot/domain/contract/events';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Copy from 'lucide-react-native/icons/copy';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -35,7 +35,7 @@ export function EventActions({ event }: { event: EventDetail }) {
         onPress={() => navigator.navigate('EditEvent', params)}
       />
       <IconButton
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         label={t('calendar.event.menu')}
         onPress={() => setOpenSheet('menu')}
       />

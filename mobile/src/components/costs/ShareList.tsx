@@ -3,6 +3,7 @@ import { byName } from '@benchpot/domain/rules/names';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../stores/team';
+import { useIsCramped } from '../../theme/layout';
 import { FormerMembersRow } from '../team/FormerMembersRow';
 import { PagedList } from '../ui/PagedList';
 import { ShareRow } from './ShareRow';
@@ -22,6 +23,7 @@ interface Props {
 export function ShareList({ shares, formerMembers, header, pinnedIds = [], renderControl }: Props) {
   const { t } = useTranslation();
   const team = useTeam();
+  const hasAvatars = !useIsCramped() || !renderControl;
 
   function getGroup({ id, status }: Share) {
     if (status === 'void') return 'void';
@@ -44,7 +46,7 @@ export function ShareList({ shares, formerMembers, header, pinnedIds = [], rende
         'total' in item ? (
           <FormerMembersRow {...item.total} />
         ) : (
-          <ShareRow share={item} control={renderControl?.(item)} />
+          <ShareRow share={item} control={renderControl?.(item)} hasAvatar={hasAvatars} />
         )
       }
       empty={null}

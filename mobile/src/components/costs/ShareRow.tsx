@@ -5,7 +5,6 @@ import { useMoney } from '../../i18n/formats';
 import { useMemberLabel } from '../../i18n/useMemberLabel';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
-import { useIsCramped } from '../../theme/layout';
 import { ChargeStatePill } from '../charges/ChargeStatePill';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
@@ -14,15 +13,15 @@ interface Props {
   share: Share;
   /** Replaces the status pill and the amount, which then move to the second line. */
   control?: ReactNode;
+  hasAvatar: boolean;
 }
 
-export function ShareRow({ share, control }: Props) {
+export function ShareRow({ share, control, hasAvatar }: Props) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const team = useTeam();
   const formatMoney = useMoney();
   const formatMemberLabel = useMemberLabel();
-  const isCramped = useIsCramped();
   const member = team.member(share.memberId);
   const amount = formatMoney(share.amountCents);
 
@@ -38,7 +37,7 @@ export function ShareRow({ share, control }: Props) {
 
   return (
     <ListRow
-      leading={!(control && isCramped) && <Avatar of={member} />}
+      leading={hasAvatar && <Avatar of={member} />}
       title={formatMemberLabel(member)}
       detail={getDetail()}
       badge={!control && <ChargeStatePill charge={share} today={team.today} whenOpen="unpaid" />}

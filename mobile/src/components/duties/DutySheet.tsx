@@ -1,6 +1,5 @@
 import type { Duty } from '@benchpot/domain/contract/duties';
 import { mayActFor } from '@benchpot/domain/rules/permissions';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetDutyDone, useUnassignDuty } from '../../api/duties';
@@ -44,7 +43,6 @@ function AssignmentList({ duty }: { duty: Duty }) {
                   <Button
                     compact
                     look={done ? 'plain' : 'confirm'}
-                    icon={done ? undefined : Check}
                     label={t(done ? 'duties.undo' : 'duties.markDone')}
                     spokenLabel={t(done ? 'duties.undoFor' : 'duties.markDoneFor', {
                       name: member.label,

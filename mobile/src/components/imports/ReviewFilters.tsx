@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Callout';
-import { ChipGroup } from '../ui/Chip';
+import { FilterChips } from '../ui/FilterChips';
 import { SearchBox } from '../ui/Input';
 import { REVIEW_GROUPS, type ReviewFilter, type ReviewItem } from './reviewItems';
 import type { Decisions } from './useDecisions';
@@ -46,7 +46,7 @@ export function ReviewFilters({
   );
   return (
     <>
-      <ChipGroup<ReviewFilter>
+      <FilterChips<ReviewFilter>
         label={t('imports.review.filter')}
         options={[{ value: 'all', label: t('common.all') }, ...groupOptions]}
         value={filter}

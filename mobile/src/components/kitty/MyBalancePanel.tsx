@@ -42,6 +42,7 @@ export function MyBalancePanel({ kitty }: { kitty: Kitty }) {
 
   const payButton = (
     <Button
+      grow
       look="pay"
       label={t('kitty.mine.pay')}
       iconAfter={ArrowRight}

@@ -33,6 +33,7 @@ export function PaymentDetails({ payment, payerName, memberRows = [], onOpenChar
   const formatMoney = useMoney(payment.currency);
   const dates = useDates();
   const { creditedCents, donatedCents, expiresAt, note, reason, transferTarget } = payment;
+  const isReversed = payment.status === 'reversed';
 
   function describeCharge(charge: PaymentDetail['charges'][number]) {
     const { kind, chargedOn, chargedCents, paidCents } = charge;
@@ -68,10 +69,18 @@ export function PaymentDetails({ payment, payerName, memberRows = [], onOpenChar
             />
           ))}
           {creditedCents > 0 && (
-            <ListRow title={t('pay.payment.credited')} amount={formatMoney(creditedCents)} />
+            <ListRow
+              title={t('pay.payment.credited')}
+              amount={formatMoney(creditedCents)}
+              struck={isReversed}
+            />
           )}
           {donatedCents > 0 && (
-            <ListRow title={t('pay.payment.donated')} amount={formatMoney(donatedCents)} />
+            <ListRow
+              title={t('pay.payment.donated')}
+              amount={formatMoney(donatedCents)}
+              struck={isReversed}
+            />
           )}
         </RowGroup>
       </Section>

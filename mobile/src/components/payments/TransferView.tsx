@@ -3,7 +3,7 @@ import { createEpcPayload } from '@benchpot/domain/rules/epcQr';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
-import { useIsCramped } from '../../theme/layout';
+import { useIsCramped, useIsWide } from '../../theme/layout';
 import { Button, type Action } from '../ui/Button';
 import { Callout, Hint } from '../ui/Callout';
 import { Empty } from '../ui/Empty';
@@ -28,7 +28,8 @@ function TransferQrPanel({ overview, amountCents }: QrPanelProps) {
   const { accountHolder, iban, currency, reference } = overview;
   const formatMoney = useMoney(currency);
   const amount = formatMoney(amountCents);
-  const isStacked = useIsCramped() || amount.length > MAX_AMOUNT_LENGTH_BESIDE_QR;
+  const isAmountTooLong = !useIsWide() && amount.length > MAX_AMOUNT_LENGTH_BESIDE_QR;
+  const isStacked = useIsCramped() || isAmountTooLong;
   const Layout = isStacked ? Stack : Inline;
   const align = isStacked ? 'center' : undefined;
   const qrPayload =

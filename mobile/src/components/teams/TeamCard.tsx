@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDates, useMoney } from '../../i18n/formats';
 import { fill, palette, sizes } from '../../theme';
+import { useIsCramped } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
 import { Panel } from '../ui/Panel';
 import { Pill } from '../ui/Pill';
@@ -28,6 +29,8 @@ function NextEventText({ team: { nextEvent, today } }: { team: TeamSummary }) {
 export function TeamCard({ team, onPress }: { team: TeamSummary; onPress: () => void }) {
   const { t } = useTranslation();
   const formatMoney = useMoney(team.currency);
+  const isCramped = useIsCramped();
+  const adminPill = team.role === 'admin' && <Pill label={t('common.roles.admin')} />;
   return (
     <Panel flush raised onPress={onPress}>
       <Inline style={styles.identity}>
@@ -37,8 +40,9 @@ export function TeamCard({ team, onPress }: { team: TeamSummary; onPress: () => 
           <Text variant="detail">
             {t('teams.about', { sport: formatSport(t, team.sport), count: team.memberCount })}
           </Text>
+          {isCramped && adminPill && <Inline style={styles.badgeLine}>{adminPill}</Inline>}
         </Stack>
-        {team.role === 'admin' && <Pill label={t('common.roles.admin')} />}
+        {!isCramped && adminPill}
       </Inline>
       <Inline
         wrap
@@ -64,6 +68,7 @@ export function TeamCard({ team, onPress }: { team: TeamSummary; onPress: () => 
 
 const styles = StyleSheet.create({
   identity: { padding: 14 },
+  badgeLine: { marginTop: 4 },
   balance: {
     paddingHorizontal: 14,
     paddingVertical: 9,

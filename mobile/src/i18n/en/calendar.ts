@@ -65,7 +65,7 @@ export const calendar = {
     label: 'Applies to',
     one: 'Only this event',
     following_one: 'This and the next',
-    following_other: 'This and the next {{count}}',
+    following_other: 'This and {{count}} more',
   },
   cancel: {
     title: 'Cancel event',

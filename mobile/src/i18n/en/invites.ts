@@ -39,7 +39,7 @@ export const invites = {
   joinAsMessage:
     'You take over the charges and payments that the team already has under that name.',
   benefits: {
-    kitty: 'See what you owe, and pay it',
+    kitty: 'See and pay what you owe',
     calendar: 'Say if you are playing',
     duties: 'Know when it is your turn',
   },

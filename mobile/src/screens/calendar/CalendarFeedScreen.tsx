@@ -60,7 +60,7 @@ function ActiveFeed({ url }: { url: string }) {
       </Section>
       <Section title={t('calendar.feed.otherApps')}>
         <RowGroup>
-          <DetailRow label={t('calendar.feed.address')} value={url} />
+          <DetailRow label={t('calendar.feed.address')} value={url} isSingleLine />
         </RowGroup>
         <Hint>{t('calendar.feed.privacyHint')}</Hint>
       </Section>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useMoney } from '../../../i18n/formats';
 import { useTeam } from '../../../stores/team';
 import { sizes } from '../../../theme';
+import { useIsCramped } from '../../../theme/layout';
 import { Avatar } from '../../ui/Avatar';
 import { ListRow, RowGroup, type ListRowProps } from '../../ui/ListRow';
 import { Press } from '../../ui/Press';
@@ -45,6 +46,7 @@ interface Props {
 export function MemberTotals({ ranking, formerMembers, onMemberPress }: Props) {
   const { t } = useTranslation();
   const team = useTeam();
+  const isCramped = useIsCramped();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = ranking.filter(entry => isExpanded || entry.rank <= LAST_COLLAPSED_RANK);
   const hasHiddenEntries = visibleEntries.length < ranking.length;
@@ -60,7 +62,7 @@ export function MemberTotals({ ranking, formerMembers, onMemberPress }: Props) {
               <Text variant="strong" colour="muted" align="center" style={styles.rank}>
                 {entry.rank}
               </Text>
-              <Avatar of={team.member(entry.memberId)} size={32} />
+              {!isCramped && <Avatar of={team.member(entry.memberId)} size={32} />}
             </>
           }
           onPress={() => onMemberPress(entry.memberId)}
