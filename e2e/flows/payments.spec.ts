@@ -191,6 +191,27 @@ test.describe('bank transfers', () => {
     await expectText(payerPage, 'Payment complete');
   });
 
+  for (const { untickedCount, expectedAmount } of [
+    { untickedCount: 0, expectedAmount: '€220.00' },
+    { untickedCount: 1, expectedAmount: '€219.00' },
+  ]) {
+    test(`a transfer of 220 charges less ${untickedCount} fits in a URL and survives a reload`, async ({
+      server,
+      openApp,
+    }) => {
+      const [payer] = await server.createTeam(['Ada'], BANK_DETAILS);
+      const fines = Array.from({ length: 220 }, (_, index) => [`Fine ${index}`, 100]);
+      await giveFines(payer, payer.memberId, Object.fromEntries(fines));
+      const page = await openApp(payer, 'pay');
+      if (untickedCount > 0) await page.getByRole('checkbox').first().click();
+      await clickButton(page, 'I paid by transfer');
+      await expect(page).toHaveURL(/\/pay\/transfer.{0,8000}$/);
+
+      await page.reload();
+      await expectText(page, expectedAmount);
+    });
+  }
+
   test('a rejected transfer shows the payer the reason', async ({ server, openApp }) => {
     const { admin, payer, chargeIds } = await createFinedTeam(server);
     const transfer = await payer.call(paymentsContract.claimTransfer, { chargeIds });

@@ -16,7 +16,7 @@ import { PagedList } from '../ui/PagedList';
 import { Panel } from '../ui/Panel';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { selectOpenCharges } from './chargeSelection';
+import { selectOpenCharges, toTransferParams, type TransferParams } from './chargeSelection';
 import { CreditOffer } from './CreditOffer';
 import { PayableChargeRow } from './PayableChargeRow';
 import { PayFooter } from './PayFooter';
@@ -27,10 +27,6 @@ import { PendingPaymentRow } from './PendingPaymentRow';
 type ListItem = PayableCharge | PaymentSummary;
 
 const isPayment = (item: ListItem) => 'method' in item;
-
-// The ids in the transfer screen's URL keep a new charge from changing the amount on that screen.
-// Proxies commonly limit a URL to 8 KB.
-const MAX_CHARGE_IDS_IN_URL = 150;
 
 interface Props {
   screenProps: Pick<ScreenProps, 'title' | 'header' | 'actions'>;
@@ -45,8 +41,7 @@ interface Props {
   settledAction?: Action;
   isCreatingLink: boolean;
   onPayByLink: (chargeIds: string[]) => void;
-  /** Without `chargeIds`, the transfer covers every open charge. */
-  onPayByTransfer: (chargeIds?: string[]) => void;
+  onPayByTransfer: (params: TransferParams) => void;
   onPayWithCredit: (chargeIds: string[]) => Promise<{ id: string }>;
   onCancelPayment: (paymentId: string) => Promise<unknown>;
   onOpenPayment: (paymentId: string) => void;
@@ -160,9 +155,7 @@ function LoadedPayView({ overview, ...props }: Props & { overview: PayOverview }
       selection={selection}
       isCreatingLink={props.isCreatingLink}
       onPayByLink={() => props.onPayByLink(chargeIds)}
-      onPayByTransfer={() =>
-        props.onPayByTransfer(chargeIds.length <= MAX_CHARGE_IDS_IN_URL ? chargeIds : requestedIds)
-      }
+      onPayByTransfer={() => props.onPayByTransfer(toTransferParams(overview, chargeIds))}
     />
   );
 

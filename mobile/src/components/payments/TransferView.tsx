@@ -13,7 +13,7 @@ import { QrCode } from '../ui/QrCode';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { selectOpenCharges } from './chargeSelection';
+import { selectTransferCharges, type TransferParams } from './chargeSelection';
 import { TransferDetails } from './TransferDetails';
 
 const MAX_AMOUNT_LENGTH_BESIDE_QR = 7;
@@ -62,8 +62,7 @@ function TransferQrPanel({ overview, amountCents }: QrPanelProps) {
 
 interface Props extends Pick<ScreenProps, 'header'> {
   read: Read<PayOverview>;
-  /** Defaults to every open charge. */
-  requestedIds: string[] | undefined;
+  params: TransferParams;
   /** Offered when the team has no IBAN. */
   addDetailsAction?: Action | false;
   isClaiming: boolean;
@@ -75,7 +74,7 @@ interface Props extends Pick<ScreenProps, 'header'> {
 export function TransferView({
   header,
   read,
-  requestedIds,
+  params,
   addDetailsAction,
   isClaiming,
   onClaim,
@@ -83,7 +82,7 @@ export function TransferView({
 }: Props) {
   const { t } = useTranslation();
   const { chargeIds, totalCents } = read.data
-    ? selectOpenCharges(read.data, requestedIds)
+    ? selectTransferCharges(read.data, params)
     : { chargeIds: [], totalCents: 0 };
   const footer = chargeIds.length > 0 && (
     <Button label={t('pay.transfer.submit')} busy={isClaiming} onPress={() => onClaim(chargeIds)} />

@@ -1,9 +1,9 @@
+import type { TransferParams } from '../../components/payments/chargeSelection';
 import type { RouteTable } from '../routeTable';
 
 export type StatementParams = {
   Statement: { token: string };
-  /** `chargeIds` is comma-separated. Without it, every open charge is selected. */
-  StatementTransfer: { token: string; chargeIds?: string };
+  StatementTransfer: { token: string } & TransferParams;
   StatementPayment: { token: string; paymentId: string };
   PaymentReturn: { token: string };
 };
@@ -29,8 +29,7 @@ export const statementRoutes: RouteTable<StatementParams> = {
 
 export type PaymentParams = {
   Pay: { chargeId?: string } | undefined;
-  /** `chargeIds` is comma-separated. Without it, every open charge is selected. */
-  Transfer: { chargeIds?: string } | undefined;
+  Transfer: TransferParams | undefined;
   Payments: undefined;
   Payment: { paymentId: string };
   ToConfirm: undefined;

@@ -51,9 +51,7 @@ export default function PayScreen() {
       }}
       isCreatingLink={createLink.isPending}
       onPayByLink={payByLink}
-      onPayByTransfer={chargeIds =>
-        navigator.navigate('Transfer', { chargeIds: chargeIds?.join(',') })
-      }
+      onPayByTransfer={transferParams => navigator.navigate('Transfer', transferParams)}
       onPayWithCredit={chargeIds => payWithCredit.run({ memberId: team.myMemberId, chargeIds })}
       onCancelPayment={paymentId => cancelPayment.run({ paymentId })}
       onOpenPayment={paymentId => navigator.navigate('Payment', { paymentId })}

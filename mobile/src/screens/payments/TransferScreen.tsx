@@ -15,7 +15,7 @@ export default function TransferScreen() {
   return (
     <TransferView
       read={overview}
-      requestedIds={params.chargeIds?.split(',')}
+      params={params}
       addDetailsAction={
         team.isAdmin && {
           label: t('pay.transfer.addDetails'),

@@ -72,8 +72,8 @@ export default function StatementScreen() {
       intro={statement.data && <BalancePanel statement={statement.data} />}
       isCreatingLink={createLink.isPending}
       onPayByLink={payByLink}
-      onPayByTransfer={chargeIds =>
-        navigator.navigate('StatementTransfer', { token, chargeIds: chargeIds?.join(',') })
+      onPayByTransfer={transferParams =>
+        navigator.navigate('StatementTransfer', { token, ...transferParams })
       }
       onPayWithCredit={chargeIds => payWithCredit.run({ token, chargeIds })}
       onCancelPayment={paymentId => cancelPayment.run({ token, paymentId })}

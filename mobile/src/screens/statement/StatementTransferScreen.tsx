@@ -9,7 +9,7 @@ import { StatementTitleBar } from './StatementTitleBar';
 export default function StatementTransferScreen() {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { token, chargeIds: requestedIds } = useParams<'StatementTransfer'>();
+  const { token, ...params } = useParams<'StatementTransfer'>();
   const statement = useStatement(token);
   const claimTransfer = useClaimStatementTransfer();
   if (isRefusal(statement.error, 'statementLinkInvalid')) return <InvalidStatement />;
@@ -19,7 +19,7 @@ export default function StatementTransferScreen() {
     <TransferView
       header={<StatementTitleBar title={t('pay.transfer.title')} onBack={openStatement} />}
       read={statement}
-      requestedIds={requestedIds?.split(',')}
+      params={params}
       isClaiming={claimTransfer.isPending}
       onClaim={chargeIds =>
         claimTransfer.send({ token, chargeIds }, ({ id }) =>
