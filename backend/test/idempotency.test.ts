@@ -52,3 +52,15 @@ test('a repeated sign-up gets the same session, and the stored reply does not gi
   expect(rows.length).toBeGreaterThan(0);
   expect(rows.some(row => row.sealed_reply.includes(first.token))).toBe(false);
 });
+
+test('a retry takes over a claim that has had no reply for a minute', async () => {
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  const giveFine = () => ada.call(finesContract.give, late(ben), { idempotencyKey: 'stale' });
+  const firstReply = await giveFine();
+  await server.runtime.pool.query(
+    `update idempotency_keys set sealed_reply = null, created_at = created_at - interval '61 seconds'
+    where user_id = (select user_id from members where id = $1)`,
+    [ada.memberId],
+  );
+  expect(await giveFine()).not.toEqual(firstReply);
+});

@@ -1,8 +1,14 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
-import { enablePreparedStatements } from './preparedStatements';
+import { PipelinedDriver } from './driver';
 import type { Tables } from './tables';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -29,12 +35,18 @@ export function connect(settings: Settings, logger: Logger) {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
       options: '-c TimeZone=UTC -c jit=off',
+      pipeline: true,
       types,
     },
     logger,
   );
   const ownerDb = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    dialect: {
+      createDriver: () => new PipelinedDriver(pool, logger),
+      createAdapter: () => new PostgresAdapter(),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+      createIntrospector: db => new PostgresIntrospector(db),
+    },
     plugins: [new CamelCasePlugin()],
   });
   return { pool, ownerDb };

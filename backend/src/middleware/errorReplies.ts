@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import * as z from 'zod';
 import { createProblemTranslator } from '../i18n/translate';
 import { Refusal } from '../refusals';
-import { callerOf } from './caller';
+import { getCaller } from './caller';
 
 const expressRefusal = z.object({ status: z.int().min(400).max(499) });
 
@@ -22,7 +22,7 @@ export const errorReplies =
   (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, problem, fields } = toRefusal(error, logger);
-    const translateProblem = createProblemTranslator(callerOf(request).language);
+    const translateProblem = createProblemTranslator(getCaller(request).language);
     const reply: ErrorReply = {
       error: {
         code: problem.code,

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { Refusal } from '../refusals';
 import type { Runtime } from '../runtime';
 import { hashToken } from '../support/tokens';
-import { callerOf } from './caller';
+import { getCaller } from './caller';
 
 const WINDOW_SECONDS = 15 * 60;
 
@@ -19,7 +19,7 @@ const TRIES_PER_WINDOW = {
 const withEmail = z.object({ email });
 
 function accountOf(endpoint: Endpoint, request: Request) {
-  if (endpoint.access !== 'public') return callerOf(request).token;
+  if (endpoint.access !== 'public') return getCaller(request).token;
   return withEmail.safeParse(request.body).data?.email;
 }
 

@@ -19,7 +19,7 @@ export async function receiveUpload(request: Request, response: Response, maxByt
   }
 }
 
-export function uploadOf({ file }: Request): UploadedFile {
+export function getUploadedFile({ file }: Request): UploadedFile {
   if (!file) throw invalidField('file', 'fileMissing');
   return { name: file.originalname, bytes: file.buffer };
 }

@@ -3,7 +3,7 @@ import { checkInput } from '@benchpot/domain/i18n/problems';
 import { Router } from 'express';
 import { createExport } from '../controllers/exports';
 import { asMember } from '../db/asUser';
-import { callerOf } from '../middleware/caller';
+import { getCaller } from '../middleware/caller';
 import { Refusal } from '../refusals';
 import type { Runtime } from '../runtime';
 
@@ -12,7 +12,7 @@ export function createExportRouter(runtime: Runtime) {
   for (const file of EXPORT_FILES) {
     router.get(`/api/teams/:teamId/exports/${file}`, async (request, response) => {
       const access = { teamId: request.params.teamId, permission: 'admin' } as const;
-      const body = await asMember(runtime, callerOf(request), access, scope => {
+      const body = await asMember(runtime, getCaller(request), access, scope => {
         const query = checkInput(exportQuery, request.query);
         if ('problems' in query) throw new Refusal(400, { code: 'invalidInput' }, query.problems);
         return createExport(scope, file, query.value);

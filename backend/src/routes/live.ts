@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { asUser } from '../db/asUser';
-import { callerOf } from '../middleware/caller';
+import { getCaller } from '../middleware/caller';
 import type { Runtime } from '../runtime';
 import type { LiveUpdates } from '../services/liveUpdates';
 
@@ -13,7 +13,7 @@ export const liveRoutes = (runtime: Runtime, live: LiveUpdates) =>
     response.on('close', () => open.abort());
     const { userId, teams } = await asUser(
       runtime,
-      callerOf(request),
+      getCaller(request),
       {},
       async ({ db, user }) => ({
         userId: user.id,

@@ -5,19 +5,19 @@ import type { Handler, InTransaction } from '../controllers/handler';
 import { asSystem } from '../db/asSystem';
 import { asMember, asUser } from '../db/asUser';
 import type { VisitorScope } from '../db/scope';
-import { callerOf } from '../middleware/caller';
-import { runOnce, ticketOf } from '../middleware/idempotency';
+import { getCaller } from '../middleware/caller';
+import { readIdempotencyKey, runIdempotently } from '../middleware/idempotency';
 import { createRateLimits } from '../middleware/rateLimits';
-import { receiveUpload, uploadOf } from '../middleware/upload';
+import { receiveUpload, getUploadedFile } from '../middleware/upload';
 import { Refusal } from '../refusals';
 import type { Runtime } from '../runtime';
 
-function transactionsFor(
+function createTransactionRunner(
   runtime: Runtime,
   endpoint: Endpoint,
   request: Request,
 ): InTransaction<VisitorScope> {
-  const caller = callerOf(request);
+  const caller = getCaller(request);
   const writes = isWrite(endpoint);
   switch (endpoint.access) {
     case 'public':
@@ -31,9 +31,10 @@ function transactionsFor(
   }
 }
 
-function sentInput(request: Request): object {
-  const filledIn = Object.entries(request.query).filter(([, value]) => value !== '');
-  const fields = request.method === 'GET' ? Object.fromEntries(filledIn) : (request.body as object);
+function readInput(request: Request): object {
+  const nonEmptyParams = Object.entries(request.query).filter(([, value]) => value !== '');
+  const fields =
+    request.method === 'GET' ? Object.fromEntries(nonEmptyParams) : (request.body as object);
   return { ...fields, ...request.params };
 }
 
@@ -45,22 +46,22 @@ export function mountEndpoints(runtime: Runtime, handlers: readonly Handler[]) {
   for (const { endpoint, run } of handlers) {
     const verb = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
     router[verb](endpoint.path, async (request, response) => {
-      const inTransaction = transactionsFor(runtime, endpoint, request);
+      const inTransaction = createTransactionRunner(runtime, endpoint, request);
       if (endpoint.upload) {
-        // Strangers are turned away before their file takes up memory.
+        // An unauthorised caller is refused before the file takes up memory.
         await inTransaction(() => Promise.resolve());
         await receiveUpload(request, response, endpoint.upload.maxBytes);
       }
-      const checked = checkInput(endpoint.input, sentInput(request));
-      const ticket = isWrite(endpoint) ? ticketOf(request) : undefined;
+      const checked = checkInput(endpoint.input, readInput(request));
+      const key = isWrite(endpoint) ? readIdempotencyKey(request) : undefined;
       const reply = await withinRateLimit(endpoint, request, () =>
-        runOnce({
-          ticket,
+        runIdempotently({
+          key,
           inTransaction,
-          run(scope) {
+          runUseCase(scope) {
             if ('problems' in checked)
               throw new Refusal(400, { code: 'invalidInput' }, checked.problems);
-            return run(scope, checked.value, () => uploadOf(request));
+            return run(scope, checked.value, () => getUploadedFile(request));
           },
           // Parsing drops every field that the contract does not declare.
           toReply: output => JSON.stringify(endpoint.output.parse(output)),

@@ -3,7 +3,7 @@ import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { Router } from 'express';
 import { readPhoto } from '../controllers/receipts/photos';
 import { asMember } from '../db/asUser';
-import { callerOf } from '../middleware/caller';
+import { getCaller } from '../middleware/caller';
 import { found } from '../refusals';
 import type { Runtime } from '../runtime';
 
@@ -13,7 +13,7 @@ export const createPhotoRouter = (runtime: Runtime) =>
     const { teamId, receiptId } = request.params;
     const jpeg = await asMember(
       runtime,
-      callerOf(request),
+      getCaller(request),
       { teamId, permission: 'member' },
       scope => readPhoto(scope, found(id.safeParse(receiptId).data)),
     );

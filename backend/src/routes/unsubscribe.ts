@@ -1,6 +1,6 @@
 import { Router, type RequestHandler } from 'express';
 import { asSystem } from '../db/asSystem';
-import { callerOf } from '../middleware/caller';
+import { getCaller } from '../middleware/caller';
 import type { Runtime } from '../runtime';
 import {
   findSubscription,
@@ -21,7 +21,7 @@ const createStepHandler =
     const { token } = request.params;
     const subscription = await asSystem(runtime, scope => findSubscription(scope, token));
     if (!subscription) {
-      response.status(404).send(renderInvalidLinkPage(callerOf(request).language));
+      response.status(404).send(renderInvalidLinkPage(getCaller(request).language));
       return;
     }
     if (step !== 'confirm') {

@@ -1,8 +1,8 @@
 import { MAX_MEMBERS } from '@benchpot/domain/contract/fields';
 import { toCreditorReference } from '@benchpot/domain/rules/creditorReference';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { randomInt } from 'node:crypto';
-import { chargeIsUnpaid, isAnyOf } from '../db/expressions';
+import { chargeIsUnpaid } from '../db/expressions';
 import type { TeamScope } from '../db/scope';
 import type { MemberRow } from '../db/tables/teams';
 import { conflict, found, invalidField } from '../refusals';
@@ -23,16 +23,20 @@ export const listActiveMembers = (scope: TeamScope) =>
 export const findMember = async (scope: TeamScope, memberId: string) =>
   found(await selectMembers(scope).where('id', '=', memberId).executeTakeFirst());
 
+// The sub-select hides the array's length from the planner, which would otherwise replan every call.
+const SELECT_ACTIVE_MEMBERS = `
+  select * from members
+  where team_id = $1 and id = any((select $2::uuid[])::uuid[]) and status = 'active'`;
+
 /** Refuses, under the given field, unless each of them is in the team now. */
 export async function requireActiveMembers(
   scope: TeamScope,
   memberIds: readonly string[],
   field = 'memberIds',
 ) {
-  const members = await selectMembers(scope)
-    .where(isAnyOf('id', memberIds))
-    .where('status', '=', 'active')
-    .execute();
+  const { rows: members } = await scope.db.executeQuery<MemberRow>(
+    CompiledQuery.raw(SELECT_ACTIVE_MEMBERS, [scope.team.id, memberIds]),
+  );
   if (members.length !== new Set(memberIds).size) throw invalidField(field, 'memberUnavailable');
   return members;
 }

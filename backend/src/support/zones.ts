@@ -1,9 +1,12 @@
-import { toDay } from '@benchpot/domain/rules/days';
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { invalidField } from '../refusals';
 
-export const dayIn = (timeZone: string, moment: Date | string) =>
-  toDay(new TZDate(new Date(moment), timeZone));
+export function dayIn(timeZone: string, moment: Date | string) {
+  const instant = new Date(moment);
+  const offsetMs = tzOffset(timeZone, instant) * millisecondsInMinute;
+  return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
 
 export function requireTimeZone(timeZone: string) {
   try {

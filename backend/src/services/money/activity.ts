@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import { inBatches } from '../../db/expressions';
+import { executePipelined } from '../../db/pipelining';
 import type { TeamScope } from '../../db/scope';
 import type { MoneyTables } from '../../db/tables/money';
 import { stampOf } from './lines';
@@ -9,9 +10,9 @@ type Activity = Omit<Insertable<MoneyTables['activities']>, keyof ReturnType<typ
 /** Adds to the list of who did what to the money. */
 export async function logActivity(scope: TeamScope, activities: Activity | Activity[]) {
   for (const batch of inBatches([activities].flat())) {
-    await scope.db
+    const insert = scope.db
       .insertInto('activities')
-      .values(batch.map(activity => ({ ...activity, ...stampOf(scope) })))
-      .execute();
+      .values(batch.map(activity => ({ ...activity, ...stampOf(scope) })));
+    await executePipelined(scope.db, insert.compile());
   }
 }

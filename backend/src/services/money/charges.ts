@@ -1,7 +1,9 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { overdueFrom } from '@benchpot/domain/rules/charges';
+import { CompiledQuery } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { chargeIsUnpaid, inBatches, isAnyOf } from '../../db/expressions';
+import { chargeIsUnpaid, isAnyOf } from '../../db/expressions';
+import { executePipelined } from '../../db/pipelining';
 import type { TeamScope } from '../../db/scope';
 import type { ChargeRow } from '../../db/tables/money';
 import { conflict, found, notFound } from '../../refusals';
@@ -12,24 +14,37 @@ export type NewCharge = Pick<ChargeRow, 'memberId' | 'kind' | 'amountCents' | 'r
     Pick<ChargeRow, 'sourceId' | 'payeeId' | 'eventId' | 'times' | 'note' | 'chargedOn' | 'dueOn'>
   >;
 
+// The text is the same for any number of charges, so it is prepared once.
+const INSERT_CHARGES = `
+  with new_charges as (
+    insert into charges (
+      team_id, created_by, created_at, id, member_id, kind, amount_cents, reason, times, note,
+      source_id, payee_id, event_id, charged_on, due_on, overdue_from)
+    select $1, $2, $3, * from json_to_recordset($4) as charge (
+      id uuid, "memberId" uuid, kind text, "amountCents" integer, reason text, times integer,
+      note text, "sourceId" uuid, "payeeId" uuid, "eventId" uuid, "chargedOn" date, "dueOn" date,
+      "overdueFrom" date))
+  insert into activities (
+    team_id, created_by, created_at, action, member_id, member_count, subject_id, subject, amount_cents)
+  select $1, $2, $3, 'charged', * from json_to_record($5) as activity (
+    "memberId" uuid, "memberCount" integer, "subjectId" uuid, subject text, "amountCents" bigint)`;
+
 function toChargeRow(scope: TeamScope, charge: NewCharge) {
   const dates = { chargedOn: charge.chargedOn ?? scope.today, dueOn: charge.dueOn ?? null };
   return {
     ...charge,
     ...dates,
-    ...stampOf(scope),
     id: randomUUID(),
+    times: charge.times ?? 1,
     overdueFrom: overdueFrom({ kind: charge.kind, ...dates }),
   };
 }
 
 type CreatedCharge = Pick<ChargeRow, 'id' | 'memberId' | 'amountCents' | 'reason'>;
 
-function toChargedActivity(scope: TeamScope, charges: readonly CreatedCharge[]) {
+function toChargedActivity(charges: readonly CreatedCharge[]) {
   const firstCharge = found(charges[0]);
   return {
-    ...stampOf(scope),
-    action: 'charged' as const,
     memberId: firstCharge.memberId,
     memberCount: new Set(charges.map(charge => charge.memberId)).size,
     subjectId: charges.length === 1 ? firstCharge.id : null,
@@ -43,15 +58,18 @@ export async function createCharges(
   scope: TeamScope,
   charges: readonly NewCharge[],
 ): Promise<CreatedCharge[]> {
+  if (charges.length === 0) return [];
   for (const charge of charges) requireWithinLimit(scope, charge.amountCents);
   const rows = charges.map(charge => toChargeRow(scope, charge));
-  for (const batch of inBatches(rows)) {
-    await scope.db
-      .with('activity', db => db.insertInto('activities').values(toChargedActivity(scope, batch)))
-      .insertInto('charges')
-      .values(batch)
-      .execute();
-  }
+  const { teamId, createdBy, createdAt } = stampOf(scope);
+  const insert = CompiledQuery.raw(INSERT_CHARGES, [
+    teamId,
+    createdBy,
+    createdAt,
+    JSON.stringify(rows),
+    JSON.stringify(toChargedActivity(rows)),
+  ]);
+  await executePipelined(scope.db, insert);
   return rows;
 }
 

@@ -3,6 +3,7 @@ import { amountLimit } from '@benchpot/domain/rules/currencies';
 import { addDays } from '@benchpot/domain/rules/days';
 import type { CreditCause } from '@benchpot/domain/rules/payments';
 import { inBatches, sumOrZero } from '../../db/expressions';
+import { executePipelined } from '../../db/pipelining';
 import type { TeamScope } from '../../db/scope';
 import { createCharges, type NewCharge } from './charges';
 import { stampOf } from './lines';
@@ -39,7 +40,8 @@ export async function insertCreditEntries(scope: TeamScope, changes: readonly Cr
       bookedOn: scope.today,
     }));
   for (const batch of inBatches(rows)) {
-    await scope.db.insertInto('creditEntries').values(batch).execute();
+    const insert = scope.db.insertInto('creditEntries').values(batch);
+    await executePipelined(scope.db, insert.compile());
   }
 }
 

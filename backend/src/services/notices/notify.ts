@@ -1,7 +1,8 @@
 import type { NoticeKind } from '@benchpot/domain/i18n/en/notices';
 import type { MessageParams } from '@benchpot/domain/i18n/translator';
 import type { NoticeCategory } from '@benchpot/domain/rules/notices';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
+import { executePipelined } from '../../db/pipelining';
 import type { TeamScope } from '../../db/scope';
 import type { MemberRow } from '../../db/tables/teams';
 
@@ -22,6 +23,20 @@ export interface Notice {
   /** For a reminder: the charges that its mail lists. */
   chargeIds?: readonly string[];
 }
+
+const NOTICE_COLUMNS =
+  'team_id, user_id, kind, category, important, params, member_ids_by_param, path, charge_ids';
+
+const INSERT_NOTICES = `
+  insert into notices (${NOTICE_COLUMNS}, created_at)
+  select ${NOTICE_COLUMNS}, $4
+  from jsonb_to_recordset($1) as notice (
+    kind text, category text, important boolean, params jsonb, member_ids_by_param jsonb,
+    path text, charge_ids uuid[], audience text, member_ids uuid[])
+  join members on members.id = any(member_ids)
+    or audience = 'everyone' or (audience = 'admins' and role = 'admin')
+  where team_id = $2 and status = 'active' and user_id is not null
+    and members.id is distinct from $3`;
 
 function toRecord({ team, actor }: TeamScope, notice: Notice) {
   const { kind, to, category, important = false, params, namedMembers, path, chargeIds } = notice;
@@ -47,16 +62,6 @@ export async function notify(scope: TeamScope, ...notices: Notice[]) {
   if (notices.length === 0) return;
   const { db, team, actor, now } = scope;
   const records = notices.map(notice => toRecord(scope, notice));
-  const columns = sql`
-    team_id, user_id, kind, category, important, params, member_ids_by_param, path, charge_ids`;
-  await sql`
-    insert into notices (${columns}, created_at)
-    select ${columns}, ${now}
-    from jsonb_to_recordset(${JSON.stringify(records)}) as notice (
-      kind text, category text, important boolean, params jsonb, member_ids_by_param jsonb,
-      path text, charge_ids uuid[], audience text, member_ids uuid[])
-    join members on members.id = any(member_ids)
-      or audience = 'everyone' or (audience = 'admins' and role = 'admin')
-    where team_id = ${team.id} and status = 'active' and user_id is not null
-      and members.id is distinct from ${actor?.id ?? null}`.execute(db);
+  const parameters = [JSON.stringify(records), team.id, actor?.id, now];
+  await executePipelined(db, CompiledQuery.raw(INSERT_NOTICES, parameters));
 }
