@@ -1,62 +1,75 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { createCache } from './src/api/cache';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  type Metrics,
+} from 'react-native-safe-area-context';
+import { createCache, type QueryCacheHandle } from './src/api/cache';
 import { Background } from './src/Background';
 import { Toasts } from './src/components/ui/Toasts';
 import { showFailure } from './src/feedback/toasts';
 import { translator } from './src/i18n';
-import { preloadStartScreens, RootNavigator } from './src/navigation/RootNavigator';
-import { installPlatform, type Platform } from './src/platform';
-import { listenForPushes } from './src/push/listenForPushes';
-import { useConnection } from './src/stores/connection';
-import { restoreSession, useSession } from './src/stores/session';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { restoreState, type RestoredState } from './src/restoreState';
+import { useSession } from './src/stores/session';
 
-/** Everything that belongs to one user, or to nobody. It is rebuilt when that changes. */
-function Visit({ userId, isFirst }: { userId: string | undefined; isFirst: boolean }) {
-  const [cache] = useState(() => createCache(userId));
-  useEffect(() => () => cache.client.clear(), [cache]);
+interface UserRootProps {
+  userId: string | undefined;
+  /** Absent after a sign-in or sign-out. */
+  restoredCache: QueryCacheHandle | undefined;
+}
+
+/** Everything that belongs to one user, or to nobody. */
+function UserRoot({ userId, restoredCache }: UserRootProps) {
+  const [cache] = useState(() => restoredCache ?? createCache(userId));
+  useEffect(() => {
+    cache.restoration.catch(showFailure);
+    return cache.close;
+  }, [cache]);
   return (
-    <PersistQueryClientProvider {...cache}>
+    <QueryClientProvider client={cache.client}>
       {!!userId && <Background />}
-      <RootNavigator ignoresLaunchUrl={!isFirst} />
-    </PersistQueryClientProvider>
+      <RootNavigator ignoresLaunchUrl={!restoredCache} />
+    </QueryClientProvider>
   );
 }
 
-function Visits() {
-  const session = useSession(state => state.session);
-  const [first] = useState(useSession.getState);
+/** Remounts `UserRoot` whenever the user changes. */
+function SessionRoot({ restoredCache }: { restoredCache: QueryCacheHandle }) {
+  const sessionState = useSession();
+  const [launchState] = useState(sessionState);
+  const userId = sessionState.session?.userId;
   return (
-    <Visit
-      key={session?.userId}
-      userId={session?.userId}
-      isFirst={first === useSession.getState()}
+    <UserRoot
+      key={userId}
+      userId={userId}
+      restoredCache={sessionState === launchState ? restoredCache : undefined}
     />
   );
 }
 
-function App() {
-  const isRestored = useSession(state => state.session !== undefined);
-  useEffect(() => void restoreSession().catch(showFailure), []);
+interface AppProps {
+  /** From an entry point that has already called `restoreState`. */
+  initialState?: RestoredState;
+  initialMetrics?: Metrics | null;
+}
+
+export function App({ initialState, initialMetrics = initialWindowMetrics }: AppProps) {
+  const [state, setState] = useState(initialState);
+  useEffect(() => {
+    if (state) state.errors.forEach(showFailure);
+    else void restoreState().then(setState);
+  }, [state]);
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialMetrics}>
       <I18nextProvider i18n={translator}>
         <StatusBar barStyle="dark-content" />
-        {isRestored && <Visits />}
+        {state && <SessionRoot restoredCache={state.cache} />}
         <Toasts />
       </I18nextProvider>
     </SafeAreaProvider>
   );
-}
-
-/** Each entry point builds the app from the platform that it hands in. */
-export function createApp(platform: Platform) {
-  installPlatform(platform);
-  listenForPushes();
-  preloadStartScreens().catch(showFailure);
-  platform.watchConnection(hasNetwork => useConnection.setState({ hasNetwork }));
-  return App;
 }

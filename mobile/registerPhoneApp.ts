@@ -1,12 +1,14 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
-import { createApp } from './App';
+import { App } from './App';
 import { name } from './app.json';
-import type { AppAdapters } from './src/platform';
+import { installPlatform, type AppAdapters } from './src/platform';
 import { createNativeDevice } from './src/platform/native';
+import { listenForPushes } from './src/push/listenForPushes';
 
 export function registerPhoneApp(serverUrl: string, adapters: AppAdapters) {
-  const App = createApp({ ...createNativeDevice(serverUrl), ...adapters });
+  installPlatform({ ...createNativeDevice(serverUrl), ...adapters });
+  listenForPushes();
   AppRegistry.registerComponent(name, () => App);
 }

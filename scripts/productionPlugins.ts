@@ -1,5 +1,6 @@
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
+import { startupPlugins } from './startupPlugins';
 
 const serviceWorkerPlugin = VitePWA({
   // mobile/web/main.ts registers the service worker, after the first screen has loaded.
@@ -28,4 +29,4 @@ const brotliPlugin = compression({
   include: /^assets\/.*\.(js|css)$/,
 });
 
-export const productionPlugins = [serviceWorkerPlugin, brotliPlugin];
+export const productionPlugins = [startupPlugins, serviceWorkerPlugin, brotliPlugin];

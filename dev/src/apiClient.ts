@@ -1,6 +1,6 @@
 import { authContract } from '@benchpot/domain/contract/auth';
 import {
-  addressOf,
+  resolveRequestPath,
   type Endpoint,
   type ErrorReply,
   type InputOf,
@@ -52,7 +52,7 @@ export function buildRequest(
   input: unknown,
   { file, idempotencyKey, language = 'en' }: CallOptions = {},
 ) {
-  const { path, fields } = addressOf(endpoint, input, teamId);
+  const { path, fields } = resolveRequestPath(endpoint, input, teamId);
   const isGet = endpoint.method === 'GET';
   const query = isGet ? `?${new URLSearchParams(fields as Record<string, string>).toString()}` : '';
   return new Request(url + path + query, {

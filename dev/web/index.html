@@ -7,5 +7,7 @@
     <title>Benchpot</title>
     <script type="module" src="./main.ts"></script>
   </head>
-  <body></body>
+  <body>
+    <div id="app"></div>
+  </body>
 </html>

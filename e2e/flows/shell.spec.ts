@@ -1,6 +1,6 @@
 import { PASSWORD } from '@benchpot/dev/apiClient';
 import type { Locator, Page } from '@playwright/test';
-import { addRule } from '../../backend/test/fines/support';
+import { addRule, giveFine } from '../../backend/test/fines/support';
 import { clickButton, expectText, getButton } from '../support/locators';
 import { expect, test } from '../support/test';
 
@@ -74,4 +74,40 @@ test('a screen that crashes offers a way on', async ({ server, openApp, consoleE
 
   await expect(getButton(page, /Veterans/)).toBeVisible();
   expect(consoleErrors.splice(0).join()).toContain('TypeError');
+});
+
+test('a hidden tab fetches a change only when it is shown again', async ({ server, openApp }) => {
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  const page = await openApp(ben, 'fines');
+  await expectText(page, 'A clean sheet');
+  await page.getByRole('tab', { name: 'Kitty' }).click();
+  await expectText(page, 'Who owes what');
+  const requestedUrls = [];
+  page.on('request', request => requestedUrls.push(request.url()));
+
+  await giveFine(ada, ben, { reason: 'Wrong socks' });
+  await expectText(page, '1 open charge');
+  expect(requestedUrls).not.toContainEqual(expect.stringContaining('/charges'));
+
+  await page.getByRole('tab', { name: 'Fines' }).click();
+  await expectText(page, 'Wrong socks');
+});
+
+test('no animation keeps running in a hidden screen', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  const page = await openApp(ada);
+  await expectText(page, 'Who owes what');
+  // The team list, which is mounted under the team and shows its skeleton until it gains focus.
+  await expect(page.getByText('Join with link')).toBeAttached();
+
+  const countMutationsInFrames = () =>
+    page.evaluate(async () => {
+      let mutationCount = 0;
+      const observer = new MutationObserver(() => mutationCount++);
+      observer.observe(document, { attributes: true, subtree: true });
+      for (let frame = 0; frame < 20; frame++) await new Promise(requestAnimationFrame);
+      observer.disconnect();
+      return mutationCount;
+    });
+  await expect.poll(countMutationsInFrames).toBe(0);
 });

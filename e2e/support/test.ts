@@ -70,7 +70,7 @@ export const test = base.extend<
       });
       const page = await context.newPage();
       pages.push(page);
-      const isTeamPath = user?.teamId && !/^(\/|http)/.test(path);
+      const isTeamPath = user?.teamId && !/^(\/|http|about:)/.test(path);
       await page.goto(isTeamPath ? `/teams/${user.teamId}/${path}` : path || '/');
       return page;
     });

@@ -13,5 +13,9 @@
     <title>Benchpot</title>
     <script type="module" src="./main.ts"></script>
   </head>
-  <body></body>
+  <body>
+    <div id="app">
+      <div id="splash"><img src="/icon.svg" alt="" width="72" height="72" />Benchpot</div>
+    </div>
+  </body>
 </html>

@@ -9,5 +9,6 @@ function registerServiceWorker() {
   });
 }
 
-startInBrowser({});
-if ('serviceWorker' in navigator) setTimeout(registerServiceWorker, SERVICE_WORKER_DELAY_MS);
+void startInBrowser({}).then(() => {
+  if ('serviceWorker' in navigator) setTimeout(registerServiceWorker, SERVICE_WORKER_DELAY_MS);
+});

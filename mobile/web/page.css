@@ -12,9 +12,34 @@ body {
 #app {
   display: flex;
 }
+#splash {
+  margin: auto;
+  display: grid;
+  justify-items: center;
+  gap: 10px;
+  font:
+    bold 22px Arial,
+    sans-serif;
+}
 :where(:focus-visible) {
   outline: 3px solid #024bab;
   outline-offset: 2px;
+}
+
+/* A React Native style names one family, so the faces shown while DM Sans loads share its names. */
+@font-face {
+  font-family: DMSans-Regular;
+  src: local(Arial), local(Roboto), local('Liberation Sans');
+}
+
+@font-face {
+  font-family: DMSans-Medium;
+  src: local(Arial), local(Roboto), local('Liberation Sans');
+}
+
+@font-face {
+  font-family: DMSans-Bold;
+  src: local('Arial Bold'), local('Roboto Bold'), local('Liberation Sans Bold');
 }
 
 @font-face {

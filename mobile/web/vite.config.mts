@@ -19,10 +19,14 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 // A module goes to the first group that needs it. A few large chunks load faster than one per screen.
 const chunkGroups: Rolldown.CodeSplittingGroup[] = [
-  { name: 'app', test: /web[\\/]main|(Kitty|Teams)Screen/ },
+  { name: 'startup', test: /web[\\/]main/ },
+  { name: 'routes', test: /navigation[\\/]preloading/ },
+  { name: 'app', test: /web[\\/]renderApp/ },
+  { name: 'nl-start', test: /i18n[\\/]nl[\\/]start/ },
+  { name: 'de-start', test: /i18n[\\/]de[\\/]start/ },
   { name: 'signIn', test: /screens[\\/]auth|JoinScreen/ },
   { name: 'pay', test: /screens[\\/](payments|statement)/ },
-  { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen/ },
+  { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen|NextEventCard/ },
   { name: 'screens', test: /src[\\/]screens/ },
 ];
 

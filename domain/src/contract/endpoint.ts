@@ -2,10 +2,12 @@ import type * as z from 'zod';
 import type { ErrorCode } from '../i18n/en/errors';
 import type { Permission } from '../rules/permissions';
 
-interface Declaration<Input extends z.ZodType, Output extends z.ZodType> {
+type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface Declaration<Input, Output, Method = HttpMethod, Path = string> {
   summary: string;
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  path: string;
+  method: Method;
+  path: Path;
   /** One flat object: the path's parameters (except `teamId`) beside the query or the body. */
   input: Input;
   output: Output;
@@ -25,34 +27,62 @@ export type Endpoint<
 > = Declaration<Input, Output> &
   ({ access: 'public' | 'account' } | { access: 'team'; permission: Permission });
 
-export type InputOf<E extends Endpoint> = z.input<E['input']>;
+/** What a client needs to call `E`. The schemas are optional, because it uses only their types. */
+export type EndpointReference<E extends Endpoint = Endpoint> = Pick<
+  E,
+  'method' | 'path' | 'access' | 'readOnly'
+> &
+  Partial<Pick<E, 'input' | 'output'>>;
+
+export type InputOf<E extends EndpointReference> = z.input<NonNullable<E['input']>>;
 export type ParsedInputOf<E extends Endpoint> = z.output<E['input']>;
-export type OutputOf<E extends Endpoint> = z.output<E['output']>;
+export type OutputOf<E extends EndpointReference> = z.output<NonNullable<E['output']>>;
 
 /** Needs no session: sign-in, and pages addressed by a token. */
-export const publicEndpoint = <Input extends z.ZodType, Output extends z.ZodType>(
-  declaration: Declaration<Input, Output>,
-) => ({ ...declaration, access: 'public' as const, path: `/api${declaration.path}` });
+export const publicEndpoint = <
+  Input extends z.ZodType,
+  Output extends z.ZodType,
+  Method extends HttpMethod,
+  Path extends string,
+>(
+  declaration: Declaration<Input, Output, Method, Path>,
+) => ({ ...declaration, access: 'public' as const, path: `/api${declaration.path}` as const });
 
 /** For any signed-in user. */
-export const accountEndpoint = <Input extends z.ZodType, Output extends z.ZodType>(
-  declaration: Declaration<Input, Output>,
-) => ({ ...declaration, access: 'account' as const, path: `/api${declaration.path}` });
+export const accountEndpoint = <
+  Input extends z.ZodType,
+  Output extends z.ZodType,
+  Method extends HttpMethod,
+  Path extends string,
+>(
+  declaration: Declaration<Input, Output, Method, Path>,
+) => ({ ...declaration, access: 'account' as const, path: `/api${declaration.path}` as const });
 
 /** For active members of the team in the path who hold the permission. */
-export const teamEndpoint = <Input extends z.ZodType, Output extends z.ZodType>(
-  declaration: Declaration<Input, Output> & { permission: Permission },
-) => ({ ...declaration, access: 'team' as const, path: `/api/teams/:teamId${declaration.path}` });
+export const teamEndpoint = <
+  Input extends z.ZodType,
+  Output extends z.ZodType,
+  Method extends HttpMethod,
+  Path extends string,
+>(
+  declaration: Declaration<Input, Output, Method, Path> & { permission: Permission },
+) => ({
+  ...declaration,
+  access: 'team' as const,
+  path: `/api/teams/:teamId${declaration.path}` as const,
+});
 
-export const isWrite = (endpoint: Endpoint) => endpoint.method !== 'GET' && !endpoint.readOnly;
+export const isWrite = (endpoint: EndpointReference) =>
+  endpoint.method !== 'GET' && !endpoint.readOnly;
 
 /** Fills the path from the input and returns what remains for the query or the body. */
-export function addressOf(endpoint: Endpoint, input: unknown, teamId?: string) {
+export function resolveRequestPath(endpoint: EndpointReference, input: unknown, teamId?: string) {
   const values = new Map<string, unknown>(Object.entries(input ?? {}));
   if (endpoint.access === 'team') values.set('teamId', teamId);
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) => {
     const value = values.get(name);
-    if (typeof value !== 'string') throw new TypeError(`${endpoint.path} needs ${name}`);
+    if (typeof value !== 'string')
+      throw new TypeError(`Path parameter ${name} of ${endpoint.path} is missing`);
     values.delete(name);
     return encodeURIComponent(value);
   });

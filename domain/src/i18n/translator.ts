@@ -1,5 +1,5 @@
 import type { Locale } from 'date-fns/locale';
-import { createInstance, type i18n, type Resource } from 'i18next';
+import { createInstance, type i18n, type InitOptions, type Resource } from 'i18next';
 import { addDateLocale, formatDay, formatMoney } from './formats';
 import { chooseLanguage, type Language } from './languages';
 
@@ -11,7 +11,7 @@ export interface Translation {
 }
 
 /** An i18next whose texts can say `{{amount, money}}` (given a `currency`) and `{{date, day}}`. */
-export function createTranslator(resources: Resource) {
+export function createTranslator(resources: Resource, options: InitOptions = {}) {
   const translator = createInstance();
   void translator.init({
     resources,
@@ -19,6 +19,7 @@ export function createTranslator(resources: Resource) {
     fallbackLng: 'en',
     initAsync: false,
     interpolation: { escapeValue: false },
+    ...options,
   });
   const { formatter } = translator.services;
   formatter?.add('money', (cents: number, locale = 'en', { currency }: { currency: string }) =>

@@ -3,23 +3,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showFailure } from '../feedback/toasts';
 import { platform } from '../platform';
-import { setLanguage } from '../stores/language';
 import { refreshAfterChange } from './cache';
 import { callApi, signedRequest } from './client';
-import { useRead } from './reads';
 import { useWrite } from './writes';
-
-/** Reads the account, and switches the app to its language. */
-export function useAccount() {
-  const account = useRead(accountContract.get, {});
-  const language = account.data?.language;
-  const { isFetchedAfterMount } = account;
-  useEffect(() => {
-    // A response restored from the cache can be older than the stored language.
-    if (language && isFetchedAfterMount) setLanguage(language).catch(showFailure);
-  }, [language, isFetchedAfterMount]);
-  return account;
-}
 
 export const useUpdateAccount = () => useWrite(accountContract.update);
 export const useSetPicture = () => useWrite(accountContract.setPicture);
@@ -27,7 +13,6 @@ export const useRemovePicture = () => useWrite(accountContract.removePicture);
 export const useChangePassword = () => useWrite(accountContract.changePassword);
 export const useChangeEmail = () => useWrite(accountContract.changeEmail);
 export const useCancelEmailChange = () => useWrite(accountContract.cancelEmailChange);
-export const useResendConfirmation = () => useWrite(accountContract.resendConfirmation);
 export const useDeleteAccount = () => useWrite(accountContract.delete);
 
 /** Confirms the address on mount, and returns the outcome in the shape of a read. */

@@ -1,7 +1,7 @@
 import {
-  addressOf,
+  resolveRequestPath,
   isWrite,
-  type Endpoint,
+  type EndpointReference,
   type ErrorReply,
   type InputOf,
   type OutputOf,
@@ -53,7 +53,7 @@ function toMultipart(fields: Record<string, unknown>, file: PickedFile) {
   return form;
 }
 
-function toApiError(error: unknown, endpoint: Endpoint) {
+function toApiError(error: unknown, endpoint: EndpointReference) {
   if (!isAxiosError<Partial<ErrorReply> | null>(error)) throw error;
   // A proxy's own error page is no answer from Benchpot.
   const refusal = error.response?.data?.error;
@@ -63,7 +63,9 @@ function toApiError(error: unknown, endpoint: Endpoint) {
 }
 
 /** An endpoint's input, with the file that an upload takes. */
-export type Sent<E extends Endpoint> = (string extends keyof InputOf<E> ? object : InputOf<E>) & {
+export type Sent<E extends EndpointReference> = (string extends keyof InputOf<E>
+  ? object
+  : InputOf<E>) & {
   file?: PickedFile;
 };
 
@@ -74,14 +76,14 @@ interface CallOptions {
 }
 
 /** Without a network it fails at once; nothing is ever queued. */
-export async function callApi<E extends Endpoint>(
+export async function callApi<E extends EndpointReference>(
   endpoint: E,
   { file, ...input }: Sent<E>,
   { teamId, idempotencyKey, signal }: CallOptions = {},
 ): Promise<OutputOf<E>> {
   if (!useConnection.getState().hasNetwork) throw new ApiError('noConnection');
   const { session } = useSession.getState();
-  const { path, fields } = addressOf(endpoint, input, teamId);
+  const { path, fields } = resolveRequestPath(endpoint, input, teamId);
   const { url, headers } = signedRequest(path);
   try {
     const reply = await http.request<OutputOf<E>>({

@@ -2,7 +2,6 @@ import { goalsContract } from '@benchpot/domain/contract/goals';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
-export const useGoals = () => useRead(goalsContract.list, {});
 export const useGoal = (goalId: string) => useRead(goalsContract.get, { goalId });
 export const useSaveGoal = (isNew: boolean) =>
   useWrite(isNew ? goalsContract.create : goalsContract.update);

@@ -3,7 +3,6 @@ import { usePagedRead, useRead } from './reads';
 import { useWrite } from './writes';
 
 export const useNotices = () => usePagedRead(noticesContract.list, {});
-export const useUnreadCount = () => useRead(noticesContract.getUnreadCount, {});
 
 export const useMarkNoticesRead = () =>
   useWrite(noticesContract.markRead, {

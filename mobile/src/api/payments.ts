@@ -5,7 +5,6 @@ import { useWrite } from './writes';
 
 export const usePayOverview = () => useRead(paymentsContract.getOverview, {});
 export const usePayments = (view: 'mine' | 'team') => usePagedRead(paymentsContract.list, { view });
-export const usePendingPayments = () => useRead(paymentsContract.listPending, {});
 export const usePayment = (paymentId: string) => useRead(paymentsContract.get, { paymentId });
 
 export const usePaymentReturn = (token: string) =>

@@ -2,7 +2,7 @@ import type { Endpoint, OutputOf } from '@benchpot/domain/contract/endpoint';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { Sent } from './client';
-import { readOptions } from './reads';
+import { getReadOptions } from './readOptions';
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -13,7 +13,7 @@ export function usePolledRead<E extends Endpoint>(
   shouldPoll: (output: OutputOf<E>) => boolean,
 ) {
   return useQuery({
-    ...readOptions(endpoint, input, undefined),
+    ...getReadOptions(endpoint, input, undefined),
     subscribed: useIsFocused(),
     staleTime: 0,
     refetchInterval: ({ state: { data } }) =>

@@ -1,20 +1,11 @@
-import type { Endpoint, OutputOf } from '@benchpot/domain/contract/endpoint';
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { EndpointReference, OutputOf } from '@benchpot/domain/contract/endpoint';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useContext, useMemo } from 'react';
 import { TeamContext } from '../stores/team';
 import { getQueryKey } from './cache';
 import { callApi, type Sent } from './client';
-
-export const readOptions = <E extends Endpoint>(
-  endpoint: E,
-  input: Sent<E>,
-  teamId: string | undefined,
-) =>
-  queryOptions<OutputOf<E>>({
-    queryKey: getQueryKey(endpoint, teamId, input),
-    queryFn: ({ signal }) => callApi(endpoint, input, { teamId, signal }),
-  });
+import { getReadOptions } from './readOptions';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -22,16 +13,19 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
-/** A cached read. Only the screen in front follows changes; the others catch up when shown. */
-export function useRead<E extends Endpoint>(
+/**
+ * A cached read. Only the focused screen fetches; `refetchStaleQueries` updates the others when they
+ * gain focus. `enabled` is a callback so that a change of focus renders nothing.
+ */
+export function useRead<E extends EndpointReference>(
   endpoint: E,
   input: Sent<E>,
-  { enabled, keepPrevious }: ReadOptions = {},
+  { enabled = true, keepPrevious }: ReadOptions = {},
 ) {
+  const navigation = useNavigation();
   return useQuery({
-    ...readOptions(endpoint, input, useContext(TeamContext)?.id),
-    subscribed: useIsFocused(),
-    enabled,
+    ...getReadOptions(endpoint, input, useContext(TeamContext)?.id),
+    enabled: () => enabled && navigation.isFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }
@@ -41,10 +35,11 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-type ItemOf<E extends Endpoint> = OutputOf<E> extends Page<infer Item> ? Item : never;
+type ItemOf<E extends EndpointReference> = OutputOf<E> extends Page<infer Item> ? Item : never;
 
 /** A list that loads page by page. `firstPage` holds whatever else the reply carries. */
-export function usePagedRead<E extends Endpoint>(endpoint: E, input: Sent<E>) {
+export function usePagedRead<E extends EndpointReference>(endpoint: E, input: Sent<E>) {
+  const navigation = useNavigation();
   const teamId = useContext(TeamContext)?.id;
   const query = useInfiniteQuery({
     queryKey: [...getQueryKey(endpoint, teamId, input), 'pages'],
@@ -57,7 +52,7 @@ export function usePagedRead<E extends Endpoint>(endpoint: E, input: Sent<E>) {
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: () => navigation.isFocused(),
   });
   const pages = query.data?.pages;
   return {

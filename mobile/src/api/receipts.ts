@@ -1,4 +1,4 @@
-import { addressOf } from '@benchpot/domain/contract/endpoint';
+import { resolveRequestPath } from '@benchpot/domain/contract/endpoint';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { useEffect, useState } from 'react';
 import { platform } from '../platform';
@@ -23,7 +23,7 @@ export function useReceiptPhotoUri(receiptId: string, photoId: string) {
 
   useEffect(() => {
     let isCurrent = true;
-    const { path } = addressOf(receiptsContract.setPhoto, { receiptId }, teamId);
+    const { path } = resolveRequestPath(receiptsContract.setPhoto, { receiptId }, teamId);
     platform()
       .files.fetchPicture({ ...signedRequest(path), name: `${photoId}.jpg` })
       .then(

@@ -1,4 +1,4 @@
-import { isWrite, type Endpoint, type OutputOf } from '@benchpot/domain/contract/endpoint';
+import { isWrite, type EndpointReference, type OutputOf } from '@benchpot/domain/contract/endpoint';
 import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { nanoid } from 'nanoid/non-secure';
 import { useContext, useRef } from 'react';
@@ -8,17 +8,17 @@ import { getQueryKey, refreshAfterChange } from './cache';
 import { callApi, type Sent } from './client';
 
 /** Changes every cached reply of a read. */
-export type Patch = <Read extends Endpoint>(
+export type Patch = <Read extends EndpointReference>(
   read: Read,
   change: (reply: OutputOf<Read>) => OutputOf<Read>,
 ) => void;
 
-interface WriteOptions<E extends Endpoint> {
+interface WriteOptions<E extends EndpointReference> {
   /** Shows the change before the server has agreed, and takes it back if refused. Never for money. */
   optimistic?: (input: Sent<E>, patch: Patch) => void;
 }
 
-export interface Write<E extends Endpoint> {
+export interface Write<E extends EndpointReference> {
   endpoint: E;
   isPending: boolean;
   /** What is being sent, while it is. */
@@ -29,7 +29,7 @@ export interface Write<E extends Endpoint> {
   send: (input: Sent<E>, onDone?: (output: OutputOf<E>) => unknown) => void;
 }
 
-export function useWrite<E extends Endpoint>(
+export function useWrite<E extends EndpointReference>(
   endpoint: E,
   { optimistic }: WriteOptions<E> = {},
 ): Write<E> {

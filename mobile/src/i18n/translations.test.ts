@@ -3,7 +3,7 @@ import { LANGUAGES } from '@benchpot/domain/i18n/languages';
 import { describe, expect, test } from 'vitest';
 import { describeTranslations } from '../../../domain/test/describeTranslations';
 import { texts as de } from './de';
-import { en } from './en';
+import { texts as en } from './en';
 import { texts as nl } from './nl';
 
 describeTranslations(en, { nl, de });

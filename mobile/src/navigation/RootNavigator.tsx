@@ -5,14 +5,18 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { refetchStaleQueries } from '../api/cache';
+import { TeamsScreen } from '../screens/teams/TeamsScreen';
 import { setDestination, useDestination } from '../stores/destination';
 import { useSession } from '../stores/session';
 import { palette } from '../theme';
 import { openPath, useRequestedPath } from './container';
-import { preload, screensOf } from './lazyScreen';
+import { createLazyScreens, createScreen } from './createScreens';
 import { createLinking, getStateForPath } from './linking';
-import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } from './routes';
+import { preloadAllScreens } from './preloading';
+import { openRoutes, signedInRoutes, signedOutRoutes } from './routes';
 import { TeamNavigator } from './TeamNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -22,44 +26,32 @@ const documentTitle = {
     [...new Set([options?.title ?? 'Benchpot', 'Benchpot'])].join(' · '),
 };
 
-const openScreens = screensOf(openRoutes);
-const signedOutScreens = [...screensOf(signedOutRoutes), ...openScreens];
+const openScreens = createLazyScreens(openRoutes);
+const signedOutScreens = [...createLazyScreens(signedOutRoutes), ...openScreens];
 const signedInScreens = [
-  ...screensOf(signedInRoutes),
+  createScreen('Teams', <TeamsScreen />),
+  ...createLazyScreens(signedInRoutes),
   { name: 'Team', component: TeamNavigator },
   ...openScreens,
 ];
 
-const PRELOAD_AFTER_MS = 2500;
-
-/** These screens are in the first chunk. Loading them before the first render avoids a skeleton. */
-export const preloadStartScreens = () =>
-  Promise.all([signedInRoutes.Teams, tabRoutes.Kitty].map(preload));
-
-/** Once the first screen is up, the others are fetched so that each opens at once. */
-function usePreloadedScreens() {
-  useEffect(() => {
-    const routes = Object.values({
-      ...tabRoutes,
-      ...teamRoutes,
-      ...signedInRoutes,
-      ...signedOutRoutes,
-    });
-    // A screen that cannot be fetched now says so when it is opened.
-    const timer = setTimeout(() => void Promise.allSettled(routes.map(preload)), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-}
+// Once the first screen is up, the others are loaded so that each opens at once.
+const PRELOAD_DELAY_MS = 2500;
 
 /** @param ignoresLaunchUrl True after a sign-in or sign-out, when that URL is outdated. */
 export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean }) {
+  const client = useQueryClient();
   const isSignedIn = useSession(state => !!state.session);
   const destination = useDestination(state => state.path);
   const requestedPath = useRequestedPath(state => state.path);
   const container = useNavigationContainerRef<ParamListBase>();
   const [linking] = useState(() => createLinking(() => ignoresLaunchUrl && !container.isReady()));
   const [isReady, setReady] = useState(false);
-  usePreloadedScreens();
+
+  useEffect(() => {
+    const timer = setTimeout(() => void preloadAllScreens(), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!isSignedIn || !destination) return;
@@ -80,6 +72,7 @@ export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean 
       linking={linking}
       documentTitle={documentTitle}
       onReady={() => setReady(true)}
+      onStateChange={() => void refetchStaleQueries(client)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {(isSignedIn ? signedInScreens : signedOutScreens).map(screen => (

@@ -6,17 +6,18 @@ import { useOpenTeam } from '../api/openTeam';
 import { Empty } from '../components/ui/Empty';
 import { Loaded } from '../components/ui/Loaded';
 import { Screen } from '../components/ui/Screen';
+import { KittyScreen } from '../screens/kitty/KittyScreen';
 import { TeamContext } from '../stores/team';
 import { openPath } from './container';
+import { createLazyScreens, createScreen } from './createScreens';
 import { useParams } from './hooks';
-import { screensOf } from './lazyScreen';
 import { tabRoutes, teamRoutes } from './routes';
 import { BottomTabs, WithSidebar, type SidebarProps } from './TeamTabs';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-const tabScreens = screensOf(tabRoutes);
-const teamScreens = screensOf(teamRoutes);
+const tabScreens = [createScreen('Kitty', <KittyScreen />), ...createLazyScreens(tabRoutes)];
+const teamScreens = createLazyScreens(teamRoutes);
 
 const renderBottomTabs = (props: BottomTabBarProps) => <BottomTabs {...props} />;
 const renderSidebar = (props: SidebarProps) => <WithSidebar {...props} />;

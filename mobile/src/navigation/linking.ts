@@ -1,7 +1,9 @@
 import {
   getStateFromPath,
   type LinkingOptions,
+  type NavigationState,
   type ParamListBase,
+  type PartialState,
 } from '@react-navigation/native';
 import { platform } from '../platform';
 import { setDestination } from '../stores/destination';
@@ -15,16 +17,20 @@ const getPathsByName = (routes: Record<string, Route>) =>
 const config = {
   screens: {
     ...getPathsByName({ ...signedOutRoutes, ...signedInRoutes, ...openRoutes }),
+    Teams: '',
     Team: {
       path: 'teams/:teamId',
       initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: getPathsByName(tabRoutes) }, ...getPathsByName(teamRoutes) },
+      screens: {
+        Tabs: { screens: { Kitty: '', ...getPathsByName(tabRoutes) } },
+        ...getPathsByName(teamRoutes),
+      },
     },
   },
 } as LinkingOptions<ParamListBase>['config'];
 
 /** The screen at an address, on top of the start screen. One that needs a sign-in waits for it. */
-export function getStateForPath(path: string) {
+export function getStateForPath(path: string): PartialState<NavigationState> {
   const isSignedIn = !!useSession.getState().session;
   const start = { name: isSignedIn ? 'Teams' : 'SignIn' };
   const target = getStateFromPath(path, config)?.routes.at(-1);

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { useConnection } from '../stores/connection';
 import type { SystemBrowser } from './browser';
 import type { DateInputProps } from './dateInput';
 import type { Camera, Files } from './files';
@@ -47,8 +48,9 @@ export type Platform = Device & AppAdapters;
 
 let installed: Platform | undefined;
 
-export function installPlatform(given: Platform) {
-  installed = given;
+export function installPlatform(implementation: Platform) {
+  installed = implementation;
+  installed.watchConnection(hasNetwork => useConnection.setState({ hasNetwork }));
 }
 
 export function platform(): Platform {

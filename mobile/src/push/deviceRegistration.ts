@@ -1,8 +1,8 @@
-import { noticesContract } from '@benchpot/domain/contract/notices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { callApi } from '../api/client';
 import { useIsInForeground } from '../api/live';
+import { startEndpoints } from '../api/startEndpoints';
 import { showFailure } from '../feedback/toasts';
 import { platform } from '../platform';
 import type { PushGateway } from '../platform/pushGateway';
@@ -16,13 +16,13 @@ async function registerDevice(push: PushGateway) {
   const deviceToken = await push.getDeviceToken();
   await push.register(deviceToken);
   await AsyncStorage.setItem(IS_REGISTERED_KEY, 'true');
-  await callApi(noticesContract.registerDevice, { deviceToken });
+  await callApi(startEndpoints.registerDevice, { deviceToken });
 }
 
 /** Without a device, the server sends important notices by e-mail instead. */
 async function unregisterDevice(push: PushGateway) {
   if ((await AsyncStorage.getItem(IS_REGISTERED_KEY)) === null) return;
-  await callApi(noticesContract.unregisterDevice, {});
+  await callApi(startEndpoints.unregisterDevice, {});
   await push.unregister();
   await AsyncStorage.removeItem(IS_REGISTERED_KEY);
 }

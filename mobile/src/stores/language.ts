@@ -1,6 +1,6 @@
 import { chooseLanguage, type Language } from '@benchpot/domain/i18n/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { activateLanguage } from '../i18n';
+import { activateLanguage, activateStartLanguage } from '../i18n';
 import { platform } from '../platform';
 
 const STORAGE_KEY = 'benchpot.language';
@@ -14,5 +14,7 @@ export async function setLanguage(language: Language) {
 /** Activates the stored language, or the device's language if none is stored. */
 export async function restoreLanguage() {
   const storedLanguage = await AsyncStorage.getItem(STORAGE_KEY);
-  await activateLanguage(chooseLanguage(storedLanguage ? [storedLanguage] : platform().locales()));
+  await activateStartLanguage(
+    chooseLanguage(storedLanguage ? [storedLanguage] : platform().locales()),
+  );
 }

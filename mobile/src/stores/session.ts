@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Session } from '@benchpot/domain/contract/auth';
 import { create } from 'zustand';
 import { platform } from '../platform';
-import { restoreLanguage } from './language';
 
 export const CACHE_KEY = 'benchpot.cache';
 
@@ -15,7 +14,6 @@ export async function restoreSession() {
   let session: Session | null = null;
   try {
     session = JSON.parse((await platform().secureStore.read()) ?? 'null') as Session | null;
-    await restoreLanguage();
   } finally {
     useSession.setState({ session });
   }

@@ -1,7 +1,7 @@
 import type { Account } from '@benchpot/domain/contract/account';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import { useTranslation } from 'react-i18next';
-import { useResendConfirmation } from '../../api/account';
+import { useResendConfirmation } from '../../api/startScreens';
 import { showSuccess } from '../../feedback/toasts';
 import { Callout } from '../ui/Callout';
 

@@ -1,7 +1,7 @@
 import type { EventList } from '@benchpot/domain/contract/events';
 import { addDays, daysBetween, type DayRange } from '@benchpot/domain/rules/days';
 import { getWeekStart } from '@benchpot/domain/rules/weeks';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/formats';
 import { useNavigator } from '../../navigation/hooks';
@@ -32,6 +32,9 @@ export function MonthAgenda({ list, month, empty, onShowCurrentMonth }: Props) {
     entries.filter(entry => !pastEntries.includes(entry)),
     isCurrentMonth ? today : month.from,
   );
+  // The first week renders first, and the rest once it is visible.
+  const isFirstRender = useDeferredValue(false, true);
+  const renderedWeeks = isFirstRender ? weeks.slice(0, 1) : weeks;
 
   function formatWeek(weekStart: string) {
     const dayOffset = daysBetween(getWeekStart(today), weekStart);
@@ -58,7 +61,7 @@ export function MonthAgenda({ list, month, empty, onShowCurrentMonth }: Props) {
           <EventCard event={nextEvent} isFeatured />
         </Section>
       )}
-      {weeks.map(([weekStart, weekEntries], index) => (
+      {renderedWeeks.map(([weekStart, weekEntries], index) => (
         <AgendaSection
           key={weekStart}
           title={formatWeek(weekStart)}
@@ -66,7 +69,7 @@ export function MonthAgenda({ list, month, empty, onShowCurrentMonth }: Props) {
           entries={weekEntries}
         />
       ))}
-      {pastEntries.length > 0 && (
+      {!isFirstRender && pastEntries.length > 0 && (
         <AgendaSection title={t('calendar.earlier')} entries={pastEntries} />
       )}
     </>

@@ -6,7 +6,7 @@ import { Section } from '../ui/Section';
 import { EventCard } from './EventCard';
 
 /** The team's next event for screens outside the calendar. Renders nothing without one. */
-export function NextEventCard() {
+export default function NextEventCard() {
   const { t } = useTranslation();
   const { today } = useTeam();
   const event = useEvents(monthOf(today)).data?.next;

@@ -10,10 +10,14 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { config as configureZod } from 'zod';
 import { ApiError } from '../../api/client';
 import type { Write } from '../../api/writes';
 import { describeFailure } from '../../feedback/toasts';
 import { translateProblem } from '../../i18n';
+
+// The web app's Content Security Policy forbids the parsers that zod would generate.
+configureZod({ jitless: true });
 
 // Long enough for a screen to slide away after saving.
 const SECOND_TAP_MS = 800;

@@ -1,6 +1,6 @@
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { useGoals } from '../../api/goals';
+import { useGoals } from '../../api/startScreens';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { LinkButton } from '../ui/Button';

@@ -2,7 +2,7 @@ import type { Kitty } from '@benchpot/domain/contract/kitty';
 import { BALANCE_ORDERS, sortBalances, type BalanceOrder } from '@benchpot/domain/rules/balances';
 import { matchesSearch } from '@benchpot/domain/rules/names';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../stores/team';
 import { FormerMembersRow } from '../team/FormerMembersRow';
@@ -20,6 +20,8 @@ import { useShareBalances } from './useShareBalances';
 const MIN_SEARCHABLE_COUNT = 12;
 // The list shares a scroll view with other sections, so it renders in batches instead of virtualising.
 const BATCH_SIZE = 40;
+// Enough to fill a phone's screen. The rest of the first batch renders after these are visible.
+const INITIAL_ROW_COUNT = 6;
 
 function SortButton({
   order,
@@ -67,6 +69,7 @@ export function BalanceList({ kitty }: { kitty: Kitty }) {
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<BalanceOrder>('amount');
   const [rowLimit, setRowLimit] = useState(BATCH_SIZE);
+  const renderedRowCount = useDeferredValue(rowLimit, INITIAL_ROW_COUNT);
 
   const balances = kitty.members.map(balance => ({ ...balance, seq: team.member(balance.id).seq }));
   const sortedBalances = sortBalances(balances, order, team.today);
@@ -93,7 +96,7 @@ export function BalanceList({ kitty }: { kitty: Kitty }) {
         <Text colour="muted">{t('common.noMatches')}</Text>
       ) : (
         <RowGroup>
-          {matches.slice(0, rowLimit).map(balance => (
+          {matches.slice(0, renderedRowCount).map(balance => (
             <BalanceRow key={balance.id} balance={balance} />
           ))}
           {hasFormerMembersRow && (

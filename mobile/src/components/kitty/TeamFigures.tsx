@@ -78,8 +78,8 @@ export function ActivityLink() {
     <RowGroup>
       <ListRow
         leading={<IconTile icon={ScrollText} colour="tint" />}
-        title={t('cashBook.activity.title')}
-        detail={t('cashBook.activity.description')}
+        title={t('kitty.activity.title')}
+        detail={t('kitty.activity.description')}
         chevron
         onPress={() => navigator.navigate('Activity')}
       />

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnreadCount } from '../../api/notices';
+import { useUnreadCount } from '../../api/startScreens';
 import { useNavigator } from '../../navigation/hooks';
 import { fill, outline } from '../../theme';
 import { IconButton } from '../ui/Button';

@@ -43,7 +43,7 @@ export function PendingPaymentButtons({ payment, onCancel, onDone }: Props) {
             grow
             look="pay"
             iconAfter={ArrowRight}
-            label={t('pay.pending.continue')}
+            label={t('pay.continuePending')}
             onPress={() => openCheckout(url)}
           />
         )}

@@ -22,8 +22,8 @@ export function PendingPaymentRow({
   return (
     <ListRow
       leading={<IconTile icon={Hourglass} colour="yellow" />}
-      title={t(`pay.pending.${method}.title`)}
-      detail={t(`pay.pending.${method}.detail`)}
+      title={t(`kitty.pendingPayment.${method}.title`)}
+      detail={t(`kitty.pendingPayment.${method}.detail`)}
       amount={formatMoney(payment.amountCents)}
       chevron
       onPress={onPress}

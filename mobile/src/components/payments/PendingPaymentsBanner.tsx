@@ -1,7 +1,7 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { usePendingPayments } from '../../api/payments';
+import { usePendingPayments } from '../../api/startScreens';
 import { useMoney } from '../../i18n/formats';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
@@ -35,8 +35,8 @@ export function PendingPaymentsBanner() {
       {transfersToConfirm.length > 0 && (
         <ListRow
           leading={<IconTile icon={ListChecks} colour="yellow" />}
-          title={t('pay.toConfirm.banner', { count: transfersToConfirm.length })}
-          detail={t('pay.toConfirm.bannerDetail')}
+          title={t('kitty.toConfirm.title', { count: transfersToConfirm.length })}
+          detail={t('kitty.toConfirm.detail')}
           amount={formatMoney(sumOf(transfersToConfirm, payment => payment.amountCents))}
           chevron
           onPress={() => navigator.navigate('ToConfirm')}

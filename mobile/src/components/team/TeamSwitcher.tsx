@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '@benchpot/domain/i18n/formats';
-import { useMyTeams } from '../../api/teams';
+import { useMyTeams } from '../../api/startScreens';
 import { useLanguage } from '../../i18n/formats';
 import { openPath } from '../../navigation/container';
 import { useTeam } from '../../stores/team';

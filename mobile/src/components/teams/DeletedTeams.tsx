@@ -1,7 +1,7 @@
 import type { DeletedTeam } from '@benchpot/domain/contract/teams';
 import { toDay } from '@benchpot/domain/rules/days';
 import { useTranslation } from 'react-i18next';
-import { useDeletedTeams, useRestoreTeam } from '../../api/teams';
+import { useDeletedTeams, useRestoreTeam } from '../../api/startScreens';
 import { showSuccess } from '../../feedback/toasts';
 import { useDates } from '../../i18n/formats';
 import { Button } from '../ui/Button';

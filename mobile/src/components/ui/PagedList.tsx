@@ -59,7 +59,7 @@ export function PagedList<Item extends { id: string }>({
     <Failed error={list.error} onRetry={list.loadMore ?? list.refetch} />
   ) : (
     <View aria-hidden>
-      <Skeleton rows={2} />
+      <Skeleton rows={2} isAnimated={false} />
     </View>
   );
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -36,6 +37,21 @@ class HighlightGradient extends Component<ViewProps> {
 
 const Shimmer = createShimmerPlaceholder(HighlightGradient);
 
+/** A hidden screen loads nothing, so its animation would never end. */
+function ShimmerOverlay() {
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  if (!isFocused || isMotionReduced) return null;
+  return (
+    <Shimmer
+      shimmerColors={['transparent']}
+      width={sizes.narrowColumn}
+      isInteraction={false}
+      style={styles.shimmer}
+    />
+  );
+}
+
 export interface SkeletonShape {
   /** The heights of the cards above the rows. */
   cards?: readonly number[];
@@ -45,9 +61,13 @@ export interface SkeletonShape {
 }
 
 /** Grey blocks in the shape of what is loading, under one shimmer: one per block is slow to mount. */
-export function Skeleton({ cards = [], fields = 0, rows = 6 }: SkeletonShape) {
+export function Skeleton({
+  cards = [],
+  fields = 0,
+  rows = 6,
+  isAnimated = true,
+}: SkeletonShape & { isAnimated?: boolean }) {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
   return (
     <Stack role="progressbar" aria-label={t('common.loading')} gap={14}>
       {cards.map((height, index) => (
@@ -73,14 +93,7 @@ export function Skeleton({ cards = [], fields = 0, rows = 6 }: SkeletonShape) {
           ))}
         </View>
       )}
-      {!isMotionReduced && (
-        <Shimmer
-          shimmerColors={['transparent']}
-          width={sizes.narrowColumn}
-          isInteraction={false}
-          style={styles.shimmer}
-        />
-      )}
+      {isAnimated && <ShimmerOverlay />}
     </Stack>
   );
 }

@@ -76,8 +76,6 @@ export const cashBook = {
     done: 'Buchung storniert',
   },
   activity: {
-    title: 'Verlauf',
-    description: 'Wer was mit dem Geld gemacht hat',
     emptyTitle: 'Noch alles ruhig',
     emptyMessage: 'Jeder Posten, jede Zahlung und jede Korrektur steht hier, samt Namen.',
     previousAmount: 'vorher {{amount}}',

@@ -1,4 +1,21 @@
 export const kitty = {
+  pendingPayment: {
+    link: {
+      title: 'Zahlung läuft',
+      detail: 'Noch nicht bezahlt? Du kannst weitermachen.',
+    },
+    transfer: { title: 'Überweisung unterwegs', detail: 'Wartet auf den Kassenwart.' },
+  },
+  toConfirm: {
+    title_one: '{{count}} zu bestätigen',
+    title_other: '{{count}} zu bestätigen',
+    detail: 'Prüf zuerst, ob überwiesen wurde.',
+  },
+  nextEventFailed: 'Der nächste Termin konnte nicht geladen werden.',
+  activity: {
+    title: 'Verlauf',
+    description: 'Wer was mit dem Geld gemacht hat',
+  },
   mine: {
     title: 'Du schuldest',
     pay: 'Zahlen',

@@ -47,14 +47,7 @@ export const pay = {
       '{{amount}} deines Guthabens gehen an die gewählten Posten, die ältesten zuerst. Es fließt kein Geld.',
     done: 'Guthaben verrechnet',
   },
-  pending: {
-    link: {
-      title: 'Zahlung läuft',
-      detail: 'Noch nicht bezahlt? Du kannst weitermachen.',
-    },
-    transfer: { title: 'Überweisung unterwegs', detail: 'Wartet auf den Kassenwart.' },
-    continue: 'Weiter',
-  },
+  continuePending: 'Weiter',
   cancel: {
     link: {
       action: 'Zahlung abbrechen',
@@ -169,9 +162,6 @@ export const pay = {
   },
   toConfirm: {
     title: 'Zu bestätigen',
-    banner_one: '{{count}} zu bestätigen',
-    banner_other: '{{count}} zu bestätigen',
-    bannerDetail: 'Prüf zuerst, ob überwiesen wurde.',
     hint: 'Such Betrag und Verwendungszweck auf dem Bankkonto des Teams.',
     transfers: 'Gemeldete Überweisungen',
     links: 'Laufende Zahlungslinks',

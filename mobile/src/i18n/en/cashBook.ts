@@ -76,8 +76,6 @@ export const cashBook = {
     done: 'Line reversed',
   },
   activity: {
-    title: 'Team activity',
-    description: 'Who did what to the money',
     emptyTitle: 'All quiet so far',
     emptyMessage: 'Every charge, payment and correction shows up here, with who made it.',
     previousAmount: 'was {{amount}}',

@@ -1,4 +1,21 @@
 export const kitty = {
+  pendingPayment: {
+    link: {
+      title: 'Payment in progress',
+      detail: 'Not paid yet? You can continue.',
+    },
+    transfer: { title: 'Transfer on its way', detail: 'Waiting for the treasurer.' },
+  },
+  toConfirm: {
+    title_one: '{{count}} transfer to confirm',
+    title_other: '{{count}} transfers to confirm',
+    detail: 'Check the bank account first.',
+  },
+  nextEventFailed: 'The next event could not be loaded.',
+  activity: {
+    title: 'Team activity',
+    description: 'Who did what to the money',
+  },
   mine: {
     title: 'You owe',
     pay: 'Pay',

@@ -47,14 +47,7 @@ export const pay = {
       '{{amount}} of what you get back goes to the ticked charges, oldest first. No money moves.',
     done: 'Credit used',
   },
-  pending: {
-    link: {
-      title: 'Payment in progress',
-      detail: 'Not paid yet? You can continue.',
-    },
-    transfer: { title: 'Transfer on its way', detail: 'Waiting for the treasurer.' },
-    continue: 'Continue',
-  },
+  continuePending: 'Continue',
   cancel: {
     link: {
       action: 'Cancel payment',
@@ -167,9 +160,6 @@ export const pay = {
   },
   toConfirm: {
     title: 'To confirm',
-    banner_one: '{{count}} transfer to confirm',
-    banner_other: '{{count}} transfers to confirm',
-    bannerDetail: 'Check the bank account first.',
     hint: 'Look for the amount and the reference in the team’s bank account.',
     transfers: 'Claimed transfers',
     links: 'Payment links in progress',

@@ -77,8 +77,6 @@ export const cashBook = {
     done: 'Boeking teruggedraaid',
   },
   activity: {
-    title: 'Logboek',
-    description: 'Wie wat met het geld deed',
     emptyTitle: 'Nog alles rustig',
     emptyMessage: 'Elke post, betaling en correctie komt hier te staan, met wie het deed.',
     previousAmount: 'was {{amount}}',

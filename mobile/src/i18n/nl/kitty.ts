@@ -1,4 +1,21 @@
 export const kitty = {
+  pendingPayment: {
+    link: {
+      title: 'Betaling loopt',
+      detail: 'Nog niet betaald? Je kunt verdergaan.',
+    },
+    transfer: { title: 'Overboeking onderweg', detail: 'Wacht op de penningmeester.' },
+  },
+  toConfirm: {
+    title_one: '{{count}} te bevestigen',
+    title_other: '{{count}} te bevestigen',
+    detail: 'Kijk eerst of het is overgemaakt.',
+  },
+  nextEventFailed: 'De volgende activiteit kon niet worden geladen.',
+  activity: {
+    title: 'Logboek',
+    description: 'Wie wat met het geld deed',
+  },
   mine: {
     title: 'Jij moet betalen',
     pay: 'Betalen',

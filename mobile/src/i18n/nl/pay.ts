@@ -47,14 +47,7 @@ export const pay = {
       '{{amount}} van je tegoed gaat naar de aangevinkte posten, de oudste eerst. Er wordt geen geld overgemaakt.',
     done: 'Tegoed gebruikt',
   },
-  pending: {
-    link: {
-      title: 'Betaling loopt',
-      detail: 'Nog niet betaald? Je kunt verdergaan.',
-    },
-    transfer: { title: 'Overboeking onderweg', detail: 'Wacht op de penningmeester.' },
-    continue: 'Verder',
-  },
+  continuePending: 'Verder',
   cancel: {
     link: {
       action: 'Betaling annuleren',
@@ -169,9 +162,6 @@ export const pay = {
   },
   toConfirm: {
     title: 'Te bevestigen',
-    banner_one: '{{count}} te bevestigen',
-    banner_other: '{{count}} te bevestigen',
-    bannerDetail: 'Kijk eerst of het is overgemaakt.',
     hint: 'Zoek het bedrag en het kenmerk op de bankrekening van het team.',
     transfers: 'Gemelde overboekingen',
     links: 'Lopende betaallinks',

@@ -78,7 +78,6 @@ export const teamRoutes = {
 };
 
 export const tabRoutes: RouteTable<TabParams> = {
-  Kitty: { path: '', load: () => import('../../screens/kitty/KittyScreen') },
   Fines: { path: 'fines', load: () => import('../../screens/fines/FinesScreen') },
   Costs: { path: 'costs', load: () => import('../../screens/costs/CostsScreen') },
   Calendar: { path: 'calendar', load: () => import('../../screens/calendar/CalendarScreen') },

@@ -6,7 +6,6 @@ export type TeamListParams = {
 };
 
 export const teamListRoutes: RouteTable<TeamListParams> = {
-  Teams: { path: '', load: () => import('../../screens/teams/TeamsScreen') },
   CreateTeam: { path: 'new-team', load: () => import('../../screens/teams/CreateTeamScreen') },
 };
 

@@ -1,6 +1,7 @@
 import type { Account } from '@benchpot/domain/contract/account';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useChangeEmail } from '../../api/account';
+import { useChangeEmail } from '../../api/account';
+import { useAccount } from '../../api/startScreens';
 import { CurrentPasswordField } from '../../components/auth/fields';
 import { FormFooter } from '../../components/form/FormFooter';
 import { EmailField } from '../../components/form/TextField';

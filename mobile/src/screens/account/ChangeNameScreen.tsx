@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount, useUpdateAccount } from '../../api/account';
+import { useUpdateAccount } from '../../api/account';
+import { useAccount } from '../../api/startScreens';
 import { NameField } from '../../components/auth/fields';
 import { FormFooter } from '../../components/form/FormFooter';
 import { useWriteForm } from '../../components/form/useWriteForm';

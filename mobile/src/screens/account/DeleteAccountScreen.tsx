@@ -1,8 +1,9 @@
 import type { TeamCard } from '@benchpot/domain/contract/teams';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useDeleteAccount } from '../../api/account';
-import { useMyTeams } from '../../api/teams';
+import { useDeleteAccount } from '../../api/account';
+import { useAccount } from '../../api/startScreens';
+import { useMyTeams } from '../../api/startScreens';
 import { CurrentPasswordField } from '../../components/auth/fields';
 import { SubmitButton } from '../../components/form/FormFooter';
 import { useWriteForm } from '../../components/form/useWriteForm';

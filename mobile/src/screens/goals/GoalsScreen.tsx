@@ -2,7 +2,7 @@ import type { GoalSummary } from '@benchpot/domain/contract/goals';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { useGoals } from '../../api/goals';
+import { useGoals } from '../../api/startScreens';
 import { GoalCard } from '../../components/goals/GoalCard';
 import { Button } from '../../components/ui/Button';
 import { Empty } from '../../components/ui/Empty';

@@ -1,7 +1,7 @@
 import { FREE_GOAL_LIMIT } from '@benchpot/domain/rules/goals';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
-import { useGoals } from '../../api/goals';
+import { useGoals } from '../../api/startScreens';
 import { GoalForm } from '../../components/goals/GoalForm';
 import { AdminOnly } from '../../components/team/AdminOnly';
 import { Callout } from '../../components/ui/Callout';

@@ -12,7 +12,7 @@ export default function ActivityScreen() {
   const formatMonth = useMonthHeading();
   const activities = useActivity();
   return (
-    <Screen title={t('cashBook.activity.title')} scrolls={false}>
+    <Screen title={t('kitty.activity.title')} scrolls={false}>
       <PagedList
         list={activities}
         headingOf={activity => formatMonth(activity.day)}

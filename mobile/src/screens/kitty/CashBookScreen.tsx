@@ -78,7 +78,7 @@ export default function CashBookScreen() {
       actions={
         <IconButton
           icon={ScrollText}
-          label={t('cashBook.activity.title')}
+          label={t('kitty.activity.title')}
           onPress={() => navigator.navigate('Activity')}
         />
       }

@@ -1,11 +1,11 @@
 import type { Kitty } from '@benchpot/domain/contract/kitty';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useKitty } from '../../api/kitty';
-import { NextEventCard } from '../../components/calendar/NextEventCard';
+import { useKitty } from '../../api/startScreens';
 import { GoalsSection } from '../../components/goals/GoalsSection';
 import { BalanceList } from '../../components/kitty/BalanceList';
 import { ActivityLink, PotLink, TeamFigures } from '../../components/kitty/TeamFigures';
+import { LazyNextEventCard } from '../../components/kitty/LazyNextEventCard';
 import { MyBalancePanel } from '../../components/kitty/MyBalancePanel';
 import { SetupChecklist, SkippedSetupSteps } from '../../components/kitty/SetupChecklist';
 import { PendingPaymentsBanner } from '../../components/payments/PendingPaymentsBanner';
@@ -70,7 +70,7 @@ function KittyLayout({ kitty }: { kitty: Kitty | undefined }) {
           {figures}
           <PendingPaymentsBanner />
           <GoalsSection />
-          <NextEventCard />
+          <LazyNextEventCard />
           {activityLink}
         </Stack>
       )}
@@ -78,7 +78,7 @@ function KittyLayout({ kitty }: { kitty: Kitty | undefined }) {
   );
 }
 
-export default function KittyScreen() {
+export function KittyScreen() {
   const { t } = useTranslation();
   const { data: kitty, error, refetch } = useKitty();
   return (

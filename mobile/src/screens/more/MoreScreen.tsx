@@ -3,7 +3,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../api/account';
+import { useAccount } from '../../api/startScreens';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SignOutRow } from '../../components/account/SignOutRows';
 import { LeaveTeamSheet } from '../../components/members/LeaveTeamSheet';

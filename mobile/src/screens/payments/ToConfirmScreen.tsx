@@ -3,7 +3,7 @@ import { inGroupsOfFour } from '@benchpot/domain/rules/creditorReference';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePendingPayments } from '../../api/payments';
+import { usePendingPayments } from '../../api/startScreens';
 import { formatPaymentTitle, PaymentRow } from '../../components/payments/PaymentRow';
 import { TransferReviewButtons } from '../../components/payments/TransferReviewButtons';
 import { AdminOnly } from '../../components/team/AdminOnly';

@@ -5,8 +5,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../api/account';
-import { useMyTeams } from '../../api/teams';
+import { useAccount, useMyTeams } from '../../api/startScreens';
 import { EmailConfirmationCallout } from '../../components/account/EmailConfirmationCallout';
 import { DeletedTeams } from '../../components/teams/DeletedTeams';
 import { TeamCard } from '../../components/teams/TeamCard';
@@ -62,7 +61,7 @@ function TeamActions() {
   );
 }
 
-export default function TeamsScreen() {
+export function TeamsScreen() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const teams = useMyTeams();
