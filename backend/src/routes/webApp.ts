@@ -2,6 +2,7 @@ import { Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
 import { join } from 'node:path';
+import { MAIL_LOGO_PATH } from '../services/mail/layout';
 
 const securityHeaders = helmet({
   contentSecurityPolicy: {
@@ -29,6 +30,7 @@ export function createWebAppRouter(directory: string) {
   });
   return Router()
     .use(securityHeaders)
+    .use(MAIL_LOGO_PATH, helmet.crossOriginResourcePolicy({ policy: 'cross-origin' }))
     .use('/assets', serveHashedAssets, (_request, response) => {
       response.sendStatus(404);
     })

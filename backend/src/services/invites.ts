@@ -42,7 +42,7 @@ export async function sendPersonalInvites(
     const { name } = found(members.find(member => member.id === memberId));
     const invite = found(invites.find(candidate => candidate.memberId === memberId));
     const params = { name, admin: actor.name, team: team.name, days: INVITE_VALID_DAYS };
-    const mail = composeMail({
+    const mail = composeMail(scope, {
       to: email,
       language,
       subject: translate('inviteMail.subject', params),

@@ -32,10 +32,12 @@ async function queueDeletionMails(scope: MemberScope) {
     await queueMail(scope, recipient, translate => ({
       subject: translate('accountMail.teamDeleted.subject', params),
       heading: translate('accountMail.teamDeleted.subject', params),
-      paragraphs: [
-        translate('accountMail.teamDeleted.body', params),
-        translate('accountMail.teamDeleted.restore', params),
-      ],
+      paragraphs: [translate('accountMail.teamDeleted.body', params)],
+      warning: translate('accountMail.teamDeleted.restore', params),
+      action: {
+        label: translate('accountMail.teamDeleted.action'),
+        url: scope.world.settings.PUBLIC_URL,
+      },
     }));
   }
 }

@@ -34,12 +34,14 @@ export const accountMail = {
   passwordChanged: {
     subject: 'Dein Benchpot-Passwort wurde geändert',
     heading: 'Dein Passwort wurde geändert',
-    body: 'Deine anderen Geräte wurden abgemeldet. Wenn du das nicht warst, wähle jetzt ein neues Passwort.',
+    body: 'Deine anderen Geräte wurden abgemeldet.',
+    warning: 'Wenn du das nicht warst, wähle jetzt ein neues Passwort.',
   },
   teamDeleted: {
     subject: '{{team}} wurde gelöscht',
     body: '{{actor}} hat {{team}} auf Benchpot gelöscht, samt Mannschaftskasse, Strafen und Kalender.',
     restore:
       'Ein Admin kann das Team noch {{days}} Tage lang über die Teamliste zurückholen. Danach ist es endgültig weg.',
+    action: 'Meine Teams öffnen',
   },
 };

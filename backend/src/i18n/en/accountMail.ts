@@ -34,12 +34,14 @@ export const accountMail = {
   passwordChanged: {
     subject: 'Your Benchpot password has changed',
     heading: 'Your password has changed',
-    body: 'Your other devices were signed out. If that was not you, choose a new password now.',
+    body: 'Your other devices were signed out.',
+    warning: 'If that was not you, choose a new password now.',
   },
   teamDeleted: {
     subject: '{{team}} was deleted',
     body: '{{actor}} deleted {{team}} on Benchpot, with its kitty, fines and calendar.',
     restore:
       'For {{days}} days, an admin can restore it from their team list. After that it is gone for good.',
+    action: 'Open my teams',
   },
 };

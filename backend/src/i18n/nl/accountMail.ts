@@ -34,12 +34,14 @@ export const accountMail = {
   passwordChanged: {
     subject: 'Je Benchpot-wachtwoord is gewijzigd',
     heading: 'Je wachtwoord is gewijzigd',
-    body: 'Je andere apparaten zijn uitgelogd. Was jij dat niet? Kies dan nu een nieuw wachtwoord.',
+    body: 'Je andere apparaten zijn uitgelogd.',
+    warning: 'Was jij dat niet? Kies dan nu een nieuw wachtwoord.',
   },
   teamDeleted: {
     subject: '{{team}} is verwijderd',
     body: '{{actor}} heeft {{team}} op Benchpot verwijderd, met de teamkas, de boetes en de agenda.',
     restore:
       'Een beheerder kan het team nog {{days}} dagen terugzetten vanuit de teamlijst. Daarna is het voorgoed weg.',
+    action: 'Mijn teams openen',
   },
 };

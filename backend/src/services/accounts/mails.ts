@@ -20,7 +20,7 @@ export function queueMail(
   getContent: (translate: Translate) => Content,
 ) {
   const content = getContent(getTranslator(language));
-  return mailQueue.add(scope, composeMail({ ...content, to: email, language }));
+  return mailQueue.add(scope, composeMail(scope, { ...content, to: email, language }));
 }
 
 // Anyone can have the next three mails sent to any address, so they contain no user-supplied text.
@@ -33,16 +33,16 @@ export const queueSignInTokenMail = (
   queueMail(scope, recipient, translate => ({
     subject: translate(`accountMail.${purpose}.subject`),
     heading: translate(`accountMail.${purpose}.heading`),
-    paragraphs: [
-      translate(`accountMail.${purpose}.body`),
-      translate('accountMail.codeValidity', { minutes: SIGN_IN_TOKEN_MINUTES }),
-    ],
+    paragraphs: [translate(`accountMail.${purpose}.body`)],
     code,
     action: {
       label: translate(`accountMail.${purpose}.action`),
       url: getAppUrl(scope, `${LINK_PATHS[purpose]}/${token}`),
     },
-    smallPrint: translate('accountMail.notRequested'),
+    smallPrint: [
+      translate('accountMail.codeValidity', { minutes: SIGN_IN_TOKEN_MINUTES }),
+      translate('accountMail.notRequested'),
+    ].join(' '),
   }));
 
 export const queueNoAccountMail = (scope: Scope, recipient: Recipient) =>
@@ -75,10 +75,8 @@ export const queueEmailChangedMail = (scope: Scope, recipient: Recipient, newEma
   queueMail(scope, recipient, translate => ({
     subject: translate('accountMail.emailChanged.subject'),
     heading: translate('accountMail.emailChanged.heading'),
-    paragraphs: [
-      translate('accountMail.emailChanged.body', { email: newEmail }),
-      translate('accountMail.emailChanged.warning'),
-    ],
+    paragraphs: [translate('accountMail.emailChanged.body', { email: newEmail })],
+    warning: translate('accountMail.emailChanged.warning'),
   }));
 
 export const queuePasswordChangedMail = (scope: Scope, recipient: Recipient) =>
@@ -86,6 +84,7 @@ export const queuePasswordChangedMail = (scope: Scope, recipient: Recipient) =>
     subject: translate('accountMail.passwordChanged.subject'),
     heading: translate('accountMail.passwordChanged.heading'),
     paragraphs: [translate('accountMail.passwordChanged.body')],
+    warning: translate('accountMail.passwordChanged.warning'),
     action: {
       label: translate('accountMail.passwordReset.action'),
       url: getAppUrl(scope, 'forgot-password'),

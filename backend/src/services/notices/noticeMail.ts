@@ -43,6 +43,7 @@ async function getReminderContent(scope: TeamScope, notice: DeliverableNotice) {
   const action = {
     label: translate('teamMail.pay', { amount: formatUnpaidSum(charges) }),
     url: await getStatementUrl(scope, notice.memberId),
+    isPayment: true,
   };
   return { table, action };
 }
@@ -60,7 +61,7 @@ export async function composeNoticeMail(scope: TeamScope, notice: DeliverableNot
   if (!content) return undefined;
 
   const unsubscribeUrl = await createUnsubscribeUrl(scope, notice.id);
-  return composeMail({
+  return composeMail(scope, {
     ...content,
     to: email,
     language,
