@@ -36,7 +36,7 @@ test('reminder mail and unsubscribe page', async ({ server, page }) => {
   await remindMembers(admin, member);
   await expect.poll(() => server.mailbox.mailsTo(member.email)).toHaveLength(1);
   const [mail] = server.mailbox.mailsTo(member.email);
-  await page.setContent(mail.html.replace('<head>', '<head><title>Mail</title>'));
+  await page.setContent(mail.html);
   await captureScreen(page, 'reminder-mail');
   await page.getByRole('link', { name: 'Stop payment reminders' }).click();
   await expectText(page, 'Unsubscribe');
