@@ -4,8 +4,10 @@ import type { Scope } from '../db/scope';
 import {
   deliverByMail,
   deliverByPush,
+  devicePushQueue,
   noticeMailQueue,
   noticePushQueue,
+  sendPush,
 } from '../services/notices/delivery';
 import { onQueue, onSchedule } from './job';
 
@@ -18,6 +20,9 @@ async function deleteExpiredNotices({ db, now }: Scope) {
 
 export const noticesJobs = [
   onQueue(noticePushQueue, deliverByPush),
+  onQueue(devicePushQueue, async (runtime, push) => {
+    await sendPush(runtime, push);
+  }),
   onQueue(noticeMailQueue, deliverByMail),
   onSchedule('delete_expired_notices', '40 3 * * *', runtime =>
     asSystem(runtime, deleteExpiredNotices),

@@ -8,6 +8,7 @@ import { paymentsContract } from '@benchpot/domain/contract/payments';
 import { teamsContract } from '@benchpot/domain/contract/teams';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import { describe, expect, test } from 'vitest';
+import { collectPushes, registerDevice } from '../notices/support';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -56,6 +57,16 @@ describe('deletion', () => {
     await expect(ben.call(invitesContract.join, { token })).rejects.toMatchObject({
       code: 'inviteInvalid',
     });
+  });
+
+  test('is pushed to the other members, whose address may be unconfirmed', async () => {
+    const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+    const [adaToken, benToken] = [await registerDevice(ada), await registerDevice(ben)];
+    await deleteTeam(ada);
+    expect(await collectPushes(server, adaToken)).toEqual([]);
+    expect(await collectPushes(server, benToken)).toMatchObject([
+      { title: 'Veterans was deleted', path: '/' },
+    ]);
   });
 
   test('is mailed to the other members who have a confirmed address', async () => {

@@ -5,7 +5,7 @@ import { cursor, day, id, nothing, pageOf, text, timestamp } from './fields';
 
 /** What the server's `PushSender` sends and the app's `PushGateway` receives. */
 export interface PushMessage {
-  /** The notice id. A redelivered message has the same one. */
+  /** A redelivered message has the same one. */
   id: string;
   teamName: string;
   title: string;

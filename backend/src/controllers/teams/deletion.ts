@@ -1,11 +1,11 @@
-import { matchesTeamName, TEAM_RESTORE_DAYS } from '@benchpot/domain/rules/teams';
+import { matchesTeamName } from '@benchpot/domain/rules/teams';
 import { sql } from 'kysely';
 import { lockTeam, withSystemRights } from '../../db/asSystem';
 import type { AccountScope, MemberScope, TeamScope } from '../../db/scope';
 import { conflict, found, invalidField } from '../../refusals';
-import { queueMail } from '../../services/accounts/mails';
 import { restoreDeadline } from '../../services/deletedTeams';
 import { notify } from '../../services/notices/notify';
+import { announceDeletion } from './announceDeletion';
 import { getRestrictions } from './restrictions';
 
 /** Also ends the members' live streams, so that their apps fetch their teams again. */
@@ -15,39 +15,12 @@ async function setDeletedAt({ db, team }: TeamScope, deletedAt: Date | null) {
     where team_id = ${team.id} and status = 'active' and user_id is not null`.execute(db);
 }
 
-/** Uses mail instead of a notice, because the inbox is hidden together with its team. */
-async function queueDeletionMails(scope: MemberScope) {
-  const { db, team, actor } = scope;
-  const recipients = await db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['users.email', 'language'])
-    .where('teamId', '=', team.id)
-    .where('status', '=', 'active')
-    .where('members.id', '<>', actor.id)
-    .where('emailConfirmedAt', 'is not', null)
-    .execute();
-  const params = { actor: actor.name, team: team.name, days: TEAM_RESTORE_DAYS };
-  for (const recipient of recipients) {
-    await queueMail(scope, recipient, translate => ({
-      subject: translate('accountMail.teamDeleted.subject', params),
-      heading: translate('accountMail.teamDeleted.subject', params),
-      paragraphs: [translate('accountMail.teamDeleted.body', params)],
-      warning: translate('accountMail.teamDeleted.restore', params),
-      action: {
-        label: translate('accountMail.teamDeleted.action'),
-        url: scope.world.settings.PUBLIC_URL,
-      },
-    }));
-  }
-}
-
 export async function deleteTeam(scope: MemberScope, { name }: { name: string }) {
   if (!matchesTeamName(name, scope.team.name)) throw invalidField('name', 'teamNameMismatch');
   if ((await getRestrictions(scope)).hasPendingPayments) throw conflict('teamHasPendingPayments');
   await withSystemRights(scope, async () => {
     await setDeletedAt(scope, scope.now);
-    await queueDeletionMails(scope);
+    await announceDeletion(scope);
   });
   return {};
 }

@@ -1,3 +1,4 @@
+import type { PushMessage } from '@benchpot/domain/contract/notices';
 import { isMailEnabled, isPushEnabled } from '@benchpot/domain/rules/notices';
 import { asSystem, viewTeam } from '../../db/asSystem';
 import type { Scope } from '../../db/scope';
@@ -17,6 +18,15 @@ interface MailDelivery {
 interface PushDelivery extends MailDelivery {
   deviceId: string;
 }
+
+interface DevicePush {
+  userId: string;
+  deviceId: string;
+  message: PushMessage;
+}
+
+/** For a push that has no notice in an inbox. */
+export const devicePushQueue = defineQueue<DevicePush>('push_message');
 
 // The `enqueue_notice_deliveries` trigger adds to both queues by name.
 export const noticePushQueue = defineQueue<PushDelivery>('push_notice');
@@ -38,29 +48,30 @@ async function queueFallbackMail(scope: Scope, notice: DeliverableNotice) {
   if (numUpdatedRows > 0) await noticeMailQueue.add(scope, { noticeId: notice.id });
 }
 
+/** Returns false, and deletes the device, when the device can no longer receive pushes. */
+export async function sendPush(runtime: Runtime, { userId, deviceId, message }: DevicePush) {
+  // Undefined if the device was signed out, or moved to another user, since this job was queued.
+  const device = await asSystem(runtime, scope =>
+    selectDevices(scope, userId).where('id', '=', deviceId).executeTakeFirst(),
+  );
+  if (device && runtime.pushSender) {
+    const sendCall = runtime.pushSender.send(device.token, message);
+    if ((await enforceTimeout(sendCall, PUSH_TIMEOUT_MS, 'pushSender')) !== 'dead') return true;
+  }
+  await asSystem(runtime, ({ db }) =>
+    db.deleteFrom('devices').where('id', '=', deviceId).where('userId', '=', userId).execute(),
+  );
+  return false;
+}
+
 export async function deliverByPush(runtime: Runtime, { noticeId, deviceId }: PushDelivery) {
   const notice = await asSystem(runtime, scope => findDeliverableNotice(scope, noticeId));
   if (!notice || !isPushEnabled(notice.preferences, notice.category)) return;
 
-  // Undefined if the device was signed out, or moved to another user, since this job was queued.
-  const device = await asSystem(runtime, scope =>
-    selectDevices(scope, notice.userId).where('id', '=', deviceId).executeTakeFirst(),
-  );
-  if (device && runtime.pushSender) {
-    const { id, teamName, language } = notice;
-    const message = { id, teamName, ...renderNotice(notice, language) };
-    const sendCall = runtime.pushSender.send(device.token, message);
-    if ((await enforceTimeout(sendCall, PUSH_TIMEOUT_MS, 'pushSender')) !== 'dead') return;
-  }
-
-  // The deletion commits first, so the last of two concurrent jobs sees that no device is left.
-  await asSystem(runtime, ({ db }) =>
-    db
-      .deleteFrom('devices')
-      .where('id', '=', deviceId)
-      .where('userId', '=', notice.userId)
-      .execute(),
-  );
+  const { id, userId, teamName, language } = notice;
+  const message = { id, teamName, ...renderNotice(notice, language) };
+  if (await sendPush(runtime, { userId, deviceId, message })) return;
+  // The device's deletion has committed, so the last of two concurrent jobs sees that none is left.
   await asSystem(runtime, scope => queueFallbackMail(scope, notice));
 }
 
