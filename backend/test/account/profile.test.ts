@@ -12,7 +12,7 @@ import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import { addDays } from '@benchpot/domain/rules/days';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { listNotices } from '../notices/support';
+import { listNotices, registerDevice } from '../notices/support';
 import { useServer } from '../support/server';
 import { createEmail, expectSignedOut, getAccount, signIn } from './support';
 
@@ -122,6 +122,14 @@ describe('account deletion', () => {
     await expectSignedOut(ada);
     expect((await fetch(pictureUrl)).status).toBe(404);
     expect((await server.signUp('Ada', ada.email)).userId).not.toBe(ada.userId);
+  });
+
+  test('erases the devices', async () => {
+    const ada = await server.signUp('Ada');
+    const deviceToken = await registerDevice(ada);
+    await deleteAccount(ada);
+    const query = 'select from devices where token = $1';
+    expect((await server.runtime.pool.query(query, [deviceToken])).rowCount).toBe(0);
   });
 
   test('hides the name from members at once, and from admins when it is settled', async () => {

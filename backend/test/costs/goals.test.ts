@@ -118,6 +118,16 @@ describe('progress', () => {
     expect((await ben.call(goalsContract.list, {})).items).toMatchObject([{ savedCents: 200 }]);
   });
 
+  test('a member sees what each member has contributed', async () => {
+    const goalId = await createGoal(ada);
+    await recordCash(ada, ben, 200);
+    const { contributors } = await ben.call(goalsContract.get, { goalId });
+    const paidCentsByMemberId = Object.fromEntries(
+      contributors.map(({ memberId, paidCents }) => [memberId, paidCents]),
+    );
+    expect(paidCentsByMemberId).toEqual({ [ada.memberId]: 0, [ben.memberId]: 200 });
+  });
+
   test('the admins are notified once when the target is reached', async () => {
     await createGoal(ada, { targetCents: 500 });
     await recordCash(ada, ben, 500);
@@ -191,6 +201,7 @@ test.each([
   [{ startsOn: '2028-01-01' }, 'deadlineBeforeStart'],
   [{ deadline: '2040-01-01' }, 'deadlineTooFar'],
   [{ targetCents: 1_000_001 }, 'amountTooLarge'],
+  [{ contributionCents: 1_000_001 }, 'amountTooLarge'],
 ])('a goal with %o is rejected with %s', async (overrides, code) => {
   await expect(createGoal(ada, overrides)).rejects.toMatchObject({ code });
 });

@@ -28,6 +28,14 @@ test('a void charge leaves the balance', async () => {
   expect(await getBalance(ada)).toMatchObject({ balanceCents: 0, unpaidCount: 0 });
 });
 
+test('a paid fine cannot be voided', async () => {
+  const { ada, chargeId } = await createPartPaidFine();
+  await recordPayment(ada, ada, 150);
+  await expect(ada.call(chargesContract.void, { chargeId })).rejects.toMatchObject({
+    code: 'chargeHasPayments',
+  });
+});
+
 test('a part-paid charge cannot be voided', async () => {
   const { ada, chargeId } = await createPartPaidFine();
   await expect(ada.call(chargesContract.void, { chargeId })).rejects.toMatchObject({

@@ -2,10 +2,15 @@ import { confirmEmail } from '@benchpot/dev/accountMail';
 import type { Player } from '@benchpot/dev/apiClient';
 import type { ReceivedMail } from '@benchpot/dev/standIns/mailbox';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { eventsContract } from '@benchpot/domain/contract/events';
 import { finesContract } from '@benchpot/domain/contract/fines';
+import { membersContract } from '@benchpot/domain/contract/members';
 import { noticesContract } from '@benchpot/domain/contract/notices';
+import { paymentsContract } from '@benchpot/domain/contract/payments';
 import { statementsContract } from '@benchpot/domain/contract/statements';
+import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createEvent, MATCH } from '../calendar/support';
 import { giveFine } from '../fines/support';
 import { useServer } from '../support/server';
 import { collectTeamMails, registerDevice, remindMembers, skipRetryBackoff } from './support';
@@ -55,6 +60,31 @@ test('a reason is escaped in the HTML part', async () => {
   await giveFine(ada, ben, { reason: '<b>Boots</b>' });
   const [mail] = await remindAndCollectMails();
   expect(mail.html).toContain('&lt;b&gt;Boots&lt;/b&gt;');
+});
+
+test.each([
+  ['moved', eventsContract.update],
+  ['cancelled', eventsContract.cancel],
+])('a %s event is mailed, but its creation is not', async (_change, endpoint) => {
+  await ada.call(endpoint, { ...MATCH, location: 'Pitch 4', eventId: await createEvent(ada) });
+  expect(await collectTeamMails(server, ben)).toHaveLength(1);
+});
+
+test('a claimed transfer is mailed to an admin', async () => {
+  await confirmEmail(server, ada);
+  await ben.call(paymentsContract.claimTransfer, { chargeIds: [chargeId] });
+  expect(await collectTeamMails(server, ada)).toMatchObject([
+    { subject: 'Veterans: A transfer to confirm' },
+  ]);
+});
+
+test('changed bank details are mailed to the other admin', async () => {
+  await ada.call(membersContract.setRole, { memberId: ben.memberId, role: 'admin' });
+  const details = { accountHolder: 'Ada', iban: 'NL91ABNA0417164300' };
+  await ada.call(teamSettingsContract.setBankDetails, details);
+  expect(await collectTeamMails(server, ben)).toMatchObject([
+    { subject: expect.stringMatching(/bank details/i) },
+  ]);
 });
 
 test('a new fine is not mailed', async () => {

@@ -70,6 +70,12 @@ test("a reminder waits for 09:00 in the team's time zone", async () => {
   expect(await listReminderDates(admin)).toEqual(['2027-03-08']);
 });
 
+test("no reminder is sent from 20:00 in the team's time zone", async () => {
+  await createRound('2027-03-01');
+  await runJobAt('2027-03-02T19:00:00Z');
+  expect(await listReminderDates()).toEqual([]);
+});
+
 test('a team that is a day ahead of UTC is reminded on its own date', async () => {
   const [admin] = await server.createTeam(['Tane'], { timeZone: 'Pacific/Auckland' });
   await giveFine(admin, admin, { chargedOn: '2027-03-01' });
