@@ -1,11 +1,12 @@
 import { attendanceContract } from '@benchpot/domain/contract/attendance';
-import { eventsContract, type EventInput } from '@benchpot/domain/contract/events';
+import { eventsContract } from '@benchpot/domain/contract/events';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { describe, expect, test } from 'vitest';
 import { useServer } from '../support/server';
 import {
   createCalendarTeam,
   createEvent,
+  createTeamWithMatch,
   getEvent,
   listEventNotices,
   listEvents,
@@ -15,14 +16,9 @@ import {
 
 const server = useServer();
 
-async function createMatch(overrides: Partial<EventInput> = {}) {
-  const team = await createCalendarTeam(server);
-  return { ...team, eventId: await createEvent(team.admin, overrides) };
-}
-
 describe('answers', () => {
   test("the detail holds the counts and each member's answer and reason", async () => {
-    const { admin, ben, cas, eventId } = await createMatch();
+    const { admin, ben, cas, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'yes');
     await saveAnswer(cas, eventId, 'no', 'knee');
     expect(await getEvent(ben, eventId)).toMatchObject({
@@ -36,7 +32,7 @@ describe('answers', () => {
   });
 
   test('a second answer replaces the first', async () => {
-    const { ben, eventId } = await createMatch();
+    const { ben, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'yes');
     await saveAnswer(ben, eventId, 'maybe');
     expect(await listEvents(ben)).toMatchObject([
@@ -45,7 +41,7 @@ describe('answers', () => {
   });
 
   test("a removed member's answer does not count", async () => {
-    const { admin, ben, eventId } = await createMatch();
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'yes');
     await admin.call(membersContract.remove, { memberId: ben.memberId });
     expect(await listEvents(admin)).toMatchObject([{ counts: { yes: 0 } }]);
@@ -55,13 +51,13 @@ describe('answers', () => {
     ['the start', null, '2030-03-09T13:30:00Z'],
     ['the answer-by time', '2030-03-07T20:00', '2030-03-07T19:00:00Z'],
   ])('answers close at %s', async (_deadline, answerBy, now) => {
-    const { ben, eventId } = await createMatch({ answerBy });
+    const { ben, eventId } = await createTeamWithMatch(server, { answerBy });
     server.clock.set(now);
     await expect(saveAnswer(ben, eventId, 'yes')).rejects.toMatchObject({ code: 'answersClosed' });
   });
 
   test('a cancelled event takes no answers', async () => {
-    const { admin, ben, eventId } = await createMatch();
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     await admin.call(eventsContract.cancel, { eventId });
     await expect(saveAnswer(ben, eventId, 'yes')).rejects.toMatchObject({
       code: 'eventIsCancelled',
@@ -69,14 +65,14 @@ describe('answers', () => {
   });
 
   test('an admin answers for a member after answers have closed', async () => {
-    const { admin, ben, eventId } = await createMatch();
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     server.clock.advance({ days: 7 });
     await admin.call(attendanceContract.answer, { eventId, answer: 'no', memberId: ben.memberId });
     expect(await getEvent(ben, eventId)).toMatchObject({ myAnswer: 'no' });
   });
 
   test('a member cannot answer for another', async () => {
-    const { ben, cas, eventId } = await createMatch();
+    const { ben, cas, eventId } = await createTeamWithMatch(server);
     const request = ben.call(attendanceContract.answer, {
       eventId,
       answer: 'no',
@@ -86,7 +82,7 @@ describe('answers', () => {
   });
 
   test("another team's event is not found", async () => {
-    const { eventId } = await createMatch();
+    const { eventId } = await createTeamWithMatch(server);
     const [outsider] = await server.createTeam(['Zoe']);
     await expect(saveAnswer(outsider, eventId, 'yes')).rejects.toMatchObject({ status: 404 });
   });
@@ -94,7 +90,7 @@ describe('answers', () => {
 
 describe('nudges', () => {
   test('only silent members are nudged', async () => {
-    const { admin, ben, cas, eventId } = await createMatch();
+    const { admin, ben, cas, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'maybe');
     expect(await admin.call(attendanceContract.nudge, { eventId })).toEqual({ nudgedCount: 1 });
     const [notice] = await listEventNotices(cas);
@@ -102,7 +98,7 @@ describe('nudges', () => {
   });
 
   test('a second nudge on the same day is refused', async () => {
-    const { admin, eventId } = await createMatch();
+    const { admin, eventId } = await createTeamWithMatch(server);
     await admin.call(attendanceContract.nudge, { eventId });
     await expect(admin.call(attendanceContract.nudge, { eventId })).rejects.toMatchObject({
       code: 'alreadyNudged',
@@ -114,7 +110,7 @@ describe('absences', () => {
   const HOLIDAY = { from: '2030-03-08', to: '2030-03-16', reason: 'holiday' };
 
   test('an absence replaces an earlier Yes with No and its reason', async () => {
-    const { ben, eventId } = await createMatch();
+    const { ben, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'yes');
     await ben.call(attendanceContract.createAbsence, HOLIDAY);
     const { participants } = await getEvent(ben, eventId);
@@ -129,7 +125,7 @@ describe('absences', () => {
   });
 
   test('an event that moves out of the absence is unanswered again', async () => {
-    const { admin, ben, eventId } = await createMatch();
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     await ben.call(attendanceContract.createAbsence, HOLIDAY);
     await admin.call(eventsContract.update, {
       ...MATCH,
@@ -141,7 +137,7 @@ describe('absences', () => {
   });
 
   test('an absence does not change an answer after the answer-by time', async () => {
-    const { ben, eventId } = await createMatch({ answerBy: '2030-03-05T20:00' });
+    const { ben, eventId } = await createTeamWithMatch(server, { answerBy: '2030-03-05T20:00' });
     await saveAnswer(ben, eventId, 'yes');
     server.clock.advance({ days: 2 });
     await ben.call(attendanceContract.createAbsence, HOLIDAY);

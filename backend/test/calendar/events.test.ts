@@ -8,6 +8,7 @@ import { useServer } from '../support/server';
 import {
   createCalendarTeam,
   createEvent,
+  createTeamWithMatch,
   getEvent,
   listEventNotices,
   listEvents,
@@ -36,15 +37,16 @@ describe('times', () => {
   });
 
   test('an event past midnight is listed on its start date only', async () => {
-    const { admin } = await createCalendarTeam(server);
-    await createEvent(admin, { startsAt: '2030-04-30T22:00', endsAt: '2030-05-01T01:30' });
+    const { admin } = await createTeamWithMatch(server, {
+      startsAt: '2030-04-30T22:00',
+      endsAt: '2030-05-01T01:30',
+    });
     expect(await listEvents(admin, '2030-04-01', '2030-04-30')).toHaveLength(1);
     expect(await listEvents(admin, '2030-05-01', '2030-05-31')).toEqual([]);
   });
 
   test('an all-day event of several days runs to the midnight after its last day', async () => {
-    const { admin } = await createCalendarTeam(server);
-    await createEvent(admin, {
+    const { admin } = await createTeamWithMatch(server, {
       allDay: true,
       startsAt: '2030-03-30T19:00',
       endsAt: '2030-04-01T09:00',
@@ -55,8 +57,7 @@ describe('times', () => {
   });
 
   test("changing the team's time zone keeps the wall times", async () => {
-    const { admin } = await createCalendarTeam(server);
-    const eventId = await createEvent(admin);
+    const { admin, eventId } = await createTeamWithMatch(server);
     await admin.call(teamSettingsContract.update, { timeZone: 'Europe/London' });
     expect(await getEvent(admin, eventId)).toMatchObject({
       startsAt: '2030-03-09T14:30:00.000Z',
@@ -80,8 +81,8 @@ describe('times', () => {
 
 describe('the list', () => {
   test('the next event skips cancelled ones and may lie outside the range', async () => {
-    const { admin } = await createCalendarTeam(server);
-    await admin.call(eventsContract.cancel, { eventId: await createEvent(admin) });
+    const { admin, eventId } = await createTeamWithMatch(server);
+    await admin.call(eventsContract.cancel, { eventId });
     const laterId = await createEvent(admin, {
       startsAt: '2030-05-04T14:30',
       endsAt: '2030-05-04T16:00',
@@ -110,8 +111,7 @@ describe('changes', () => {
   });
 
   test('a moved event keeps its answers', async () => {
-    const { admin, ben } = await createCalendarTeam(server);
-    const eventId = await createEvent(admin);
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'yes');
     await admin.call(eventsContract.update, { ...MATCH, eventId, startsAt: '2030-03-09T12:00' });
     expect(await getEvent(ben, eventId)).toMatchObject({
@@ -121,16 +121,15 @@ describe('changes', () => {
   });
 
   test('a cancelled event stays, with its reason', async () => {
-    const { admin, ben } = await createCalendarTeam(server);
-    await admin.call(eventsContract.cancel, { eventId: await createEvent(admin), reason: 'Frost' });
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
+    await admin.call(eventsContract.cancel, { eventId, reason: 'Frost' });
     expect(await listEvents(ben)).toMatchObject([
       { isCancelled: true, cancellationReason: 'Frost' },
     ]);
   });
 
   test('a restored event accepts answers again', async () => {
-    const { admin } = await createCalendarTeam(server);
-    const eventId = await createEvent(admin);
+    const { admin, eventId } = await createTeamWithMatch(server);
     await admin.call(eventsContract.cancel, { eventId, reason: 'Frost' });
     await admin.call(eventsContract.restore, { eventId });
     expect(await getEvent(admin, eventId)).toMatchObject({
@@ -140,8 +139,7 @@ describe('changes', () => {
   });
 
   test('deleting an event keeps its fines', async () => {
-    const { admin, ben } = await createCalendarTeam(server);
-    const eventId = await createEvent(admin);
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     await saveAnswer(ben, eventId, 'yes');
     await admin.call(finesContract.give, {
       memberIds: [ben.memberId],
@@ -160,14 +158,15 @@ describe('notices', () => {
     [{ allDay: false }, 'Sat 9 Mar, 14:30. Are you coming?'],
     [{ allDay: true }, 'Sat 9 Mar. Are you coming?'],
   ])('a new event with %j is announced', async (overrides, expectedBody) => {
-    const { admin, ben } = await createCalendarTeam(server);
-    await createEvent(admin, overrides);
+    const { ben } = await createTeamWithMatch(server, overrides);
     expect(await listEventNotices(ben)).toMatchObject([{ body: expectedBody }]);
   });
 
   test('an event in the past is not announced', async () => {
-    const { admin, ben } = await createCalendarTeam(server);
-    await createEvent(admin, { startsAt: '2030-03-02T14:30', endsAt: '2030-03-02T16:00' });
+    const { ben } = await createTeamWithMatch(server, {
+      startsAt: '2030-03-02T14:30',
+      endsAt: '2030-03-02T16:00',
+    });
     expect(await listEventNotices(ben)).toEqual([]);
   });
 
@@ -177,16 +176,15 @@ describe('notices', () => {
     [{ meetTime: '13:00' }, ['Change of plan: Away at Northside']],
     [{ note: 'Bring a towel' }, []],
   ])('editing %j sends %j', async (changes, expectedTitles) => {
-    const { admin, ben } = await createCalendarTeam(server);
-    const eventId = await createEvent(admin);
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
     await admin.call(eventsContract.update, { ...MATCH, ...changes, eventId });
     const editNotices = (await listEventNotices(ben)).slice(0, -1);
     expect(editNotices.map(notice => notice.title)).toEqual(expectedTitles);
   });
 
   test('a cancellation is announced with its reason', async () => {
-    const { admin, ben } = await createCalendarTeam(server);
-    await admin.call(eventsContract.cancel, { eventId: await createEvent(admin), reason: 'Frost' });
+    const { admin, ben, eventId } = await createTeamWithMatch(server);
+    await admin.call(eventsContract.cancel, { eventId, reason: 'Frost' });
     const [notice] = await listEventNotices(ben);
     expect(notice).toMatchObject({ body: 'Sat 9 Mar is off. Frost' });
   });

@@ -30,6 +30,14 @@ export async function createEvent(
   return id;
 }
 
+export async function createTeamWithMatch(
+  server: ScratchServer,
+  overrides: Partial<EventInput> = {},
+) {
+  const team = await createCalendarTeam(server);
+  return { ...team, eventId: await createEvent(team.admin, overrides) };
+}
+
 export const getEvent = (player: Player, eventId: string) =>
   player.call(eventsContract.get, { eventId });
 

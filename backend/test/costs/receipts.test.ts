@@ -1,9 +1,10 @@
-import { eventsContract } from '@benchpot/domain/contract/events';
-import { membersContract } from '@benchpot/domain/contract/members';
+import type { InputOf } from '@benchpot/domain/contract/endpoint';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import type { Player } from '@benchpot/dev/apiClient';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createEvent } from '../calendar/support';
+import { removeMember } from '../members/support';
 import { useServer } from '../support/server';
 import {
   buildReceipt,
@@ -24,6 +25,9 @@ beforeEach(async () => {
   [ada, ben, cem] = await server.createTeam(['Ada', 'Ben', 'Cem']);
 });
 
+const createReceipt = (caller: Player, input: InputOf<typeof receiptsContract.create>) =>
+  caller.call(receiptsContract.create, input);
+
 const buildCustomReceipt = (totalCents: number, benCents: number, cemCents: number) => ({
   ...buildReceipt(ada, []),
   totalCents,
@@ -35,51 +39,51 @@ const buildCustomReceipt = (totalCents: number, benCents: number, cemCents: numb
 });
 
 test('an equal split charges the others and credits the payer', async () => {
-  await ada.call(receiptsContract.create, buildReceipt(ada, [ada, ben, cem]));
+  await createReceipt(ada, buildReceipt(ada, [ada, ben, cem]));
   expect(await getBalances(ada)).toEqual({ Ben: 334, Cem: 333 });
   expect(await getCredits(ada)).toEqual({ Ada: 667 });
 });
 
 test('a share is due after 14 days', async () => {
-  await ada.call(receiptsContract.create, buildReceipt(ada, [ben]));
+  await createReceipt(ada, buildReceipt(ada, [ben]));
   expect(await listOwnCharges(ben)).toMatchObject([{ kind: 'receipt_share', dueOn: '2027-03-15' }]);
 });
 
 test('a share of zero creates no charge', async () => {
-  await ada.call(receiptsContract.create, { ...buildReceipt(ada, [ben, cem]), totalCents: 1 });
+  await createReceipt(ada, { ...buildReceipt(ada, [ben, cem]), totalCents: 1 });
   expect(await listOwnCharges(cem)).toEqual([]);
 });
 
 test('a participant is notified of their share', async () => {
-  await ada.call(receiptsContract.create, buildReceipt(ada, [ada, ben, cem]));
+  await createReceipt(ada, buildReceipt(ada, [ada, ben, cem]));
   expect(await listNoticeTitles(ben, /share/)).toEqual(['Your share is €3.34']);
 });
 
 test('a custom split charges the given amounts', async () => {
-  await ada.call(receiptsContract.create, buildCustomReceipt(3030, 1010, 2020));
+  await createReceipt(ada, buildCustomReceipt(3030, 1010, 2020));
   expect(await getBalances(ada)).toEqual({ Ben: 1010, Cem: 2020 });
 });
 
 test('a custom split must add up to the total', async () => {
-  await expect(
-    ada.call(receiptsContract.create, buildCustomReceipt(1000, 500, 499)),
-  ).rejects.toMatchObject({ fields: { 'split.amounts': 'Amounts must add up to the total' } });
+  await expect(createReceipt(ada, buildCustomReceipt(1000, 500, 499))).rejects.toMatchObject({
+    fields: { 'split.amounts': 'Amounts must add up to the total' },
+  });
 });
 
 test('a total above the limit is rejected under its field', async () => {
   const input = { ...buildReceipt(ada, [ben, cem]), totalCents: 1_000_001 };
-  await expect(ada.call(receiptsContract.create, input)).rejects.toMatchObject({
+  await expect(createReceipt(ada, input)).rejects.toMatchObject({
     fields: { totalCents: 'The most is €10,000.00.' },
   });
 });
 
 test('a receipt that the kitty covers credits the payer and charges nobody', async () => {
-  await ada.call(receiptsContract.create, { ...buildReceipt(ben, []), split: { mode: 'kitty' } });
+  await createReceipt(ada, { ...buildReceipt(ben, []), split: { mode: 'kitty' } });
   expect(await getFigures(ada)).toMatchObject({ outstandingCents: 0, credits: { Ben: 1000 } });
 });
 
 test('a receipt that the kitty paid is spending, and its shares count as collected', async () => {
-  await ada.call(receiptsContract.create, buildReceipt(null, [ben, cem]));
+  await createReceipt(ada, buildReceipt(null, [ben, cem]));
   await recordCash(ada, ben, 500);
   expect(await getFigures(ada)).toMatchObject({
     spentCents: 1000,
@@ -89,26 +93,21 @@ test('a receipt that the kitty paid is spending, and its shares count as collect
 });
 
 test('the shares are linked to the given event', async () => {
-  const event = await ada.call(eventsContract.create, {
-    title: 'Derby',
-    type: 'match',
-    startsAt: '2027-03-02T13:00:00Z',
-    endsAt: '2027-03-02T15:00:00Z',
-  });
-  await ada.call(receiptsContract.create, { ...buildReceipt(ada, [ben]), eventId: event.id });
-  expect(await listOwnCharges(ben)).toMatchObject([{ eventId: event.id }]);
+  const eventId = await createEvent(ada);
+  await createReceipt(ada, { ...buildReceipt(ada, [ben]), eventId });
+  expect(await listOwnCharges(ben)).toMatchObject([{ eventId }]);
 });
 
 test('a removed member cannot take part in a new receipt', async () => {
-  await ada.call(membersContract.remove, { memberId: cem.memberId });
-  await expect(
-    ada.call(receiptsContract.create, buildReceipt(ada, [ben, cem])),
-  ).rejects.toMatchObject({ code: 'memberUnavailable' });
+  await removeMember(ada, cem.memberId);
+  await expect(createReceipt(ada, buildReceipt(ada, [ben, cem]))).rejects.toMatchObject({
+    code: 'memberUnavailable',
+  });
 });
 
 test('a member sees the shares of removed members as one sum', async () => {
-  const { id } = await ada.call(receiptsContract.create, buildReceipt(ada, [ben, cem]));
-  await ada.call(membersContract.remove, { memberId: cem.memberId });
+  const { id } = await createReceipt(ada, buildReceipt(ada, [ben, cem]));
+  await removeMember(ada, cem.memberId);
   expect(await ben.call(receiptsContract.get, { receiptId: id })).toMatchObject({
     shares: [{ memberId: ben.memberId }],
     formerMembers: { amountCents: 500, paidCents: 0 },
@@ -117,7 +116,7 @@ test('a member sees the shares of removed members as one sum', async () => {
 });
 
 test('by default a member cannot enter a receipt', async () => {
-  await expect(ben.call(receiptsContract.create, buildReceipt(ben, [cem]))).rejects.toMatchObject({
+  await expect(createReceipt(ben, buildReceipt(ben, [cem]))).rejects.toMatchObject({
     status: 403,
   });
 });
@@ -128,25 +127,23 @@ describe('when members may add receipts', () => {
   });
 
   test('a member can enter a receipt that they paid', async () => {
-    await ben.call(receiptsContract.create, buildReceipt(ben, [cem]));
+    await createReceipt(ben, buildReceipt(ben, [cem]));
     expect(await getCredits(ada)).toEqual({ Ben: 1000 });
   });
 
   test('a member cannot name another payer', async () => {
-    await expect(ben.call(receiptsContract.create, buildReceipt(cem, [ada]))).rejects.toMatchObject(
-      {
-        code: 'onlyOwnReceipts',
-      },
-    );
+    await expect(createReceipt(ben, buildReceipt(cem, [ada]))).rejects.toMatchObject({
+      code: 'onlyOwnReceipts',
+    });
   });
 
   test('a member cannot have the kitty cover their receipt', async () => {
     const input = { ...buildReceipt(ben, []), split: { mode: 'kitty' as const } };
-    await expect(ben.call(receiptsContract.create, input)).rejects.toMatchObject({ status: 403 });
+    await expect(createReceipt(ben, input)).rejects.toMatchObject({ status: 403 });
   });
 
   test('a member cannot void another member’s receipt', async () => {
-    const { id } = await ben.call(receiptsContract.create, buildReceipt(ben, [cem]));
+    const { id } = await createReceipt(ben, buildReceipt(ben, [cem]));
     await expect(cem.call(receiptsContract.void, { receiptId: id })).rejects.toMatchObject({
       status: 403,
     });

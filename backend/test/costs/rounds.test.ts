@@ -34,6 +34,8 @@ const addMember = ({ memberId }: Player) =>
 const excuseMember = ({ memberId }: Player) =>
   ada.call(roundsContract.excuseMember, { roundId, memberId });
 
+const closeRound = (unpaid: 'keep' | 'void') => ada.call(roundsContract.close, { roundId, unpaid });
+
 test('a round charges each chosen member', async () => {
   expect(await getBalances(ada)).toEqual({ Ben: 6000, Cem: 6000 });
 });
@@ -85,23 +87,23 @@ test('a member who is excused and added again is listed once', async () => {
 });
 
 test('closing can keep the unpaid charges', async () => {
-  await ada.call(roundsContract.close, { roundId, unpaid: 'keep' });
+  await closeRound('keep');
   expect(await getFigures(ada)).toMatchObject({ outstandingCents: 12_000 });
 });
 
 test('closing can void what is unpaid, and keeps part payments', async () => {
   await recordCash(ada, ben, 2000);
-  await ada.call(roundsContract.close, { roundId, unpaid: 'void' });
+  await closeRound('void');
   expect(await getFigures(ada)).toMatchObject({ outstandingCents: 0, collectedCents: 2000 });
 });
 
 test('a closed round accepts no new member', async () => {
-  await ada.call(roundsContract.close, { roundId, unpaid: 'keep' });
+  await closeRound('keep');
   await expect(addMember(ada)).rejects.toMatchObject({ code: 'roundNotOpen' });
 });
 
 test('a closed round can be reopened', async () => {
-  await ada.call(roundsContract.close, { roundId, unpaid: 'keep' });
+  await closeRound('keep');
   await ada.call(roundsContract.reopen, { roundId });
   expect((await ada.call(roundsContract.list, { status: 'open' })).items).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ import { useServer } from '../support/server';
 import {
   assignDuty,
   buildMatch,
+  createDutyTeam,
   createDutyType,
   createMatch,
   getDate,
@@ -15,14 +16,10 @@ import {
 } from './support';
 
 const server = useServer();
-
-let ada: Player;
-let ben: Player;
-let dutyTypeId: string;
+let ada: Player, ben: Player, dutyTypeId: string;
 
 beforeEach(async () => {
-  [ada, ben] = await server.createTeam(['Ada', 'Ben']);
-  dutyTypeId = await createDutyType(ada, 'Driving');
+  ({ ada, ben, dutyTypeId } = await createDutyTeam(server));
 });
 
 function assignOnDate(dayOffset: number, ...players: Player[]) {

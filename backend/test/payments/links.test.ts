@@ -1,8 +1,8 @@
-import { joinTeam } from '@benchpot/dev/apiClient';
+import { joinTeam, type Player } from '@benchpot/dev/apiClient';
 import { submitCheckout } from '@benchpot/dev/standIns/payments';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { paymentsContract } from '@benchpot/domain/contract/payments';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { useServer } from '../support/server';
 import {
   countPaymentRows,
@@ -17,6 +17,7 @@ import {
   PAID_TOTALS,
   spyOnProvider,
   UNPAID_TOTALS,
+  type CreatedLink,
 } from './support';
 
 const server = useServer();
@@ -97,43 +98,39 @@ describe('creating a link', () => {
 });
 
 describe('a slow or failing provider', () => {
+  let payer: Player, chargeIds: string[];
+  beforeEach(async () => {
+    ({ payer, chargeIds } = await createFinedTeam(server));
+  });
+
+  const requestLink = (idempotencyKey?: string) =>
+    payer.call(createLink, { chargeIds }, { idempotencyKey });
+
   test('a failure creates no payment', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
     spyOnProvider(server, 'createLink').mockRejectedValue(new Error('Service unavailable'));
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
-      code: 'providerUnavailable',
-    });
+    await expect(requestLink()).rejects.toMatchObject({ code: 'providerUnavailable' });
     expect(await countPaymentRows(server, payer)).toBe(0);
   });
 
   test('a failed request can be retried with the same idempotency key', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
-    const requestLink = () => payer.call(createLink, { chargeIds }, { idempotencyKey: 'pay' });
     spyOnProvider(server, 'createLink').mockRejectedValueOnce(new Error('Service unavailable'));
-    await expect(requestLink()).rejects.toMatchObject({ status: 503 });
-    expect(await getPayment(payer, await requestLink())).toMatchObject({ status: 'pending' });
+    await expect(requestLink('pay')).rejects.toMatchObject({ status: 503 });
+    expect(await getPayment(payer, await requestLink('pay'))).toMatchObject({ status: 'pending' });
   });
 
   test('a url that is not HTTP(S) counts as a failure', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
     const link = { url: 'not a url', providerRef: 'pay_1', expiresAt: new Date() };
     spyOnProvider(server, 'createLink').mockResolvedValue(link);
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
-      code: 'providerUnavailable',
-    });
+    await expect(requestLink()).rejects.toMatchObject({ code: 'providerUnavailable' });
   });
 
   test('a call that never returns times out and creates no payment', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
     spyOnProvider(server, 'createLink').mockReturnValue(new Promise(() => {}));
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
-      code: 'providerUnavailable',
-    });
+    await expect(requestLink()).rejects.toMatchObject({ code: 'providerUnavailable' });
     expect(await countPaymentRows(server, payer)).toBe(0);
   });
 
   test('no transaction is open during the provider call', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
     let openTransactionCount;
     interceptNextLink(server, async () => {
       const result = await server.runtime.pool.query(
@@ -141,17 +138,16 @@ describe('a slow or failing provider', () => {
       );
       openTransactionCount = result.rowCount;
     });
-    await payer.call(createLink, { chargeIds });
+    await requestLink();
     expect(openTransactionCount).toBe(0);
   });
 
   test('the reservation is invisible during the provider call', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
     let overview;
     interceptNextLink(server, async () => {
       overview = await payer.call(paymentsContract.getOverview, {});
     });
-    await payer.call(createLink, { chargeIds });
+    await requestLink();
     expect(overview).toMatchObject({
       charges: [{ status: 'open' }, { status: 'open' }],
       pendingPayments: [],
@@ -160,46 +156,44 @@ describe('a slow or failing provider', () => {
   });
 
   test('the job deletes a reservation that is older than a minute', async () => {
-    const { payer, chargeIds } = await createFinedTeam(server);
     interceptNextLink(server, () => {
       server.clock.advance({ minutes: 2 });
       return server.runJob('delete_stale_reservations');
     });
-    await expect(payer.call(createLink, { chargeIds })).rejects.toMatchObject({
-      code: 'reservationReleased',
-    });
+    await expect(requestLink()).rejects.toMatchObject({ code: 'reservationReleased' });
     expect(await countPaymentRows(server, payer)).toBe(0);
   });
 
   test('the job keeps a recent reservation', async () => {
     interceptNextLink(server, () => server.runJob('delete_stale_reservations'));
-    const { payer, link } = await createTeamWithLink(server);
+    const link = await requestLink();
     expect(await getPayment(payer, link)).toMatchObject({ status: 'pending' });
   });
 });
 
 describe('cancelling a link', () => {
+  let admin: Player, payer: Player, link: CreatedLink;
+  beforeEach(async () => {
+    ({ admin, payer, link } = await createTeamWithLink(server));
+  });
+
   test('the charges reopen', async () => {
-    const { payer, link } = await createTeamWithLink(server);
     await payer.call(cancel, { paymentId: link.id });
     expect(await listChargeStatuses(payer)).toEqual(['open', 'open']);
   });
 
   test('the link is cancelled at the provider', async () => {
-    const { payer, link } = await createTeamWithLink(server);
     await payer.call(cancel, { paymentId: link.id });
     await server.drainQueue();
     expect(await (await fetch(link.url)).text()).toContain('Status: expired');
   });
 
   test('the payer is notified when an admin cancels', async () => {
-    const { admin, payer, link } = await createTeamWithLink(server);
     await admin.call(cancel, { paymentId: link.id });
     expect(await listPaymentNoticeKinds(server, payer)).toEqual(['paymentCancelled']);
   });
 
   test('a teammate who is not an admin is refused', async () => {
-    const { admin, link } = await createTeamWithLink(server);
     const teammate = await joinTeam(admin, await server.signUp('Cem'));
     await expect(teammate.call(cancel, { paymentId: link.id })).rejects.toMatchObject({
       status: 403,

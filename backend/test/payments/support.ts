@@ -1,6 +1,7 @@
 import type { Player, TeamDetails } from '@benchpot/dev/apiClient';
 import type { ScratchServer } from '@benchpot/dev/scratchServer';
 import { chargesContract } from '@benchpot/domain/contract/charges';
+import type { OutputOf } from '@benchpot/domain/contract/endpoint';
 import { finesContract } from '@benchpot/domain/contract/fines';
 import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { paymentsContract } from '@benchpot/domain/contract/payments';
@@ -40,6 +41,8 @@ export async function createFinedTeam(server: ScratchServer, details?: TeamDetai
   const [admin, payer] = await server.createTeam(['Ada', 'Ben'], details);
   return { admin, payer, chargeIds: await giveFines(admin, payer.memberId, [200, 300]) };
 }
+
+export type CreatedLink = OutputOf<typeof paymentsContract.createLink>;
 
 export async function createTeamWithLink(server: ScratchServer) {
   const team = await createFinedTeam(server);

@@ -1,8 +1,9 @@
+import type { Player } from '@benchpot/dev/apiClient';
 import { submitCheckout } from '@benchpot/dev/standIns/payments';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { chargesContract } from '@benchpot/domain/contract/charges';
 import { paymentsContract } from '@benchpot/domain/contract/payments';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { PAYMENT_WEBHOOK_PATH } from '../../src/routes/webhooks';
 import { useServer } from '../support/server';
 import {
@@ -15,6 +16,7 @@ import {
   PAID_TOTALS,
   spyOnProvider,
   UNPAID_TOTALS,
+  type CreatedLink,
 } from './support';
 
 const server = useServer();
@@ -108,14 +110,17 @@ describe('webhooks that arrive before the link is stored', () => {
 });
 
 describe('a late success', () => {
+  let admin: Player, payer: Player, chargeIds: string[], link: CreatedLink;
+  beforeEach(async () => {
+    ({ admin, payer, chargeIds, link } = await createTeamWithFailedLink());
+  });
+
   test('the admins are notified', async () => {
-    const { admin, link } = await createTeamWithFailedLink();
     await submitCheckout(link.url, 'succeeded');
     expect(await listPaymentNoticeKinds(server, admin)).toEqual(['latePaymentReceived']);
   });
 
   test('a pending transfer for the same charges is cancelled', async () => {
-    const { admin, payer, chargeIds, link } = await createTeamWithFailedLink();
     const transfer = await payer.call(paymentsContract.claimTransfer, { chargeIds });
     await submitCheckout(link.url, 'succeeded');
     expect(await getPayment(payer, transfer)).toMatchObject({ status: 'cancelled' });
@@ -123,7 +128,6 @@ describe('a late success', () => {
   });
 
   test('a link that is being created for the same charges is not handed out', async () => {
-    const { admin, payer, chargeIds, link } = await createTeamWithFailedLink();
     interceptNextLink(server, () => submitCheckout(link.url, 'succeeded'));
     await expect(payer.call(paymentsContract.createLink, { chargeIds })).rejects.toMatchObject({
       code: 'reservationReleased',
@@ -132,7 +136,6 @@ describe('a late success', () => {
   });
 
   test('the amount of a charge that was voided since becomes credit', async () => {
-    const { admin, chargeIds, link } = await createTeamWithFailedLink();
     await admin.call(chargesContract.void, { chargeId: chargeIds[0] });
     await submitCheckout(link.url, 'succeeded');
     expect(await getTotals(admin)).toEqual({
@@ -143,7 +146,6 @@ describe('a late success', () => {
   });
 
   test('the whole amount becomes credit when a second link paid the charges', async () => {
-    const { admin, payer, chargeIds, link } = await createTeamWithFailedLink();
     const secondLink = await payer.call(paymentsContract.createLink, { chargeIds });
     await submitCheckout(secondLink.url, 'succeeded');
     await submitCheckout(link.url, 'succeeded');
@@ -152,19 +154,22 @@ describe('a late success', () => {
 });
 
 describe('the expiry job', () => {
+  let admin: Player, payer: Player, link: CreatedLink;
+  beforeEach(async () => {
+    ({ admin, payer, link } = await createTeamWithLink(server));
+  });
+
   function runExpiryJobAfter(hours: number) {
     server.clock.advance({ hours });
     return server.runJob('expire_payment_links');
   }
 
   test('a link of 23 hours stays pending', async () => {
-    const { payer, link } = await createTeamWithLink(server);
     await runExpiryJobAfter(23);
     expect(await getPayment(payer, link)).toMatchObject({ status: 'pending' });
   });
 
   test('a link of 24 hours expires and its charges reopen', async () => {
-    const { payer, link } = await createTeamWithLink(server);
     await runExpiryJobAfter(24);
     expect(await getPayment(payer, link)).toMatchObject({
       status: 'expired',
@@ -173,14 +178,12 @@ describe('the expiry job', () => {
   });
 
   test('a paid link whose webhook was lost succeeds', async () => {
-    const { admin } = await createTeamWithLink(server);
     spyOnProvider(server, 'getStatus').mockResolvedValue('succeeded');
     await runExpiryJobAfter(24);
     expect(await getTotals(admin)).toEqual(PAID_TOTALS);
   });
 
   test('a paid link that expired during a provider outage succeeds after the outage', async () => {
-    const { payer, link } = await createTeamWithLink(server);
     const getStatusSpy = spyOnProvider(server, 'getStatus').mockRejectedValue(new Error('Outage'));
     await runExpiryJobAfter(24);
     expect(await getPayment(payer, link)).toMatchObject({ status: 'expired' });
