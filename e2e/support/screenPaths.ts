@@ -10,7 +10,7 @@ export function listScreenPaths({ signedInRoutes, tabRoutes, teamRoutes }, param
       path: (prefix + routes[name].path).replace(/:(\w+)/g, getParam),
     }));
   return [
-    ...listPaths('/', signedInRoutes),
-    ...listPaths('/teams/:teamId/', { ...tabRoutes, ...teamRoutes }),
+    ...listPaths('/', { Teams: { path: '' }, ...signedInRoutes }),
+    ...listPaths('/teams/:teamId/', { Kitty: { path: '' }, ...tabRoutes, ...teamRoutes }),
   ];
 }

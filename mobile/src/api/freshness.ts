@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** For pull to refresh: fetches again whatever is on screen. */
 export function useRefresh() {
@@ -15,18 +16,20 @@ export function useRefresh() {
 /** When the oldest of the replies on screen was fetched, if there is any. */
 export function useOldestFetch() {
   const cache = useQueryClient().getQueryCache();
-  const [oldest, setOldest] = useState<number>();
-  useEffect(() => {
-    const look = () => {
-      const times = cache
-        .findAll({ type: 'active' })
-        .flatMap(query => query.state.dataUpdatedAt || []);
-      setOldest(times.length > 0 ? Math.min(...times) : undefined);
-    };
-    look();
-    return cache.subscribe(({ type }) => {
-      if (type === 'observerAdded' || type === 'observerRemoved') look();
-    });
-  }, [cache]);
-  return oldest;
+  const [oldestFetchTime, setOldestFetchTime] = useState<number>();
+  useFocusEffect(
+    useCallback(() => {
+      function updateOldestFetchTime() {
+        const times = cache
+          .findAll({ type: 'active' })
+          .flatMap(query => query.state.dataUpdatedAt || []);
+        setOldestFetchTime(times.length > 0 ? Math.min(...times) : undefined);
+      }
+      updateOldestFetchTime();
+      return cache.subscribe(({ type }) => {
+        if (type === 'observerAdded' || type === 'observerRemoved') updateOldestFetchTime();
+      });
+    }, [cache]),
+  );
+  return oldestFetchTime;
 }
