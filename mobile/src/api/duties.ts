@@ -3,7 +3,8 @@ import type { Sent } from './client';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
-export const useDutyTypes = () => useRead(dutiesContract.listTypes, {});
+export const useDutyTypes = ({ enabled = true } = {}) =>
+  useRead(dutiesContract.listTypes, {}, { enabled });
 
 export const useCreateDutyType = () => useWrite(dutiesContract.createType);
 
