@@ -137,6 +137,14 @@ test.each([
 });
 
 test.each([
+  ['Withdrawals', -4820],
+  ['Payment', 4820],
+])('a lone column "%s" is guessed to hold %i', async (heading, amountCents) => {
+  const { transactions } = await parseStatement(createCsv(`Date;${heading}`, '2024-03-15;48.20'));
+  expect(transactions).toMatchObject([{ amountCents }]);
+});
+
+test.each([
   ['statementBalanceFalls', 3, ['Balance', '2024-03-04;5.00;105.00', '2024-03-15;48.20;56.80']],
   ['statementBalanceFalls', 2, ['Balance', '2024-03-15;48.20;56.80', '2024-03-04;5.00;105.00']],
   ['statementSignMissing', 3, ['Name', '2024-03-04;5.00 CR;Zoë', '2024-03-15;48.20;Shop']],

@@ -110,6 +110,13 @@ function findSplitAmounts(columns: readonly NumericColumn[]): AmountColumns | un
   return undefined;
 }
 
+// Without a credit column beside it, "Payment" usually heads a list of members' payments.
+const isUnsignedDebitColumn = ({ keyword, values }: TableColumn) =>
+  !values.some(isNegativeCell) &&
+  DEBIT_HEADINGS.some(pattern => pattern.test(keyword)) &&
+  !CREDIT_HEADINGS.some(pattern => pattern.test(keyword)) &&
+  !keyword.startsWith('payment');
+
 /** Guesses the amount columns of a table whose headings are missing or unknown. */
 export function guessAmountsByContent(
   columns: readonly TableColumn[],
@@ -129,5 +136,9 @@ export function guessAmountsByContent(
     candidates.find(({ values }) => values.some(isNegativeCell)) ??
     candidates[0] ??
     numericColumns.at(-1);
-  return findSplitAmounts(moneyColumns) ?? (amount && { amount });
+  if (!amount) return undefined;
+  return (
+    findSplitAmounts(moneyColumns) ??
+    (isUnsignedDebitColumn(amount) ? { debit: amount } : { amount })
+  );
 }

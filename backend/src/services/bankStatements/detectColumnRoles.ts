@@ -141,7 +141,7 @@ export function detectColumnRoles(columns: readonly TableColumn[], currency: str
   assignRoles({ date: findDateColumn(columns) });
   const namedAmounts = findAmountsByHeading(listUnassigned(), currency);
   const amounts = namedAmounts ?? guessAmountsByContent(listUnassigned(), currency);
-  const amountColumn = amounts?.amount ?? amounts?.credit;
+  const amountColumn = amounts?.amount ?? amounts?.credit ?? amounts?.debit;
   if (!amounts || !amountColumn || !roles.includes('date')) throw invalid('statementNotRecognised');
   assignRoles(amounts);
 
