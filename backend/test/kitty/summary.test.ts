@@ -72,6 +72,14 @@ test('setup reports the completed steps', async () => {
   });
 });
 
+test('needsFineRules stays true after the first charge, until a rule exists', async () => {
+  const [ada] = await server.createTeam(['Ada']);
+  await giveFine(ada, ada);
+  expect((await ada.call(kittyContract.get, {})).needsFineRules).toBe(true);
+  await addRule(ada);
+  expect((await ada.call(kittyContract.get, {})).needsFineRules).toBe(false);
+});
+
 test('setup is null after the first charge', async () => {
   const [ada] = await server.createTeam(['Ada']);
   await giveFine(ada, ada);

@@ -28,6 +28,8 @@ const kitty = z.object({
   /** The totals of the removed members that `members` omits. */
   formerMembers: memberBalance.pick({ balanceCents: true, creditCents: true }),
   myUnpaidCounts: z.array(z.object({ kind: z.enum(CHARGE_KINDS), count: z.int() })),
+  /** True until the team has a fine rule or has collected something. */
+  needsFineRules: z.boolean(),
   /** Null once the team has a charge. */
   setup: z.object({ hasOpeningBalance: z.boolean(), hasFineRules: z.boolean() }).nullable(),
 });

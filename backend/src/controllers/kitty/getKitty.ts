@@ -41,8 +41,10 @@ export const getKitty = handle(kittyContract.get, async scope => {
 
   const actorRow = found(rows.find(row => row.id === scope.actor.id));
   const unlistedRows = rows.filter(row => !isListed(scope, row));
+  const collectedCents = sumOf(rows, row => row.collectedCents);
+  const needsFineRules = collectedCents === 0 && !(await hasFineRules(scope));
   return {
-    collectedCents: sumOf(rows, row => row.collectedCents),
+    collectedCents,
     outstandingCents: sumOf(rows, row => row.balanceCents),
     creditCents: sumOf(rows, row => row.creditCents),
     potCents: actorRow.potCents,
@@ -53,8 +55,9 @@ export const getKitty = handle(kittyContract.get, async scope => {
       creditCents: sumOf(unlistedRows, row => row.creditCents),
     },
     myUnpaidCounts: actorRow.unpaidCounts ?? [],
+    needsFineRules,
     setup: rows.some(row => row.hasCharges)
       ? null
-      : { hasOpeningBalance: actorRow.openingCents > 0, hasFineRules: await hasFineRules(scope) },
+      : { hasOpeningBalance: actorRow.openingCents > 0, hasFineRules: !needsFineRules },
   };
 });
