@@ -1,4 +1,5 @@
 import { membersContract } from '@benchpot/domain/contract/members';
+import { uploadCsv } from '../support/imports';
 import { clickButton, expectNoText, expectText, fillField, getButton } from '../support/locators';
 import { createFinedTeam, giveFines } from '../support/payments';
 import { expect, test } from '../support/test';
@@ -40,13 +41,19 @@ test('an opening balance completes its set-up step', async ({ server, openApp })
   await expectText(page, '€1,250.50 in the pot');
 });
 
-test('a skipped set-up step is still offered after the first charge', async ({
+test('the open set-up steps remain after a roster import with debts', async ({
   server,
   openApp,
 }) => {
-  const { admin } = await createFinedTeam(server);
-  const page = await openApp(admin);
+  const [admin] = await server.createTeam(['Ada']);
+  const page = await openApp(admin, 'import/roster');
+  await uploadCsv(page, ['Name;Owes', 'Ben;12,50']);
+  await clickButton(page, 'Add 1 member · €12.50 owed');
+  await expect(getButton(page, 'Outstanding €12.50')).toBeVisible();
+  await expectText(page, 'Invite your teammates');
   await expectText(page, 'Enter the opening balance');
+  await expectText(page, 'Add the bank details');
+  await expectText(page, 'Agree on the fine rules');
 });
 
 test('a member sees removed members as one line', async ({ server, openApp }) => {

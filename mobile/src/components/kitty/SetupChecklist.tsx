@@ -13,6 +13,7 @@ import { ListRow, RowGroup } from '../ui/ListRow';
 import { Meter } from '../ui/Meter';
 import { Panel } from '../ui/Panel';
 import { Pill } from '../ui/Pill';
+import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -21,12 +22,14 @@ type Setup = NonNullable<Kitty['setup']>;
 function useSetupSteps({ hasOpeningBalance = false, hasFineRules = false }: Partial<Setup>) {
   const navigator = useNavigator();
   const team = useTeam();
+  const accountCount = team.members.filter(member => member.hasAccount).length;
+  const needsInvite = team.members.length > 1 && accountCount === 1;
   return [
     {
-      name: 'members',
+      name: needsInvite ? 'invite' : 'members',
       icon: UserPlus,
-      isDone: team.members.length > 1,
-      open: () => navigator.navigate('Members'),
+      isDone: accountCount > 1,
+      open: () => navigator.navigate(needsInvite ? 'Invite' : 'Members'),
     },
     {
       name: 'openingBalance',
@@ -75,13 +78,19 @@ function StepList({ steps }: { steps: readonly ReturnType<typeof useSetupSteps>[
   );
 }
 
-/** The money steps that an admin skipped before the first charge, until something is collected. */
+/** The steps that an admin skipped before the first charge, until something is collected. */
 export function SkippedSetupSteps({ kitty }: { kitty: Kitty }) {
-  const steps = useSetupSteps({ hasOpeningBalance: kitty.potCents !== 0 }).filter(
-    ({ name, isDone }) => !isDone && (name === 'openingBalance' || name === 'bankDetails'),
-  );
+  const { t } = useTranslation();
+  const steps = useSetupSteps({
+    hasOpeningBalance: kitty.potCents !== 0,
+    hasFineRules: !kitty.needsFineRules,
+  }).filter(({ name, isDone }) => !isDone && name !== 'firstFine');
   if (kitty.collectedCents > 0 || steps.length === 0) return null;
-  return <StepList steps={steps} />;
+  return (
+    <Section title={t('kitty.setup.title')}>
+      <StepList steps={steps} />
+    </Section>
+  );
 }
 
 export function SetupChecklist({ setup }: { setup: Setup }) {

@@ -95,6 +95,10 @@ export const kitty = {
     progress: '{{done}} von {{total}} erledigt',
     steps: {
       members: { title: 'Hol dein Team dazu', detail: 'Per Einladung oder mit Namen' },
+      invite: {
+        title: 'Lade dein Team ein',
+        detail: 'Die Liste steht, aber niemand ist beigetreten',
+      },
       openingBalance: {
         title: 'Trag den Anfangsbestand ein',
         detail: 'Was heute auf dem Konto und in bar da ist',

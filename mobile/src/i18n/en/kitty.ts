@@ -94,6 +94,10 @@ export const kitty = {
     progress: '{{done}} of {{total}} done',
     steps: {
       members: { title: 'Add your teammates', detail: 'Invite them, or add them by name' },
+      invite: {
+        title: 'Invite your teammates',
+        detail: 'They are on the list, but nobody has joined',
+      },
       openingBalance: {
         title: 'Enter the opening balance',
         detail: 'What is in the bank and the tin today',

@@ -95,6 +95,10 @@ export const kitty = {
     progress: '{{done}} van {{total}} gedaan',
     steps: {
       members: { title: 'Voeg je teamgenoten toe', detail: 'Nodig ze uit of voer hun namen in' },
+      invite: {
+        title: 'Nodig je teamgenoten uit',
+        detail: 'Ze staan in de lijst, maar doen nog niet mee',
+      },
       openingBalance: {
         title: 'Voer het beginsaldo in',
         detail: 'Wat er nu op de bank en in het potje zit',
