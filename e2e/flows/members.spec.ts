@@ -1,3 +1,4 @@
+import { joinTeam } from '@benchpot/dev/apiClient';
 import { roundsContract } from '@benchpot/domain/contract/rounds';
 import type { Page } from '@playwright/test';
 import { addMemberByName, fineMember, removeMember } from '../../backend/test/members/support';
@@ -104,4 +105,25 @@ test('a merge previews the doubled round and leaves one member', async ({ server
   await clickButton(page, 'Merge');
   await clickButton(getDialog(page), 'Merge members');
   await expectText(page, '2 members');
+});
+
+test.describe('a member who was added by name and then joins by the team link', () => {
+  let ada, jonas;
+  test.beforeEach(async ({ server }) => {
+    [ada] = await server.createTeam(['Ada']);
+    await fineMember(ada, await addMemberByName(ada, 'Jonas'), 250);
+    jonas = await joinTeam(ada, await server.signUp('Jonas Kramer'));
+  });
+
+  test('is told about the balance under their name', async ({ openApp }) => {
+    await expectText(await openApp(jonas), /^Jonas was on the list .* owes €2\.50/);
+  });
+
+  test('is suggested to the admin for a merge', async ({ openApp }) => {
+    const page = await openApp(ada, 'members');
+    await clickButton(page, /^Merge Jonas/);
+    await clickButton(page, 'Merge');
+    await clickButton(getDialog(page), 'Merge members');
+    await expectText(page, '2 members');
+  });
 });

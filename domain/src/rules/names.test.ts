@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { byName, initialsOf, labelNamesakes, matchesSearch } from './names';
+import { byName, findDuplicateMembers, initialsOf, labelNamesakes, matchesSearch } from './names';
 
 const toMembers = (names: string[]) => names.map((name, seq) => ({ name, seq }));
 
@@ -45,4 +45,30 @@ test('labelNamesakes picks the shortest unique short name', () => {
     'Sam Bakker',
     'Sam C.',
   ]);
+});
+
+test.each([
+  { added: ['Émile Roux'], joined: ['emile roux'], expectedCount: 1 },
+  { added: ['Jonas'], joined: ['Jonas Kramer'], expectedCount: 1 },
+  { added: ['Jonas Kramer'], joined: ['Jonas'], expectedCount: 1 },
+  { added: ['Sam Brandt'], joined: ['Sam Peters'], expectedCount: 0 },
+  { added: ['Sam Brandt', 'Sam Peters'], joined: ['Sam'], expectedCount: 0 },
+  { added: ['Sam'], joined: ['Sam Brandt', 'Sam Peters'], expectedCount: 0 },
+])(
+  'findDuplicateMembers finds $expectedCount in $added and $joined',
+  ({ added, joined, expectedCount }) => {
+    const members = toMembers([...added, ...joined]).map(member => ({
+      ...member,
+      hasAccount: member.seq >= added.length,
+    }));
+    expect(findDuplicateMembers(members)).toHaveLength(expectedCount);
+  },
+);
+
+test('findDuplicateMembers ignores a namesake who was added after the account joined', () => {
+  const members = [
+    { name: 'Sam', seq: 1, hasAccount: true },
+    { name: 'Sam', seq: 2, hasAccount: false },
+  ];
+  expect(findDuplicateMembers(members)).toEqual([]);
 });

@@ -66,3 +66,29 @@ export function labelNamesakes<Member extends Named>(members: readonly Member[])
     return { ...member, label, shortName };
   });
 }
+
+/** True for equal names, and when one name is the other's first name. Takes folded names. */
+const isSameName = (a: string, b: string) => a === b || a === firstName(b) || firstName(a) === b;
+
+/**
+ * Pairs a member without an account (`source`) with the account that joined later under the same
+ * name (`target`). A member with more than one match is omitted.
+ */
+export function findDuplicateMembers<Member extends Named & { hasAccount: boolean }>(
+  members: readonly Member[],
+) {
+  const entries = members.map(member => ({ member, name: foldText(member.name) }));
+  const sources = entries.filter(({ member }) => !member.hasAccount);
+  const targets = entries.filter(({ member }) => member.hasAccount);
+  const pairs = sources.flatMap(source =>
+    targets
+      .filter(
+        target => target.member.seq > source.member.seq && isSameName(source.name, target.name),
+      )
+      .map(target => ({ source: source.member, target: target.member })),
+  );
+  return pairs.filter(
+    ({ source, target }) =>
+      pairs.filter(pair => pair.source === source || pair.target === target).length === 1,
+  );
+}

@@ -2,6 +2,7 @@ import type { Kitty, MemberBalance } from '@benchpot/domain/contract/kitty';
 import { getOverdueDayCount } from '@benchpot/domain/rules/balances';
 import { CHARGE_KINDS } from '@benchpot/domain/rules/charges';
 import { addDays, daysBetween } from '@benchpot/domain/rules/days';
+import { findDuplicateMembers } from '@benchpot/domain/rules/names';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { useDates, useMoney } from '../../i18n/formats';
@@ -18,11 +19,13 @@ const DAYS_PER_WEEK = 7;
 export function MyBalancePanel({ kitty }: { kitty: Kitty }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { myMemberId, today } = useTeam();
+  const { members, myMemberId, today } = useTeam();
   const formatMoney = useMoney();
   const dates = useDates();
   const balance = kitty.members.find(member => member.id === myMemberId);
   if (!balance) return null;
+  const duplicate = findDuplicateMembers(members).find(({ target }) => target.id === myMemberId);
+  const duplicateBalance = kitty.members.find(member => member.id === duplicate?.source.id);
 
   function formatSummary({ unpaidCount, overdueFrom }: MemberBalance) {
     if (unpaidCount === 0) return t('kitty.mine.settled');
@@ -74,6 +77,14 @@ export function MyBalancePanel({ kitty }: { kitty: Kitty }) {
       {balance.creditCents > 0 && (
         <Text variant="small" colour="paper">
           {t('kitty.mine.credit', { amount: formatMoney(balance.creditCents) })}
+        </Text>
+      )}
+      {duplicateBalance && duplicateBalance.balanceCents > 0 && (
+        <Text variant="small" colour="paper">
+          {t('kitty.mine.duplicate', {
+            name: duplicateBalance.name,
+            amount: formatMoney(duplicateBalance.balanceCents),
+          })}
         </Text>
       )}
     </HeroPanel>

@@ -25,6 +25,8 @@ export const invites = {
   newLink: 'Neuer Link',
   teamLink: 'Teamlink',
   expiresAt: 'Gilt bis {{moment}}',
+  addedByNameHint:
+    'Tritt jemand, den du mit Namen eingetragen hast, über diesen Link bei, führe beide unter Mitglieder zusammen. Eine eigene Einladung spart diesen Schritt.',
   formerMemberHint:
     'Ehemalige können nur einen Link nutzen, der nach ihrem Austritt erstellt wurde.',
   revoke: 'Widerrufen',

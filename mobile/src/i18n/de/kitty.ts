@@ -22,6 +22,8 @@ export const kitty = {
     openLedger: 'Meine Übersicht',
     settled: 'Nichts offen. Weiter so!',
     credit: 'Du bekommst {{amount}} zurück',
+    duplicate:
+      '{{name}} stand schon in der Liste und schuldet {{amount}}. Bist du das? Bitte einen Admin, beide zusammenzuführen.',
     counts: {
       fine_one: '{{count}}\u00a0Strafe',
       fine_other: '{{count}}\u00a0Strafen',

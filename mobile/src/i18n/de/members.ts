@@ -98,6 +98,9 @@ export const members = {
     action: 'Mit Mitglied zusammenführen',
     actionDetail: 'Wenn jemand doppelt in der Liste steht',
     title: 'Zusammenführen',
+    suggestions: 'Doppelt in der Liste?',
+    suggestion: '{{name}} zusammenführen',
+    suggestionDetail: 'Ist wohl als {{name}} beigetreten',
     explanation:
       'Ist {{name}} auch über den Teamlink beigetreten? Beim Zusammenführen gehen Posten, Zahlungen, Antworten und Dienste an dieses Mitglied.',
     target: 'Zusammenführen mit',

@@ -25,6 +25,8 @@ export const invites = {
   newLink: 'New link',
   teamLink: 'Team link',
   expiresAt: 'Expires {{moment}}',
+  addedByNameHint:
+    'When someone you added by name joins with this link, merge the two under Members. A personal invite saves that step.',
   formerMemberHint: 'A former member can only use a link that was made after they left.',
   revoke: 'Revoke',
   revokeInvite: 'Revoke: {{invite}}',

@@ -22,6 +22,8 @@ export const kitty = {
     openLedger: 'My ledger',
     settled: 'Nothing open. Keep it that way!',
     credit: 'You get back {{amount}}',
+    duplicate:
+      '{{name}} was on the list before you joined, and owes {{amount}}. Is that you? Ask an admin to merge the two.',
     counts: {
       fine_one: '{{count}} fine',
       fine_other: '{{count}} fines',

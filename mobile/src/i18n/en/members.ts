@@ -98,6 +98,9 @@ export const members = {
     action: 'Merge into another member',
     actionDetail: 'For someone who is in the list twice',
     title: 'Merge members',
+    suggestions: 'In the list twice?',
+    suggestion: 'Merge {{name}}',
+    suggestionDetail: 'Seems to have joined as {{name}}',
     explanation:
       'Did {{name}} also join with the team link? Merging moves their charges, payments, answers and duties to that member.',
     target: 'Merge into',

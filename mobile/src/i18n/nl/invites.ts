@@ -25,6 +25,8 @@ export const invites = {
   newLink: 'Nieuwe link',
   teamLink: 'Teamlink',
   expiresAt: 'Verloopt {{moment}}',
+  addedByNameHint:
+    'Komt iemand die je op naam toevoegde via deze link binnen? Voeg de twee dan samen onder Leden. Met een eigen uitnodiging hoeft dat niet.',
   formerMemberHint: 'Een oud-lid kan alleen een link gebruiken die na het vertrek is gemaakt.',
   revoke: 'Intrekken',
   revokeInvite: 'Intrekken: {{invite}}',

@@ -22,6 +22,8 @@ export const kitty = {
     openLedger: 'Mijn overzicht',
     settled: 'Niets open. Houden zo!',
     credit: 'Je krijgt {{amount}} terug',
+    duplicate:
+      '{{name}} stond al in de lijst en moet {{amount}} betalen. Ben jij dat? Vraag een beheerder om de twee samen te voegen.',
     counts: {
       fine_one: '{{count}}\u00a0boete',
       fine_other: '{{count}}\u00a0boetes',

@@ -100,6 +100,9 @@ export const members = {
     action: 'Samenvoegen met ander lid',
     actionDetail: 'Voor wie twee keer in de lijst staat',
     title: 'Leden samenvoegen',
+    suggestions: 'Dubbel in de lijst?',
+    suggestion: '{{name}} samenvoegen',
+    suggestionDetail: 'Lijkt mee te doen als {{name}}',
     explanation:
       'Is {{name}} ook via de teamlink binnengekomen? Samenvoegen verplaatst de posten, betalingen, antwoorden en taken naar dat lid.',
     target: 'Samenvoegen met',

@@ -13,7 +13,7 @@ export const joinRoutes: RouteTable<JoinParams> = {
 export type MemberParams = {
   Members: undefined;
   Member: { memberId: string };
-  MergeMember: { memberId: string };
+  MergeMember: { memberId: string; targetMemberId?: string };
   AddMembers: undefined;
   Invite: { memberId?: string } | undefined;
 };

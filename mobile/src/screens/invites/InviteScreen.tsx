@@ -68,6 +68,9 @@ function InviteOverview() {
           </RowGroup>
         </Section>
       )}
+      {kind === 'team' && newestInvite && team.members.some(member => !member.hasAccount) && (
+        <Hint>{t('invites.addedByNameHint')}</Hint>
+      )}
       {kind === 'team' && newestInvite && team.formerMembers.length > 0 && (
         <Hint>{t('invites.formerMemberHint')}</Hint>
       )}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useMemberships } from '../../api/members';
 import { MemberCard } from '../../components/members/MemberCard';
 import { MembershipActions } from '../../components/members/MembershipActions';
+import { MergeSuggestions } from '../../components/members/MergeSuggestions';
 import { NoAccountActions } from '../../components/members/NoAccountActions';
 import { useFiguresFormat } from '../../components/members/useFiguresFormat';
 import { Empty } from '../../components/ui/Empty';
@@ -28,6 +29,7 @@ function MemberDetails({ membership }: { membership: Membership }) {
   return (
     <>
       <MemberCard membership={membership} />
+      <MergeSuggestions memberId={memberId} />
       <RowGroup>
         <MenuRow
           icon={Wallet}

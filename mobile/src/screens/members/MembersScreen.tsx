@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberships } from '../../api/members';
 import { MemberRow } from '../../components/members/MemberRow';
+import { MergeSuggestions } from '../../components/members/MergeSuggestions';
 import { Button } from '../../components/ui/Button';
 import { Empty } from '../../components/ui/Empty';
 import { SearchBox } from '../../components/ui/Input';
@@ -54,7 +55,10 @@ export default function MembersScreen() {
         list={{ data: data && rows, error, refetch }}
         header={
           team.members.length > 1 ? (
-            <SearchBox label={t('common.findMember')} value={search} onChangeText={setSearch} />
+            <>
+              <SearchBox label={t('common.findMember')} value={search} onChangeText={setSearch} />
+              {!search && <MergeSuggestions />}
+            </>
           ) : (
             <Empty
               icon={Users}

@@ -18,12 +18,12 @@ import { useTeam } from '../../stores/team';
 
 function MergeMemberForm() {
   const { t } = useTranslation();
-  const { memberId } = useParams<'MergeMember'>();
+  const { memberId, targetMemberId: suggestedTargetId } = useParams<'MergeMember'>();
   const team = useTeam();
   const navigator = useNavigator();
   const formatMoney = useMoney();
   const merge = useMergeMembers();
-  const [targetId, setTargetId] = useState<string>();
+  const [targetId, setTargetId] = useState(suggestedTargetId);
   const [isConfirming, setIsConfirming] = useState(false);
   const preview = useMergePreview(memberId, targetId);
   const source = team.member(memberId);
