@@ -83,3 +83,17 @@ test('a roll call leads to its fines in one confirmation', async ({ server, open
   await clickButton(page, 'Review fines');
   await expect(getVisibleText(page, 'Fined')).toHaveCount(2);
 });
+
+test('one tap marks the members without an answer or an edit as present', async ({
+  server,
+  openApp,
+}) => {
+  const [admin, ben] = await server.createTeam(['Ada', 'Ben', 'Cas', 'Dan']);
+  const eventId = await createMatch(admin);
+  await ben.call(attendanceContract.answer, { eventId, answer: 'no' });
+  const page = await openApp(admin, `events/${eventId}`);
+  await clickButton(page, 'Take roll call');
+  await getRadio(page, 'Cas', 'Late').click();
+  await clickButton(page, 'Mark the silent ones present');
+  await expectText(page, 'Present 2 / Late 1 / Absent 1');
+});

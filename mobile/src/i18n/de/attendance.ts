@@ -33,6 +33,7 @@ export const attendance = {
     edit: 'Anwesenheit ändern',
     hint: 'Aus den Antworten vorausgefüllt. Ändere, wer zu spät kam oder sich nicht daran hielt.',
     repeatHint: 'Erneutes Speichern bestraft niemanden doppelt.',
+    markUnansweredPresent: 'Alle ohne Antwort waren da',
     notStarted: 'Dieser Termin steht noch bevor. Prüf, ob du den richtigen geöffnet hast.',
     counts: 'Da {{present}} / Zu spät {{late}} / Fehlt {{absent}}',
     save: 'Anwesenheit speichern',

@@ -29,6 +29,7 @@ export const attendance = {
     edit: 'Change roll call',
     hint: 'Filled in from the answers. Change whoever came late or did otherwise.',
     repeatHint: 'Saving it again fines nobody twice.',
+    markUnansweredPresent: 'Mark the silent ones present',
     notStarted: 'This event is still to come. Check that you opened the right one.',
     counts: 'Present {{present}} / Late {{late}} / Absent {{absent}}',
     save: 'Save roll call',

@@ -29,6 +29,7 @@ export const attendance = {
     edit: 'Presentie wijzigen',
     hint: 'Ingevuld op basis van de antwoorden. Pas aan wie te laat kwam of iets anders deed.',
     repeatHint: 'Opnieuw opslaan geeft niemand een dubbele boete.',
+    markUnansweredPresent: 'Zet wie niet reageerde op aanwezig',
     notStarted: 'Deze activiteit moet nog beginnen. Kijk of je de goede hebt geopend.',
     counts: 'Aanwezig {{present}} / Te laat {{late}} / Afwezig {{absent}}',
     save: 'Presentie opslaan',

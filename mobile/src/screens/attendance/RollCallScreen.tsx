@@ -8,6 +8,7 @@ import { PRESENCE_COLOURS } from '../../components/calendar/appearance';
 import { AdminEventScreen } from '../../components/calendar/AdminEventScreen';
 import { FormFooter } from '../../components/form/FormFooter';
 import { useWriteForm } from '../../components/form/useWriteForm';
+import { Button } from '../../components/ui/Button';
 import { Callout, Hint } from '../../components/ui/Callout';
 import { Screen } from '../../components/ui/Screen';
 import { Segmented } from '../../components/ui/Segmented';
@@ -57,9 +58,24 @@ function RollCallForm({ event }: { event: EventDetail }) {
     colour: PRESENCE_COLOURS[value],
   }));
 
+  const unansweredParticipants = participants.filter(
+    ({ answer, presence }) => !answer && !presence,
+  );
+  const unmarkedParticipants = unansweredParticipants.filter(
+    ({ memberId }) => !edits.some(edit => edit.memberId === memberId),
+  );
+
   function setPresence(entry: Entry) {
     const otherEdits = edits.filter(edit => edit.memberId !== entry.memberId);
     form.setValue('entries', [...otherEdits, entry], { shouldDirty: true });
+  }
+
+  function markUnansweredPresent() {
+    const entries = unmarkedParticipants.map(({ memberId }): Entry => ({
+      memberId,
+      presence: 'present',
+    }));
+    form.setValue('entries', [...edits, ...entries], { shouldDirty: true });
   }
 
   return (
@@ -78,17 +94,30 @@ function RollCallForm({ event }: { event: EventDetail }) {
       <ParticipantList
         event={event}
         header={
-          event.startsOn > today ? (
-            <Callout
-              icon={TriangleAlert}
-              colour="yellow"
-              message={t('attendance.rollCall.notStarted')}
-            />
-          ) : (
-            <Hint>
-              {t(event.hasRollCall ? 'attendance.rollCall.repeatHint' : 'attendance.rollCall.hint')}
-            </Hint>
-          )
+          <>
+            {event.startsOn > today ? (
+              <Callout
+                icon={TriangleAlert}
+                colour="yellow"
+                message={t('attendance.rollCall.notStarted')}
+              />
+            ) : (
+              <Hint>
+                {t(
+                  event.hasRollCall ? 'attendance.rollCall.repeatHint' : 'attendance.rollCall.hint',
+                )}
+              </Hint>
+            )}
+            {unansweredParticipants.length > 1 && (
+              <Button
+                compact
+                look="plain"
+                label={t('attendance.rollCall.markUnansweredPresent')}
+                disabled={unmarkedParticipants.length === 0}
+                onPress={markUnansweredPresent}
+              />
+            )}
+          </>
         }
         renderControl={(participant, name) => (
           <Segmented
