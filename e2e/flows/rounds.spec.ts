@@ -83,3 +83,14 @@ test('a round is overdue after its due date, seen from Honolulu', async ({ openA
   await expectText(page, '€60.00 each · was due Mon 1 Mar');
   await expectText(page, 'Overdue');
 });
+
+test('Share produces a text of who still has to pay, with a link', async ({ openApp }) => {
+  const page = await openApp(ada, await createRound());
+  await clickButton(page, 'Mark paid: Ben');
+  await expectText(page, '1 of 2 paid');
+  await clickButton(page, 'Share');
+  await expectText(page, 'Copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `\nStill to pay: Ada\n${page.url()}`,
+  );
+});

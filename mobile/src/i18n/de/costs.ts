@@ -23,6 +23,7 @@ export const costs = {
     loadFailed: 'Die Umlagen wurden nicht geladen.',
     reload: 'Umlagen laden',
     each: 'je {{amount}}',
+    unpaidNames: 'Noch offen: {{names}}',
     mixedAmounts: 'Verschiedene Beträge',
     due: 'fällig {{date}}',
     wasDue: 'war fällig {{date}}',

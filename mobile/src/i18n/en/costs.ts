@@ -23,6 +23,7 @@ export const costs = {
     loadFailed: 'The payment rounds did not load.',
     reload: 'Load rounds',
     each: '{{amount}} each',
+    unpaidNames: 'Still to pay: {{names}}',
     mixedAmounts: 'Different amounts',
     due: 'due {{date}}',
     wasDue: 'was due {{date}}',

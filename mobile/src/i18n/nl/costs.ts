@@ -23,6 +23,7 @@ export const costs = {
     loadFailed: 'De betaalrondes zijn niet geladen.',
     reload: 'Rondes laden',
     each: '{{amount}} p.p.',
+    unpaidNames: 'Nog te betalen: {{names}}',
     mixedAmounts: 'Verschillende bedragen',
     due: 'uiterlijk {{date}}',
     wasDue: 'verviel {{date}}',

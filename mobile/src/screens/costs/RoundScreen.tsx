@@ -7,6 +7,7 @@ import { findPayableShare, PayShareButton } from '../../components/costs/PayShar
 import { ManageRoundSheet } from '../../components/rounds/ManageRoundSheet';
 import { CloseRoundSheet } from '../../components/rounds/RoundEndSheets';
 import { RoundShares } from '../../components/rounds/RoundShares';
+import { ShareRoundButton } from '../../components/rounds/ShareRoundButton';
 import { Button, IconButton } from '../../components/ui/Button';
 import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -52,13 +53,16 @@ function RoundDetail({ round }: { round: Round }) {
       scrolls={false}
       footer={footer}
       actions={
-        canManage && (
-          <IconButton
-            icon={Ellipsis}
-            label={t('costs.rounds.manage')}
-            onPress={() => setSheet('manage')}
-          />
-        )
+        <>
+          {round.status === 'open' && <ShareRoundButton round={round} />}
+          {canManage && (
+            <IconButton
+              icon={Ellipsis}
+              label={t('costs.rounds.manage')}
+              onPress={() => setSheet('manage')}
+            />
+          )}
+        </>
       }
     >
       <RoundShares round={round} />
