@@ -1,5 +1,6 @@
 import { buildMatchLines } from '@benchpot/dev/calendarFiles';
 import { eventsContract } from '@benchpot/domain/contract/events';
+import { randomUUID } from 'node:crypto';
 import { createMatch, getRadio, uploadCalendar } from '../support/calendar';
 import {
   chooseFile,
@@ -168,4 +169,15 @@ test('a member creates a feed link and copies it', async ({ server, openApp }) =
   await expectText(page, 'Copied');
   const { url } = await ben.call(eventsContract.getFeed, {});
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(url);
+});
+
+test('a link to an event that no longer exists leads back to the team', async ({
+  server,
+  openApp,
+}) => {
+  const [admin] = await server.createTeam(['Ada']);
+  const page = await openApp(admin, `events/${randomUUID()}`);
+  await expectText(page, 'No longer here');
+  await clickButton(page, 'Go back');
+  await expect(getButton(page, 'Veterans, switch team')).toBeVisible();
 });

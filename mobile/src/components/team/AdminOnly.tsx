@@ -17,7 +17,7 @@ export function AdminOnly({ title, children }: { title: string; children: ReactN
         icon={Lock}
         title={t('teams.adminOnlyTitle')}
         message={t('teams.adminOnlyMessage')}
-        action={{ label: t('teams.adminOnlyAction'), onPress: goBack }}
+        action={{ label: t('common.goBack'), onPress: goBack }}
       />
     </Screen>
   );

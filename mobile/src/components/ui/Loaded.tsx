@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../api/client';
 import { describeFailure } from '../../feedback/toasts';
+import { useGoBack } from '../../navigation/hooks';
 import { Empty } from './Empty';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
@@ -15,6 +16,17 @@ export interface Read<Data> {
 
 export function Failed({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
+  if (isRefusal(error, 'notFound')) {
+    return (
+      <Empty
+        icon={TriangleAlert}
+        title={t('common.goneTitle')}
+        message={describeFailure(error)}
+        action={{ label: t('common.goBack'), onPress: goBack }}
+      />
+    );
+  }
   const action = { label: t('common.retry'), onPress: onRetry };
   return isRefusal(error, 'noConnection') ? (
     <Empty

@@ -34,6 +34,7 @@ export const common = {
   you: '{{name}} (du)',
   roles: { admin: 'Admin', member: 'Mitglied' },
   failedTitle: 'Das Laden hat nicht geklappt',
+  goneTitle: 'Nicht mehr da',
   deviceFailure: 'Das ging auf diesem Gerät nicht: {{cause}}',
   offline: 'Du bist offline',
   offlineSince: 'Stand: {{moment}}',
@@ -47,7 +48,9 @@ export const common = {
   notFoundTitle: 'Am Tor vorbei',
   notFoundMessage: 'Unter dieser Adresse gibt es keine Seite.',
   teamGoneTitle: 'Dieses Team ist nicht verfügbar',
-  teamGoneMessage: 'Du bist nicht in diesem Team, oder es wurde gelöscht.',
+  teamGoneMessage:
+    'Du bist nicht in diesem Team, oder es wurde gelöscht. Zum Beitreten brauchst du den Einladungslink des Teams.',
+  goBack: 'Zurück',
   goHome: 'Zum Start',
   switchTeam: '{{name}}, Team wechseln',
   switchTitle: 'Team wechseln',

@@ -10,7 +10,6 @@ export const teams = {
     'Erstelle ein Team oder tritt mit dem Link bei, den du aus deinem Team bekommen hast.',
   adminOnlyTitle: 'Nur für Admins',
   adminOnlyMessage: 'Frag einen Admin deines Teams.',
-  adminOnlyAction: 'Zurück',
   create: 'Team erstellen',
   created: '{{name}} ist startklar. Du bist Admin.',
   join: 'Per Link beitreten',

@@ -34,6 +34,7 @@ export const common = {
   you: '{{name}} (you)',
   roles: { admin: 'Admin', member: 'Member' },
   failedTitle: 'That did not load',
+  goneTitle: 'No longer here',
   deviceFailure: 'This device could not do that: {{cause}}',
   offline: "You're offline",
   offlineSince: 'Showing data from {{moment}}',
@@ -46,7 +47,9 @@ export const common = {
   notFoundTitle: 'Wide of the goal',
   notFoundMessage: 'There is no page at this address.',
   teamGoneTitle: 'This team is not available',
-  teamGoneMessage: 'You are not in this team, or it was deleted.',
+  teamGoneMessage:
+    'You are not in this team, or it was deleted. To join, ask the team for its invite link.',
+  goBack: 'Go back',
   goHome: 'Go to the start',
   switchTeam: '{{name}}, switch team',
   switchTitle: 'Switch team',

@@ -9,7 +9,6 @@ export const teams = {
   emptyMessage: 'Create a team, or join one with the link a teammate sent you.',
   adminOnlyTitle: 'For admins only',
   adminOnlyMessage: 'Ask one of your team’s admins.',
-  adminOnlyAction: 'Go back',
   create: 'Create team',
   created: '{{name}} is ready. You are its admin.',
   join: 'Join with link',

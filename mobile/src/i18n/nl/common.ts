@@ -34,6 +34,7 @@ export const common = {
   you: '{{name}} (jij)',
   roles: { admin: 'Beheerder', member: 'Lid' },
   failedTitle: 'Laden is niet gelukt',
+  goneTitle: 'Niet meer te vinden',
   deviceFailure: 'Dat lukte niet op dit apparaat: {{cause}}',
   offline: 'Je bent offline',
   offlineSince: 'Gegevens van {{moment}}',
@@ -46,7 +47,9 @@ export const common = {
   notFoundTitle: 'Naast het doel',
   notFoundMessage: 'Op dit adres staat geen pagina.',
   teamGoneTitle: 'Dit team is niet beschikbaar',
-  teamGoneMessage: 'Je zit niet in dit team, of het is verwijderd.',
+  teamGoneMessage:
+    'Je zit niet in dit team, of het is verwijderd. Wil je meedoen? Vraag het team om de uitnodigingslink.',
+  goBack: 'Ga terug',
   goHome: 'Naar het begin',
   switchTeam: '{{name}}, wissel van team',
   switchTitle: 'Wissel van team',

@@ -9,7 +9,6 @@ export const teams = {
   emptyMessage: 'Maak een team, of doe mee via de link die een teamgenoot je stuurde.',
   adminOnlyTitle: 'Alleen voor beheerders',
   adminOnlyMessage: 'Vraag het een beheerder van je team.',
-  adminOnlyAction: 'Ga terug',
   create: 'Team maken',
   created: '{{name}} staat klaar. Jij bent de beheerder.',
   join: 'Meedoen via link',
