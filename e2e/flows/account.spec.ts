@@ -1,6 +1,13 @@
 import { PASSWORD } from '@benchpot/dev/apiClient';
 import { json } from 'node:stream/consumers';
-import { chooseFile, clickButton, expectText, fillField, getButton } from '../support/locators';
+import {
+  chooseFile,
+  clickButton,
+  expectText,
+  fillField,
+  getButton,
+  getDialog,
+} from '../support/locators';
 import { createReceiptPhoto } from '../support/photos';
 import { expect, test } from '../support/test';
 
@@ -41,5 +48,14 @@ test('deleting my account returns to Sign in', async ({ server, openApp }) => {
   await fillField(page, 'Current password', PASSWORD);
   await clickButton(page, 'Delete my account');
   await expectText(page, 'Your account is deleted');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
+test('signing out is possible when the account fails to load', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp('Ada'), '/api/health');
+  await page.route('**/api/**', route => route.abort());
+  await page.goto('/account');
+  await clickButton(page, 'Sign out');
+  await clickButton(getDialog(page), 'Sign out');
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });

@@ -79,9 +79,10 @@ function DataSection() {
 
 export default function AccountScreen() {
   const { t } = useTranslation();
+  const accountRead = useAccount();
   return (
     <Screen title={t('account.title')}>
-      <Loaded read={useAccount()} skeleton={{ cards: [88] }}>
+      <Loaded read={accountRead} skeleton={{ cards: [88] }}>
         {account => (
           <>
             <ProfileCard person={{ ...account, name: account.displayName }} email={account.email} />
@@ -92,6 +93,11 @@ export default function AccountScreen() {
           </>
         )}
       </Loaded>
+      {!accountRead.data && accountRead.isFetched && (
+        <RowGroup>
+          <SignOutRow />
+        </RowGroup>
+      )}
     </Screen>
   );
 }
