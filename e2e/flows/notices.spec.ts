@@ -36,6 +36,20 @@ test('the bell counts unread notices until the inbox is opened', async ({ server
   await expect(getButton(page, 'Inbox')).toBeVisible();
 });
 
+test('a lost connection while marking notices read shows no error', async ({ server, openApp }) => {
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  await giveFine(ada, ben);
+  const page = await openApp(ben, 'fines');
+  let isConnected = true;
+  await page.route('**/api/**', route => {
+    if (route.request().url().endsWith('/notices/read')) isConnected = false;
+    return isConnected ? route.continue() : route.abort();
+  });
+  await clickButton(page, 'Inbox, 1 unread');
+  await expectText(page, "You're offline");
+  expect(await page.getByRole('alert').count()).toBe(0);
+});
+
 test('a notice opens its screen on top of the inbox', async ({ server, openApp }) => {
   const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
   const chargeId = await giveFine(ada, ben);

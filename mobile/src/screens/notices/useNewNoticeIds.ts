@@ -1,8 +1,14 @@
 import type { InboxNotice } from '@benchpot/domain/contract/notices';
 import { useEffect, useState } from 'react';
+import { isRefusal } from '../../api/client';
 import { useMarkNoticesRead } from '../../api/notices';
 import { showFailure } from '../../feedback/toasts';
 import { useIsOffline } from '../../stores/connection';
+
+/** The offline banner reports a lost connection, and the write repeats when it returns. */
+function showServerFailure(error: unknown) {
+  if (!isRefusal(error, 'outcomeUnknown') && !isRefusal(error, 'noConnection')) showFailure(error);
+}
 
 /** Marks `notices` as read, and returns the ids that were unread at any time since mounting. */
 export function useNewNoticeIds(notices: readonly InboxNotice[] = []) {
@@ -17,7 +23,7 @@ export function useNewNoticeIds(notices: readonly InboxNotice[] = []) {
 
   const throughSeq = unreadNotices[0]?.seq;
   useEffect(() => {
-    if (throughSeq !== undefined && !isOffline) markRead({ throughSeq }).catch(showFailure);
+    if (throughSeq !== undefined && !isOffline) markRead({ throughSeq }).catch(showServerFailure);
   }, [throughSeq, isOffline, markRead]);
   return newIds;
 }
