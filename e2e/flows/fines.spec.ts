@@ -1,5 +1,6 @@
 import type { Player } from '@benchpot/dev/apiClient';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { finesContract } from '@benchpot/domain/contract/fines';
 import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import type { Page } from '@playwright/test';
@@ -166,6 +167,16 @@ test('a member contests a fine and an admin upholds it', async ({ server, openAp
   await expect(
     getButton(memberPage, /^(Contest this fine|Uphold fine|Void|Mark paid)$/),
   ).toHaveCount(0);
+});
+
+test('an admin voids a contested fine from the contest', async ({ server, openApp }) => {
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  const chargeId = await giveFine(ada, ben);
+  await ben.call(finesContract.contest, { chargeId, message: 'The bridge was open' });
+  const page = await openApp(ada, `charges/${chargeId}`);
+  await clickButton(page, 'Void fine');
+  await clickButton(page, 'Void €2.50');
+  await expect.poll(() => listFines(ada)).toMatchObject([{ status: 'void' }]);
 });
 
 test('an admin voids an unpaid fine', async ({ server, openApp }) => {

@@ -1,12 +1,15 @@
 import type { Charge } from '@benchpot/domain/contract/charges';
 import { canContestFine } from '@benchpot/domain/rules/fines';
+import Ban from 'lucide-react-native/icons/ban';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../stores/team';
+import { VoidChargeSheet } from '../charges/ChargeSheets';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
+import { Inline } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ContestSheet, UpholdSheet } from './ContestSheets';
 
@@ -20,7 +23,7 @@ interface Props {
 export function ContestActions({ charge, wasUpheld = false }: Props) {
   const { t } = useTranslation();
   const team = useTeam();
-  const [openSheet, setOpenSheet] = useState<'contest' | 'uphold'>();
+  const [openSheet, setOpenSheet] = useState<'contest' | 'uphold' | 'void'>();
   const closeSheet = () => setOpenSheet(undefined);
   const isMine = charge.memberId === team.me.id;
 
@@ -38,12 +41,24 @@ export function ContestActions({ charge, wasUpheld = false }: Props) {
             {t(team.isAdmin ? 'fines.contest.adminHint' : 'fines.contest.memberHint')}
           </Text>
           {team.isAdmin && (
-            <Button
-              look="plain"
-              icon={Gavel}
-              label={t('fines.uphold.open')}
-              onPress={() => setOpenSheet('uphold')}
-            />
+            <Inline wrap>
+              <Button
+                grow
+                look="plain"
+                icon={Gavel}
+                label={t('fines.uphold.open')}
+                onPress={() => setOpenSheet('uphold')}
+              />
+              {charge.status === 'open' && charge.paidCents === 0 && (
+                <Button
+                  grow
+                  look="plain"
+                  icon={Ban}
+                  label={t('fines.contest.void')}
+                  onPress={() => setOpenSheet('void')}
+                />
+              )}
+            </Inline>
           )}
         </Panel>
       )}
@@ -57,6 +72,7 @@ export function ContestActions({ charge, wasUpheld = false }: Props) {
       )}
       {openSheet === 'contest' && <ContestSheet charge={charge} onClose={closeSheet} />}
       {openSheet === 'uphold' && <UpholdSheet charge={charge} onClose={closeSheet} />}
+      {openSheet === 'void' && <VoidChargeSheet charge={charge} onClose={closeSheet} />}
     </>
   );
 }

@@ -153,6 +153,7 @@ export const fines = {
     placeholder: 'Der Bus hatte eine Panne',
     submit: 'An die Admins senden',
     sent: 'An die Admins gesendet',
+    void: 'Strafe streichen',
     byMe: 'Du hast Einspruch eingelegt',
     byMember: '{{name}} legt Einspruch ein',
     quote: '„{{message}}“',

@@ -153,6 +153,7 @@ export const fines = {
     placeholder: 'The bus broke down',
     submit: 'Send to the admins',
     sent: 'Sent to the admins',
+    void: 'Void fine',
     byMe: 'You contest this fine',
     byMember: '{{name}} contests this fine',
     quote: '“{{message}}”',

@@ -153,6 +153,7 @@ export const fines = {
     placeholder: 'De bus had pech',
     submit: 'Naar de beheerders sturen',
     sent: 'Naar de beheerders gestuurd',
+    void: 'Boete schrappen',
     byMe: 'Je maakt bezwaar',
     byMember: '{{name}} maakt bezwaar',
     quote: '“{{message}}”',
