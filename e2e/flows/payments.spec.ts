@@ -212,6 +212,14 @@ test.describe('bank transfers', () => {
     });
   }
 
+  test('the claimed transfers link to the statement import', async ({ server, openApp }) => {
+    const { admin, payer, chargeIds } = await createFinedTeam(server);
+    await payer.call(paymentsContract.claimTransfer, { chargeIds });
+    const page = await openApp(admin, 'to-confirm');
+    await clickButton(page, 'Import bank statement');
+    await expect(getButton(page, 'Choose a file')).toBeVisible();
+  });
+
   test('a rejected transfer shows the payer the reason', async ({ server, openApp }) => {
     const { admin, payer, chargeIds } = await createFinedTeam(server);
     const transfer = await payer.call(paymentsContract.claimTransfer, { chargeIds });

@@ -89,6 +89,7 @@ export function getParentTab(routeName: string): keyof TabParams {
   if (routeName in fineRoutes) return 'Fines';
   if (routeName in costRoutes) return 'Costs';
   if (routeName in calendarRoutes) return 'Calendar';
-  if (routeName in { ...teamSettingsRoutes, ...memberRoutes, ...dutyRoutes }) return 'More';
+  if (routeName in { ...teamSettingsRoutes, ...memberRoutes, ...dutyRoutes, ...importRoutes })
+    return 'More';
   return 'Kitty';
 }

@@ -8,7 +8,7 @@ import { formatPaymentTitle, PaymentRow } from '../../components/payments/Paymen
 import { TransferReviewButtons } from '../../components/payments/TransferReviewButtons';
 import { AdminOnly } from '../../components/team/AdminOnly';
 import { Avatar } from '../../components/ui/Avatar';
-import { Hint } from '../../components/ui/Callout';
+import { Callout } from '../../components/ui/Callout';
 import { Empty } from '../../components/ui/Empty';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
@@ -64,7 +64,13 @@ export default function ToConfirmScreen() {
 
   const listHeader =
     transfers.length > 0 ? (
-      <Hint>{t('pay.toConfirm.hint')}</Hint>
+      <Callout
+        message={t('pay.toConfirm.hint')}
+        action={{
+          label: t('more.items.ImportStatement.title'),
+          onPress: () => navigator.navigate('ImportStatement'),
+        }}
+      />
     ) : (
       <Empty
         icon={ListChecks}
