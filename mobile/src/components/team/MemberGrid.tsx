@@ -61,7 +61,7 @@ function MemberGrid({ label, members, value, onChange, error }: Props) {
                     variant="small"
                     colour={picked ? 'paper' : 'ink'}
                     align="center"
-                    numberOfLines={2}
+                    numberOfLines={/[ -]/.test(member.shortName) ? 2 : 1}
                   >
                     {member.shortName}
                   </Text>
