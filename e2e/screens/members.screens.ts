@@ -1,3 +1,4 @@
+import { joinTeam } from '@benchpot/dev/apiClient';
 import { invitesContract } from '@benchpot/domain/contract/invites';
 import { roundsContract } from '@benchpot/domain/contract/rounds';
 import { addMemberByName, fineMember, removeMember } from '../../backend/test/members/support';
@@ -106,4 +107,20 @@ test('joining', async ({ demo, server, openApp }) => {
   await page.goto('/join/unknown');
   await expectText(page, 'This invite is no longer valid');
   await captureScreen(page, 'join-invalid');
+});
+
+test('a member who is in the list twice', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada Smit']);
+  await fineMember(ada, await addMemberByName(ada, 'Jonas'), 1250);
+  const adminPage = await openApp(ada);
+  await expectText(adminPage, 'Invite your teammates');
+  await captureScreen(adminPage, 'kitty-skipped-steps');
+
+  const memberPage = await openApp(await joinTeam(ada, await server.signUp('Jonas Kramer')));
+  await expectText(memberPage, /Is that you/);
+  await captureScreen(memberPage, 'kitty-duplicate');
+
+  await adminPage.goto(`/teams/${ada.teamId}/members`);
+  await expectText(adminPage, 'Merge Jonas');
+  await captureScreen(adminPage, 'members-duplicate');
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import { expectText } from '../support/locators';
 import { getPathParams } from '../support/pathParams';
@@ -46,5 +47,18 @@ test('every screen offline', async ({ demo, openApp }) => {
     await page.context().setOffline(true);
     await expectText(page, "You're offline");
     await captureScreen(page, `offline/${name}`);
+  }
+});
+
+test('not-found states', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  for (const { name, path, text } of [
+    { name: 'not-found-page', path: '/unknown', text: 'Wide of the goal' },
+    { name: 'not-found-team', path: `/teams/${randomUUID()}`, text: 'This team is not available' },
+    { name: 'not-found-event', path: `events/${randomUUID()}`, text: 'No longer here' },
+  ]) {
+    const page = await openApp(ada, path);
+    await expectText(page, text);
+    await captureScreen(page, name);
   }
 });
