@@ -231,3 +231,13 @@ test('a member reads the rules but cannot change them', async ({ server, openApp
   await expectText(page, 'Dirty boots');
   await expect(page.getByRole('main').getByRole('button')).toHaveCount(0);
 });
+
+test('Give fine says when the rules failed to load', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  const page = await openApp(ada, '/api/health');
+  await page.route(`**${finesContract.listRules.path.replace(':teamId', ada.teamId)}`, route =>
+    route.abort(),
+  );
+  await page.goto(`/teams/${ada.teamId}/fines/new`);
+  await expectText(page, /^The fine rules did not load/);
+});

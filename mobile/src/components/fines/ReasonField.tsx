@@ -17,7 +17,7 @@ const COLLAPSED_RULE_COUNT = 12;
 export function ReasonField({ form }: { form: WriteForm<ValuesOf<typeof finesContract.give>> }) {
   const { t } = useTranslation();
   const formatMoney = useMoney();
-  const { data, isPending } = useFineRules();
+  const { data, isPending, isLoadingError } = useFineRules();
   const ruleIdField = useField(form, 'ruleId');
   const reasonField = useField(form, 'reason');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -43,6 +43,7 @@ export function ReasonField({ form }: { form: WriteForm<ValuesOf<typeof finesCon
   return (
     <Field
       label={t(hasChips ? 'fines.form.whatFor' : 'fines.form.reason')}
+      hint={isLoadingError ? t('fines.form.rulesFailed') : undefined}
       error={ruleIdField.error ?? reasonField.error}
       action={
         visibleRules.length < rules.length && {

@@ -34,6 +34,7 @@ export const fines = {
   },
   form: {
     who: 'Wer',
+    rulesFailed: 'Der Strafenkatalog wurde nicht geladen. Du kannst einen Grund eintippen.',
     whatFor: 'Wofür',
     ruleChip: '{{name}} · {{amount}}',
     customReason: 'Eigener Grund',

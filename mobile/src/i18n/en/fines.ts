@@ -34,6 +34,7 @@ export const fines = {
   },
   form: {
     who: 'Who',
+    rulesFailed: 'The fine rules did not load. You can type a reason instead.',
     whatFor: 'What for',
     ruleChip: '{{name}} · {{amount}}',
     customReason: 'Custom reason',

@@ -34,6 +34,7 @@ export const fines = {
   },
   form: {
     who: 'Wie',
+    rulesFailed: 'De boeteregels zijn niet geladen. Je kunt zelf een reden typen.',
     whatFor: 'Waarvoor',
     ruleChip: '{{name}} · {{amount}}',
     customReason: 'Eigen reden',
