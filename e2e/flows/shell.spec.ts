@@ -111,3 +111,10 @@ test('no animation keeps running in a hidden screen', async ({ server, openApp }
     });
   await expect.poll(countMutationsInFrames).toBe(0);
 });
+
+test('in a wide window, the main action follows a short form', async ({ server, openApp }) => {
+  const viewport = { width: 1280, height: 800 };
+  const page = await openApp(await server.signUp('Ada'), '/join', { viewport });
+  const { y } = await getButton(page, 'Continue').boundingBox();
+  expect(y).toBeLessThan(viewport.height / 2);
+});

@@ -48,11 +48,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const column = useColumnStyle(wide);
   const refresh = useRefresh();
-  const isWide = useIsWide();
   const isOffline = useIsOffline();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   // In a wide window, the footer follows short content instead of staying at the bottom edge.
-  const isFooterInline = isWide && scrolls && !!footer;
+  const isFooterInline = useIsWide() && scrolls && !!footer;
   const clear = {
     paddingBottom: aboveTabs ? 0 : insets.bottom,
     paddingLeft: insets.left,
@@ -79,10 +78,8 @@ export function Screen({
           )}
           {!!floating && <View style={styles.floating}>{floating}</View>}
           {!!footer && (
-            <View style={isWide ? column : styles.footerRule}>
-              <View style={[isWide ? styles.footerRule : column, styles.footerContent]}>
-                {footer}
-              </View>
+            <View style={[styles.footer, isFooterInline && styles.inlineFooter]}>
+              <View style={[column, styles.footerContent]}>{footer}</View>
             </View>
           )}
         </View>
@@ -105,6 +102,7 @@ const styles = StyleSheet.create({
   underFloating: { paddingBottom: 92 },
   floating: { position: 'absolute', right: 20, bottom: 20 },
   contentHeight: { flexGrow: 0 },
-  footerRule: { borderTopWidth: sizes.outline, borderTopColor: palette.ink },
+  footer: { borderTopWidth: sizes.outline, borderTopColor: palette.ink },
+  inlineFooter: { borderTopWidth: 1, borderTopColor: palette.line },
   footerContent: { paddingTop: 14, paddingBottom: 18, gap: 12 },
 });
