@@ -1,7 +1,7 @@
 import { buildMatchLines } from '@benchpot/dev/calendarFiles';
 import type { Demo } from '@benchpot/dev/demo/seedStep';
 import { eventsContract, type ListedEvent } from '@benchpot/domain/contract/events';
-import { getRadio, uploadCalendar } from '../support/calendar';
+import { createMatch, getRadio, uploadCalendar } from '../support/calendar';
 import { clickButton, expectText, fillField } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
@@ -98,6 +98,14 @@ test('roll call', async ({ demo, openApp }) => {
   await clickButton(page, 'Review fines');
   await expectText(page, 'Never answered');
   await captureScreen(page, 'roll-call-fines');
+});
+
+test('roll call without answers', async ({ server, openApp }) => {
+  const [admin] = await server.createTeam(['Ada', 'Ben', 'Cas']);
+  const page = await openApp(admin, `events/${await createMatch(admin)}`);
+  await clickButton(page, 'Take roll call');
+  await expectText(page, 'Mark the silent ones present');
+  await captureScreen(page, 'roll-call-unanswered');
 });
 
 test('roll-call rules', async ({ demo, openApp }) => {
