@@ -212,6 +212,13 @@ test.describe('bank transfers', () => {
     });
   }
 
+  test('the reference is in view on a small phone', async ({ server, openApp }) => {
+    const [payer] = await server.createTeam(['Ada'], BANK_DETAILS);
+    await giveFines(payer, payer.memberId);
+    const page = await openApp(payer, 'pay/transfer', { viewport: { width: 320, height: 640 } });
+    await expect(getButton(page, 'Copy Reference')).toBeInViewport();
+  });
+
   test('the claimed transfers link to the statement import', async ({ server, openApp }) => {
     const { admin, payer, chargeIds } = await createFinedTeam(server);
     await payer.call(paymentsContract.claimTransfer, { chargeIds });

@@ -81,6 +81,7 @@ export function TransferView({
   onBack,
 }: Props) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { chargeIds, totalCents } = read.data
     ? selectTransferCharges(read.data, params)
     : { chargeIds: [], totalCents: 0 };
@@ -100,9 +101,12 @@ export function TransferView({
         />
       );
     }
+    const qrPanel = <TransferQrPanel overview={overview} amountCents={totalCents} />;
+    // On a small screen, a QR code above the details would push the reference out of view.
+    const isQrPanelLast = isCramped && overview.iban !== null;
     return (
       <>
-        <TransferQrPanel overview={overview} amountCents={totalCents} />
+        {!isQrPanelLast && qrPanel}
         {overview.iban === null && (
           <Callout
             title={t('pay.transfer.noDetailsTitle')}
@@ -112,6 +116,7 @@ export function TransferView({
         )}
         <TransferDetails target={overview} amountCents={totalCents} currency={overview.currency} />
         <Hint>{t('pay.transfer.hint')}</Hint>
+        {isQrPanelLast && qrPanel}
       </>
     );
   }
