@@ -25,6 +25,6 @@ export interface Runtime extends World {
 export function createRuntime(settings: Settings, clock: Clock, adapters: Adapters): Runtime {
   // PostgreSQL quotes the offending row in `detail` and `where`, and a row may hold a token.
   const logger = pino({ level: settings.LOG_LEVEL, redact: ['err.detail', 'err.where'] });
-  const mailer = createSmtpMailer(settings);
+  const mailer = createSmtpMailer(settings, logger);
   return { ...adapters, ...connect(settings, logger), settings, clock, logger, mailer };
 }

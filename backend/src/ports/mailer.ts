@@ -1,4 +1,5 @@
 export interface Mail {
+  /** One address, so a mail is never partly rejected. */
   to: string;
   subject: string;
   text: string;
@@ -7,5 +8,6 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Rejects if a later attempt may succeed. A permanent rejection is logged instead. */
   send(mail: Mail): Promise<void>;
 }
