@@ -61,6 +61,12 @@ describe('content', () => {
     expect(await fetchFeedEvents(url)).toMatchObject([{ start: '2030-03-09', end: '2030-03-11' }]);
   });
 
+  test('an event that a clock change leaves without duration has no DTEND', async () => {
+    const { url } = await createFeed({ startsAt: '2030-03-31T02:30', endsAt: '2030-03-31T03:15' });
+    const text = await (await fetch(url)).text();
+    expect(text.match(/^DT(START|END).*/gm)).toEqual(['DTSTART:20300331T013000Z']);
+  });
+
   test('an edit keeps the UID and raises the sequence', async () => {
     const { admin, url, eventId } = await createFeed();
     await admin.call(eventsContract.update, { ...MATCH, eventId, location: 'Hall' });

@@ -1,17 +1,18 @@
 import type { MemberDuty } from '@benchpot/domain/contract/duties';
 import type { Answer } from '@benchpot/domain/rules/attendance';
 import { addDays } from '@benchpot/domain/rules/days';
+import { ICalEventStatus, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import { viewTeam } from '../../db/asSystem';
 import type { Scope } from '../../db/scope';
 import type { EventRow } from '../../db/tables/calendar';
 import { getTranslator, type Translate } from '../../i18n/translate';
 import { found } from '../../refusals';
 import { selectEventsWithAnswer } from '../../services/calendar/events';
+import { writeCalendar } from '../../services/calendar/writeCalendar';
 import { listMemberDuties } from '../../services/duties';
 
 const FEED_DAYS_BEFORE = 365;
 const FEED_DAYS_AFTER = 3 * 365;
-const REFRESH_INTERVAL_SECONDS = 60 * 60;
 
 /** A token stops working when its owner is removed or the team is deleted. */
 const findFeedOwner = ({ db }: Scope, token: string) =>
@@ -51,6 +52,12 @@ const toAllDayRange = (firstDay: string, lastDay: string) => ({
   end: new Date(addDays(lastDay, 1)),
 });
 
+// DTEND must be later than DTSTART. An event inside a daylight-saving gap has no duration.
+const toTimedRange = ({ startsAt, endsAt }: EventRow) => ({
+  start: new Date(startsAt),
+  end: endsAt > startsAt ? new Date(endsAt) : null,
+});
+
 /** Renders a member's iCalendar feed. Times are in UTC, so it needs no VTIMEZONE. */
 export async function renderFeed(systemScope: Scope, token: string) {
   const { teamId, memberId, language } = found(await findFeedOwner(systemScope, token));
@@ -62,23 +69,15 @@ export async function renderFeed(systemScope: Scope, token: string) {
     .execute();
   const duties = await listMemberDuties(scope, memberId, { from, to });
 
-  const { ICalCalendar, ICalEventStatus, ICalEventTransparency } = await import('ical-generator');
   const translate = getTranslator(language);
   const teamUrl = `${scope.world.settings.PUBLIC_URL}/teams/${teamId}`;
-  const calendar = new ICalCalendar({
-    // The library writes the calendar's name unescaped.
-    name: scope.team.name.replace(/\s+/g, ' '),
-    prodId: { company: 'Benchpot', product: 'Calendar' },
-    ttl: REFRESH_INTERVAL_SECONDS,
-  });
+  const calendarEvents: ICalEventData[] = [];
   for (const event of events) {
     const { title, cancelledAt } = event;
     const url = `${teamUrl}/events/${event.id}`;
     const isFree = cancelledAt !== null || event.myAnswer === 'no';
-    calendar.createEvent({
-      ...(event.allDay
-        ? toAllDayRange(event.startsOn, event.endsOn)
-        : { start: new Date(event.startsAt), end: new Date(event.endsAt) }),
+    calendarEvents.push({
+      ...(event.allDay ? toAllDayRange(event.startsOn, event.endsOn) : toTimedRange(event)),
       id: event.id,
       sequence: event.revision,
       stamp: new Date(event.updatedAt),
@@ -93,7 +92,7 @@ export async function renderFeed(systemScope: Scope, token: string) {
     });
   }
   for (const { id, name, date } of duties.filter(duty => !duty.eventId)) {
-    calendar.createEvent({
+    calendarEvents.push({
       ...toAllDayRange(date, date),
       id,
       stamp: scope.now,
@@ -102,5 +101,5 @@ export async function renderFeed(systemScope: Scope, token: string) {
       url: `${teamUrl}/duties`,
     });
   }
-  return calendar.toString();
+  return writeCalendar(scope.team.name, calendarEvents);
 }
