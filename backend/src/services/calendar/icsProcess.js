@@ -1,4 +1,4 @@
-// The entry point of the child process that `runIcsProcess.ts` starts. It is plain JavaScript so that
+// The entry point of the child process that `IcsParser.ts` starts. It is plain JavaScript so that
 // Node runs it without a loader. TZ is the team's time zone, in which node-ical then interprets
 // dates and floating times.
 import ical from 'node-ical';
@@ -96,7 +96,7 @@ function expandCalendar({ text, from, to, maxOccurrences }) {
   return { occurrences, undatedCount: events.length - datedEvents.length };
 }
 
-process.once('message', request => {
+process.on('message', request => {
   try {
     process.send(expandCalendar(request));
   } catch (error) {

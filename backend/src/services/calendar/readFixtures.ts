@@ -20,6 +20,7 @@ const FAILURE_CODES = {
 } as const;
 
 interface ReadOptions extends DayRange {
+  teamId: string;
   timeZone: string;
   /** The title of an event without a SUMMARY. */
   defaultTitle: string;

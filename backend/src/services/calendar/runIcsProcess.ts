@@ -1,10 +1,6 @@
 import type { DayRange } from '@benchpot/domain/rules/days';
-import { fork } from 'node:child_process';
 import * as z from 'zod';
-
-const ENTRY_POINT = new URL('./icsProcess.js', import.meta.url);
-const TIMEOUT_MS = 5000;
-const HEAP_LIMIT_MEGABYTES = 96;
+import { IcsParser } from './IcsParser';
 
 const occurrenceSchema = z.object({
   uid: z.string(),
@@ -27,36 +23,31 @@ const resultSchema = z.union([
 
 interface IcsRequest extends DayRange {
   text: string;
+  teamId: string;
   timeZone: string;
   maxOccurrences: number;
 }
 
-const forkParser = (request: IcsRequest) =>
-  new Promise<unknown>((resolve, reject) => {
-    const child = fork(ENTRY_POINT, {
-      env: { TZ: request.timeZone },
-      execArgv: [`--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`],
-      stdio: 'ignore',
-      timeout: TIMEOUT_MS,
-    });
-    child.once('message', resolve);
-    child.on('error', reject);
-    child.once('close', (exitCode, signal) => {
-      // The timeout and the heap limit both end the process with a signal.
-      if (signal) resolve({ failure: 'killed' });
-      else reject(new Error(`icsProcess.js exited with code ${exitCode} and no result.`));
-    });
-    child.send(request);
-  });
-
+let parser: IcsParser | undefined;
 let previousRun: Promise<unknown> = Promise.resolve();
+
+async function parseInProcess(request: IcsRequest) {
+  const { teamId, timeZone } = request;
+  if (!parser?.canServe(teamId, timeZone)) {
+    parser?.killProcess();
+    parser = new IcsParser(teamId, timeZone);
+  }
+  const result = resultSchema.parse(await parser.parseFile(request));
+  if ('failure' in result) parser.killProcess();
+  return result;
+}
 
 /**
  * Expands an iCalendar text in a child process, because a recurrence rule can take unbounded time
  * and memory. Runs are serialised, so concurrent uploads cost one process.
  */
-export async function runIcsProcess(request: IcsRequest) {
-  const run = Promise.allSettled([previousRun]).then(() => forkParser(request));
+export function runIcsProcess(request: IcsRequest) {
+  const run = Promise.allSettled([previousRun]).then(() => parseInProcess(request));
   previousRun = run;
-  return resultSchema.parse(await run);
+  return run;
 }
