@@ -42,10 +42,8 @@ async function requireFreshPreview(
   lines: readonly ImportLine[],
   version: number,
 ) {
-  const amounts = new Set(lines.map(getSignedCents));
-  const newEntries = await listPotEntries(scope, version);
-  if (newEntries.some(entry => amounts.has(entry.amountCents)))
-    throw conflict('statementPreviewStale');
+  const newEntries = await listPotEntries(scope, lines.map(getSignedCents), version);
+  if (newEntries.length > 0) throw conflict('statementPreviewStale');
 }
 
 async function saveImportedLines({ db, team }: TeamScope, lines: readonly NewImportedLine[]) {

@@ -38,17 +38,23 @@ export interface PotEntry {
   memberId: string | null;
 }
 
-/** Lists the unreversed entries that reached the cash book after `afterVersion`. */
-export async function listPotEntries({ db, team }: TeamScope, afterVersion = 0) {
+/** Lists the unreversed entries of one of `amounts` that reached the cash book after `afterVersion`. */
+export async function listPotEntries(
+  { db, team }: TeamScope,
+  amounts: readonly number[],
+  afterVersion = 0,
+) {
   // A payment with a donation has two cash-book lines and is one bank transaction.
   const { rows } = await sql<PotEntry>`
+    with amounts as (select unnest(${[...new Set(amounts)]}::bigint[]))
     select distinct payments.id, paid_on as date, payments.amount_cents, payments.member_id
     from cash_entries join payments on payments.id = source_id
     where cash_entries.team_id = ${team.id} and cash_entries.seq > ${afterVersion}
+      and payments.team_id = ${team.id} and payments.amount_cents in (select * from amounts)
       and status = 'succeeded' and method in ('transfer', 'cash')
     union all
     select id, booked_on, amount_cents, member_id from cash_entries
-    where team_id = ${team.id} and seq > ${afterVersion}
+    where team_id = ${team.id} and seq > ${afterVersion} and amount_cents in (select * from amounts)
       and kind in ('income', 'spending', 'payback') and not reversed and reverses_id is null`.execute(
     db,
   );

@@ -71,7 +71,10 @@ export async function previewStatement(
   const members = await listMembersWithCredit(scope);
   const importedLines = await listImportedLines(scope);
   const claims = await listClaims(scope);
-  const potEntries = await listPotEntries(scope);
+  const potEntries = await listPotEntries(
+    scope,
+    transactions.map(transaction => transaction.amountCents),
+  );
   const { version, openingDate } = await getCashBookState(scope);
 
   const matchMember = createMemberMatcher({ members, importedLines, claims });
