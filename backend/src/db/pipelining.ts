@@ -14,7 +14,7 @@ const isScalar = (value: unknown) =>
  */
 export async function executePipelined(db: Db, query: CompiledQuery) {
   // If pg failed to serialise an object, PostgreSQL would not know, and would commit without `query`.
-  if (query.parameters.every(isScalar)) pipelinedQueries.add(query);
+  if (db.isTransaction && query.parameters.every(isScalar)) pipelinedQueries.add(query);
   await db.executeQuery(query);
 }
 

@@ -96,6 +96,13 @@ test('the data export holds my own records and none of a teammate', async () => 
   });
 });
 
+test('the data export omits the search column of a charge', async () => {
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  await giveFine(ada, ben, 250);
+  const { records } = await ben.call(accountContract.exportData, {});
+  expect(records.charges[0]).not.toHaveProperty('searchText');
+});
+
 describe('account deletion', () => {
   test("changes none of the team's five figures", async () => {
     const [ada, ben] = await server.createTeam(['Ada', 'Ben']);

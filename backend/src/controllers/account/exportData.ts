@@ -3,7 +3,6 @@ import type { AccountScope } from '../../db/scope';
 import { getAccount } from './profile';
 
 const MEMBER_TABLES = [
-  'charges',
   'creditEntries',
   'rsvps',
   'absences',
@@ -25,6 +24,16 @@ export async function exportData(scope: AccountScope) {
   const memberIds = memberships.map(membership => membership.id);
 
   const records: Record<string, Record<string, unknown>[]> = { memberships };
+  // The omitted columns are derived, or serve only the search and the jobs.
+  records.charges = await db
+    .selectFrom('charges')
+    .select(['id', 'teamId', 'memberId', 'payeeId', 'kind', 'sourceId', 'eventId', 'status'])
+    .select(['amountCents', 'paidCents', 'reason', 'times', 'note', 'contest', 'chargedOn'])
+    .select(['dueOn', 'heldBy', 'paidAt', 'reminderCount', 'remindedOn', 'createdBy', 'createdAt'])
+    .where(isAnyOf('teamId', teamIds))
+    .where(isAnyOf('memberId', memberIds))
+    .orderBy('seq')
+    .execute();
   for (const table of MEMBER_TABLES) {
     records[table] = await db
       .selectFrom(table)
