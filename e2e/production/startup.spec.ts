@@ -1,5 +1,6 @@
 import { createTeamWithPlayers, type Player } from '@benchpot/dev/apiClient';
-import type { Page } from '@playwright/test';
+import { sumOf } from '@benchpot/domain/rules/amounts';
+import type { APIRequestContext, Page } from '@playwright/test';
 import { giveFine } from '../../backend/test/fines/support';
 import { clickButton, expectText, getButton } from '../support/locators';
 import { test as base, expect } from './support';
@@ -20,17 +21,31 @@ const test = base.extend<{ admin: Player }>({
 /** Leaves every request for `url` pending. */
 const stallRequests = (page: Page, url: RegExp) => page.route(url, () => undefined);
 
-test('the scripts that index.html loads are within the size budget', async ({ admin, request }) => {
-  const html = await (await request.get(admin.url)).text();
-  const scriptPaths = html.match(/\/assets\/[\w-]+\.js/g);
-  let byteCount = 0;
-  for (const path of scriptPaths) {
-    const response = await request.head(admin.url + path, { headers: { 'Accept-Encoding': 'br' } });
-    byteCount += Number(response.headers()['content-length']);
+/** The compressed size in bytes of each script in index.html, by chunk name. */
+async function getScriptSizes(request: APIRequestContext, origin: string) {
+  const html = await (await request.get(origin)).text();
+  const sizesByName: Record<string, number> = {};
+  for (const [path, name] of html.matchAll(/\/assets\/(\w+)-[\w-]+\.js/g)) {
+    const response = await request.head(origin + path, { headers: { 'Accept-Encoding': 'br' } });
+    sizesByName[name] = Number(response.headers()['content-length']);
   }
+  return sizesByName;
+}
 
-  expect(scriptPaths).toContainEqual(expect.stringMatching(APP_CHUNK));
-  expect(byteCount).toBeLessThanOrEqual(SCRIPT_BUDGET_BYTES);
+test('the startup scripts are within the size budget', async ({ admin, request }) => {
+  const sizesByName = await getScriptSizes(request, admin.url);
+
+  expect(sizesByName).toHaveProperty('app');
+  expect(sumOf(Object.values(sizesByName), size => size)).toBeLessThanOrEqual(SCRIPT_BUDGET_BYTES);
+});
+
+test('the first two chunks are small enough to arrive before the UI', async ({
+  admin,
+  request,
+}) => {
+  const { startup, routes, app } = await getScriptSizes(request, admin.url);
+
+  expect(startup + routes).toBeLessThan(app * 0.6);
 });
 
 test('the Kitty and the team list need no lazy chunk', async ({ admin, openApp }) => {

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 export const palette = {
   ink: '#0A0A0A',
@@ -31,13 +31,10 @@ export function colourFor(id: string): Colour {
   return BADGE_COLOURS[sum % BADGE_COLOURS.length] ?? 'yellow';
 }
 
-// Without a fallback, a browser shows a serif font until the font file arrives.
-const FONT_FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
-
 export const typefaces = {
-  regular: `DMSans-Regular${FONT_FALLBACK}`,
-  medium: `DMSans-Medium${FONT_FALLBACK}`,
-  bold: `DMSans-Bold${FONT_FALLBACK}`,
+  regular: 'DMSans-Regular',
+  medium: 'DMSans-Medium',
+  bold: 'DMSans-Bold',
 };
 
 export const textStyles = {
