@@ -118,3 +118,9 @@ test('in a wide window, the main action follows a short form', async ({ server, 
   const { y } = await getButton(page, 'Continue').boundingBox();
   expect(y).toBeLessThan(viewport.height / 2);
 });
+
+test('the sidebar selects the tab that a linked screen belongs to', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  const page = await openApp(ada, 'premium', { viewport: { width: 1280, height: 800 } });
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('More');
+});

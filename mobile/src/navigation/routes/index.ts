@@ -84,12 +84,16 @@ export const tabRoutes: RouteTable<TabParams> = {
   More: { path: 'more', load: () => import('../../screens/more/MoreScreen') },
 };
 
+const MORE_TAB_ROUTE_NAMES = [
+  ...Object.keys({ ...teamSettingsRoutes, ...memberRoutes, ...dutyRoutes, ...importRoutes }),
+  ...(['NotificationSettings', 'Premium', 'ProviderAccount'] satisfies (keyof TeamParams)[]),
+];
+
 /** The tab that a screen of `teamRoutes` belongs to. */
 export function getParentTab(routeName: string): keyof TabParams {
   if (routeName in fineRoutes) return 'Fines';
   if (routeName in costRoutes) return 'Costs';
   if (routeName in calendarRoutes) return 'Calendar';
-  if (routeName in { ...teamSettingsRoutes, ...memberRoutes, ...dutyRoutes, ...importRoutes })
-    return 'More';
+  if (MORE_TAB_ROUTE_NAMES.includes(routeName)) return 'More';
   return 'Kitty';
 }
