@@ -30,6 +30,11 @@ const chunkGroups: Rolldown.CodeSplittingGroup[] = [
   { name: 'screens', test: /src[\\/]screens/ },
 ];
 
+// These packages do not declare `sideEffects: false`, so their unused modules would be bundled.
+const treeshake = {
+  moduleSideEffects: [{ test: /node_modules[\\/](react-native-svg|idb)[\\/]/, sideEffects: false }],
+};
+
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig(({ mode }) => ({
@@ -42,7 +47,9 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: resolvePath('../../dist/web'),
     emptyOutDir: true,
-    chunkSizeWarningLimit: 1200,
-    rolldownOptions: { moduleTypes, output: { codeSplitting: { groups: chunkGroups } } },
+    chunkSizeWarningLimit: 700,
+    // React Navigation imports images for headers that the app does not show.
+    assetsInlineLimit: 0,
+    rolldownOptions: { moduleTypes, treeshake, output: { codeSplitting: { groups: chunkGroups } } },
   },
 }));
