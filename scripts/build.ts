@@ -5,6 +5,10 @@ import backendPackage from '../backend/package.json' with { type: 'json' };
 import { productionPlugins } from './productionPlugins';
 import { assertNoDevModules } from './assertNoDevModules';
 
+// The domain workspace is TypeScript source. The others are hundreds of small ES modules, which take
+// less memory once they are joined and tree-shaken.
+const BUNDLED_PACKAGES = ['@benchpot/domain', 'date-fns', 'kysely', 'zod'];
+
 async function buildServer() {
   const { metafile } = await buildWithEsbuild({
     entryPoints: {
@@ -18,8 +22,9 @@ async function buildServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    // The domain workspace is TypeScript source, so it is the only package that is bundled.
-    external: Object.keys(backendPackage.dependencies).filter(name => name !== '@benchpot/domain'),
+    external: Object.keys(backendPackage.dependencies).filter(
+      name => !BUNDLED_PACKAGES.includes(name),
+    ),
     metafile: true,
   });
   assertNoDevModules('server', Object.keys(metafile.inputs));
