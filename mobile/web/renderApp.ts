@@ -1,13 +1,11 @@
 import { createElement } from 'react';
 import { flushSync } from 'react-dom';
-import { createRoot } from 'react-dom/client';
+import type { Root } from 'react-dom/client';
 import { App } from '../App';
 import { listenForPushes } from '../src/push/listenForPushes';
 import type { RestoredState } from '../src/restoreState';
 
-export function renderApp(initialState: RestoredState) {
-  const container = document.getElementById('app');
-  if (!container) throw new Error('index.html has no element with the id "app".');
+export function renderApp(root: Root, initialState: RestoredState) {
   listenForPushes();
   // A browser's insets are measured after mounting. Without these, the first render would be empty.
   const initialMetrics = {
@@ -15,7 +13,5 @@ export function renderApp(initialState: RestoredState) {
     frame: { x: 0, y: 0, width: innerWidth, height: innerHeight },
   };
   // A scheduled render would wait while the browser writes its code cache.
-  flushSync(() =>
-    createRoot(container).render(createElement(App, { initialState, initialMetrics })),
-  );
+  flushSync(() => root.render(createElement(App, { initialState, initialMetrics })));
 }

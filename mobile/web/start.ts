@@ -7,11 +7,8 @@ import { restoreState } from '../src/restoreState';
 import { useSession } from '../src/stores/session';
 import './page.css';
 
-/** Starts in three chunks, so that the first two do their work while the largest still downloads. */
-export async function startInBrowser(adapters: AppAdapters) {
-  const path = location.pathname + location.search;
-  translator.on('languageChanged', language => (document.documentElement.lang = language));
-  installPlatform({ ...browser, ...adapters });
+/** Each step runs while the chunks of the later steps still download. */
+async function loadApp(path: string) {
   const state = await restoreState();
   if (useSession.getState().session) prefetchStartScreen(state.cache.client, path);
 
@@ -21,5 +18,19 @@ export async function startInBrowser(adapters: AppAdapters) {
   formatMoney(0, 'EUR', getCurrentLanguage());
 
   const { renderApp } = await import('./renderApp');
-  renderApp(state);
+  return { renderApp, state };
+}
+
+export async function startInBrowser(adapters: AppAdapters) {
+  const container = document.getElementById('app');
+  if (!container) throw new Error('index.html has no element with the id "app".');
+  translator.on('languageChanged', language => (document.documentElement.lang = language));
+  installPlatform({ ...browser, ...adapters });
+
+  // react-dom is requested last because it takes the least time to evaluate.
+  const [{ createRoot }, { renderApp, state }] = await Promise.all([
+    import('react-dom/client'),
+    loadApp(location.pathname + location.search),
+  ]);
+  renderApp(createRoot(container), state);
 }

@@ -20,7 +20,9 @@ const moduleTypes = { '.js': 'jsx' } as const;
 // A module goes to the first group that needs it. A few large chunks load faster than one per screen.
 const chunkGroups: Rolldown.CodeSplittingGroup[] = [
   { name: 'startup', test: /web[\\/]main/ },
-  { name: 'routes', test: /navigation[\\/]preloading/ },
+  // `app` imports react-dom's small index module, and must not have to wait for `reactDom`.
+  { name: 'routes', test: /navigation[\\/]preloading|react-dom[\\/]index/ },
+  { name: 'reactDom', test: /react-dom[\\/](client|cjs[\\/]react-dom-client)/ },
   { name: 'app', test: /web[\\/]renderApp/ },
   { name: 'nl-start', test: /i18n[\\/]nl[\\/]start/ },
   { name: 'de-start', test: /i18n[\\/]de[\\/]start/ },

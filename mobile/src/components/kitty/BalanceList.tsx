@@ -21,7 +21,7 @@ const MIN_SEARCHABLE_COUNT = 12;
 // The list shares a scroll view with other sections, so it renders in batches instead of virtualising.
 const BATCH_SIZE = 40;
 // Enough to fill a phone's screen. The rest of the first batch renders after these are visible.
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 4;
 
 function SortButton({
   order,
