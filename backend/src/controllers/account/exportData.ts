@@ -24,12 +24,13 @@ export async function exportData(scope: AccountScope) {
   const memberIds = memberships.map(membership => membership.id);
 
   const records: Record<string, Record<string, unknown>[]> = { memberships };
-  // The omitted columns are derived, or serve only the search and the jobs.
+  // Every column but `searchText`, which repeats `reason` and `note`.
   records.charges = await db
     .selectFrom('charges')
     .select(['id', 'teamId', 'memberId', 'payeeId', 'kind', 'sourceId', 'eventId', 'status'])
     .select(['amountCents', 'paidCents', 'reason', 'times', 'note', 'contest', 'chargedOn'])
     .select(['dueOn', 'heldBy', 'paidAt', 'reminderCount', 'remindedOn', 'createdBy', 'createdAt'])
+    .select(['seq', 'overdueFrom', 'nextReminderOn', 'adminsNotifiedOn'])
     .where(isAnyOf('teamId', teamIds))
     .where(isAnyOf('memberId', memberIds))
     .orderBy('seq')
