@@ -9,31 +9,29 @@ import { listChargesBySource } from './money/charges';
 import { notify } from './notices/notify';
 
 /** The charges of the given rounds or receipts in creation order, void ones included. */
-export const listShares = ({ db, team }: TeamScope, sourceIds: readonly string[]) =>
+const selectShares = ({ db, team }: TeamScope, sourceIds: readonly string[]) =>
   db
     .selectFrom('charges')
     .innerJoin('members', 'members.id', 'charges.memberId')
-    .select([
-      'charges.id',
-      'charges.status',
-      'sourceId',
-      'memberId',
-      'amountCents',
-      'paidCents',
-      'overdueFrom',
-      'contest',
-      'heldBy',
-      'eventId',
-      'members.status as memberStatus',
-    ])
+    .select(['sourceId', 'memberId', 'amountCents', 'paidCents'])
+    .select(['charges.status', 'members.status as memberStatus'])
     .where('charges.teamId', '=', team.id)
     .where(isAnyOf('sourceId', sourceIds))
-    .orderBy('charges.seq')
+    .orderBy('charges.seq');
+
+/** Only the columns that a summary needs: a page of rounds has about a thousand shares. */
+export const listShareAmounts = (scope: TeamScope, sourceIds: readonly string[]) =>
+  selectShares(scope, sourceIds).execute();
+
+export const listShares = (scope: TeamScope, sourceId: string) =>
+  selectShares(scope, [sourceId])
+    .select(['charges.id', 'overdueFrom', 'contest', 'heldBy', 'eventId'])
     .execute();
 
+export type ShareAmounts = Awaited<ReturnType<typeof listShareAmounts>>[number];
 export type ShareRow = Awaited<ReturnType<typeof listShares>>[number];
 
-export function getShareProgress(shares: readonly ShareRow[]): ShareProgress {
+export function getShareProgress(shares: readonly ShareAmounts[]): ShareProgress {
   const counted = shares.filter(share => share.status !== 'void');
   return {
     shareCount: counted.length,

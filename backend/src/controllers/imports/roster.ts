@@ -18,8 +18,8 @@ async function matchExistingMembers<Row extends { name: string }>(
   rows: readonly Row[],
 ) {
   const isAlreadyCharged = sql<boolean>`members.id in (
-    select member_id from brought_forward_rounds join charges on source_id = round_id
-    where brought_forward_rounds.team_id = ${team.id} and charges.status <> 'void')`;
+    select member_id from brought_forward_rounds join charges using (team_id)
+    where team_id = ${team.id} and source_id = round_id and charges.status <> 'void')`;
   const members = await db
     .selectFrom('members')
     .select(['id', 'name', isAlreadyCharged.as('isAlreadyCharged')])

@@ -43,7 +43,7 @@ export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId
   const chargedParts = parts.filter(part => part.chargeId);
   // Charges that an edit replaced belong to no part.
   const chargeIds = new Set(chargedParts.map(part => part.chargeId));
-  const shares = (await listShares(scope, [receiptId])).filter(share => chargeIds.has(share.id));
+  const shares = (await listShares(scope, receiptId)).filter(share => chargeIds.has(share.id));
   const progress = getShareProgress(shares);
   const { rows, formerMembers } = collapseFormerMembers(scope, shares);
   return {

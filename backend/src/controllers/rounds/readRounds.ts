@@ -5,7 +5,9 @@ import type { RoundRow } from '../../db/tables/costs';
 import {
   collapseFormerMembers,
   getShareProgress,
+  listShareAmounts,
   listShares,
+  type ShareAmounts,
   type ShareRow,
 } from '../../services/shares';
 import { handle } from '../handler';
@@ -19,7 +21,11 @@ function dropSupersededShares(shares: readonly ShareRow[]) {
   return [...current, ...voidByMember.values()];
 }
 
-function summarizeRound({ actor }: MemberScope, round: RoundRow, shares: ShareRow[]): RoundSummary {
+function summarizeRound(
+  { actor }: MemberScope,
+  round: RoundRow,
+  shares: ShareAmounts[],
+): RoundSummary {
   const current = shares.filter(share => share.status !== 'void');
   return {
     ...round,
@@ -36,7 +42,7 @@ export const listRounds = handle(roundsContract.list, async (scope, { status, cu
   if (status) query = query.where('status', '=', status);
   const rows = await query.orderBy('seq', 'desc').limit(PAGE_LIMIT).execute();
   const { items: rounds, nextCursor } = toPage(rows, round => [round.seq]);
-  const shares = await listShares(
+  const shares = await listShareAmounts(
     scope,
     rounds.map(round => round.id),
   );
@@ -52,7 +58,7 @@ export const listRounds = handle(roundsContract.list, async (scope, { status, cu
 
 export const getRound = handle(roundsContract.get, async (scope, { roundId }) => {
   const round = await findRound(scope, roundId);
-  const shares = dropSupersededShares(await listShares(scope, [roundId]));
+  const shares = dropSupersededShares(await listShares(scope, roundId));
   const { rows, formerMembers } = collapseFormerMembers(scope, shares);
   return { ...summarizeRound(scope, round, shares), shares: rows, formerMembers };
 });

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { calendar } from './calendar';
 import { chargeSearch } from './chargeSearch';
+import { chargeSourceIndex } from './chargeSourceIndex';
 import { costs } from './costs';
 import { duties } from './duties';
 import { fines } from './fines';
@@ -31,4 +32,5 @@ export const migrations = {
   '013-imports': imports,
   '014-chargeSearch': chargeSearch,
   '015-mergedNoticeNames': mergedNoticeNames,
+  '016-chargeSourceIndex': chargeSourceIndex,
 };

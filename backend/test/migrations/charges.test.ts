@@ -24,3 +24,13 @@ test('a charge stored under the previous schema keeps its values and gets a sear
   expect(await listRows('charges')).toEqual([{ ...charge, search_text: 'cafe zu spat' }]);
   expect(await listRows('charge_totals')).toEqual(totals);
 });
+
+test('a charge is unchanged when the source index is replaced', async () => {
+  const { pool, migrateTo } = await createDatabaseAt('015-mergedNoticeNames');
+  const listCharges = async () => (await pool.query('select * from charges')).rows;
+  await pool.query(INSERT_PART_PAID_FINE);
+  const [charge] = await listCharges();
+
+  await migrateTo('016-chargeSourceIndex');
+  expect(await listCharges()).toEqual([charge]);
+});
