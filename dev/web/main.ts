@@ -1,4 +1,4 @@
 import { startInBrowser } from '../../mobile/web/start';
 import { appStandIns } from '../app';
 
-startInBrowser(appStandIns);
+void startInBrowser(appStandIns);
