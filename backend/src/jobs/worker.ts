@@ -1,4 +1,4 @@
-import { parseCronItems, run, runOnce, type RunnerOptions } from 'graphile-worker';
+import { parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
 import { setTimeout as delay } from 'node:timers/promises';
 import type pg from 'pg';
 import { jobs } from '.';
@@ -9,6 +9,7 @@ import { queueLogger } from '../support/queueLogger';
 
 const CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+const SAVE_RESULTS_TIMEOUT_MS = 2000;
 
 // A scheduled job is not retried, because its next run processes whatever is still due.
 const SCHEDULED_JOB_OPTIONS = { maxAttempts: 1, priority: HIGH_PRIORITY };
@@ -40,6 +41,18 @@ export function startWorker(
   });
 }
 
+/**
+ * Once Graphile Worker 0.17 has failed to save a job's result, its shutdown never settles
+ * `worker.promise`. So this also resolves shortly after the running jobs have ended.
+ */
+function waitUntilStopped(worker: Runner) {
+  const jobsEnded = new Promise(resolve => {
+    worker.events.once('pool:gracefulShutdown:complete', resolve);
+    worker.events.once('pool:gracefulShutdown:error', resolve);
+  });
+  return Promise.race([worker.promise, jobsEnded.then(() => delay(SAVE_RESULTS_TIMEOUT_MS))]);
+}
+
 /** Graphile Worker stops itself after some database errors. This restarts it until `signal` aborts. */
 export async function runWorkerUntilAborted(runtime: Runtime, signal: AbortSignal) {
   const logError = (error: unknown) => runtime.logger.error({ err: error }, 'job worker failed');
@@ -52,7 +65,7 @@ export async function runWorkerUntilAborted(runtime: Runtime, signal: AbortSigna
     const stopWorker = () => void worker.stop().catch(logError);
     if (signal.aborted) stopWorker();
     signal.addEventListener('abort', stopWorker);
-    await worker.promise.finally(() => signal.removeEventListener('abort', stopWorker));
+    await waitUntilStopped(worker).finally(() => signal.removeEventListener('abort', stopWorker));
   }
 
   while (!signal.aborted) {
