@@ -1,15 +1,25 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import rootPackage from '../../../package.json' with { type: 'json' };
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 
-export async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+// Below the ephemeral range, where another socket could take the port before the server binds it.
+const MIN_PORT = 11_000;
+const MAX_PORT = 32_000;
+
+export async function findFreePort(): Promise<number> {
+  const port = randomInt(MIN_PORT, MAX_PORT);
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
   await once(server.close(), 'close');
   return port;
 }
