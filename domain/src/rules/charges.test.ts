@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { allocate, overdueFrom } from './charges';
+import { allocate, canVoidCharge, overdueFrom } from './charges';
 
 const partPaid = { status: 'open', amountCents: 600, paidCents: 200 } as const;
 const unpaid = { status: 'open', amountCents: 300, paidCents: 0 } as const;
@@ -28,5 +28,18 @@ test.each([
   'a $kind of 1 February due on $dueOn is overdue from $expected',
   ({ kind, dueOn, expected }) => {
     expect(overdueFrom({ kind, dueOn, chargedOn: '2027-02-01' })).toBe(expected);
+  },
+);
+
+test.each([
+  { status: 'open', paidCents: 0, expected: true },
+  { status: 'open', paidCents: 1, expected: false },
+  { status: 'processing', paidCents: 0, expected: false },
+  { status: 'paid', paidCents: 300, expected: false },
+  { status: 'void', paidCents: 0, expected: false },
+] as const)(
+  'canVoidCharge returns $expected for status $status and paidCents $paidCents',
+  ({ status, paidCents, expected }) => {
+    expect(canVoidCharge({ ...unpaid, status, paidCents })).toBe(expected);
   },
 );

@@ -31,6 +31,8 @@ interface Owed {
 export const unpaidCents = (charge: Owed) =>
   charge.status === 'void' ? 0 : charge.amountCents - charge.paidCents;
 
+export const canVoidCharge = (charge: Owed) => charge.status === 'open' && charge.paidCents === 0;
+
 /** The first day on which an unpaid charge is overdue, or null if it never is. */
 export function overdueFrom(charge: { kind: ChargeKind; chargedOn: string; dueOn: string | null }) {
   if (charge.dueOn) return addDays(charge.dueOn, 1);

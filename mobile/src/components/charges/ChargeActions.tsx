@@ -1,4 +1,5 @@
 import type { Charge } from '@benchpot/domain/contract/charges';
+import { canVoidCharge } from '@benchpot/domain/rules/charges';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,7 +29,7 @@ export function ChargeActions({ charge }: { charge: Charge }) {
             label={t('charge.correct.title')}
             onPress={() => setOpenSheet('correct')}
           />
-          {paidCents === 0 && (
+          {canVoidCharge(charge) && (
             <Button
               grow
               look="plain"

@@ -1,4 +1,5 @@
 import type { Charge } from '@benchpot/domain/contract/charges';
+import { canVoidCharge } from '@benchpot/domain/rules/charges';
 import { canContestFine } from '@benchpot/domain/rules/fines';
 import Ban from 'lucide-react-native/icons/ban';
 import Gavel from 'lucide-react-native/icons/gavel';
@@ -49,7 +50,7 @@ export function ContestActions({ charge, wasUpheld = false }: Props) {
                 label={t('fines.uphold.open')}
                 onPress={() => setOpenSheet('uphold')}
               />
-              {charge.status === 'open' && charge.paidCents === 0 && (
+              {canVoidCharge(charge) && (
                 <Button
                   grow
                   look="plain"
