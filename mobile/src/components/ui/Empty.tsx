@@ -13,25 +13,38 @@ interface Props {
   title: string;
   message: string;
   action?: Action | false;
+  /** Omits the drawing in a cramped window, where the floating button would cover `action`. */
+  hasFloatingButton?: boolean;
 }
 
 /** Nothing to show: an icon sits on the bench, with one sentence and the next step. */
-export function Empty({ icon, colour = 'yellow', title, message, action }: Props) {
+export function Empty({
+  icon,
+  colour = 'yellow',
+  title,
+  message,
+  action,
+  hasFloatingButton,
+}: Props) {
+  const isCramped = useIsCramped();
+  const hasDrawing = !(isCramped && hasFloatingButton && action);
   return (
-    <Stack align="center" gap={16} style={useIsCramped() ? styles.cramped : styles.empty}>
-      <Stack aria-hidden align="center" gap={0}>
-        <View style={styles.seated}>
-          <IconTile icon={icon} colour={colour} size={56} />
-        </View>
-        <Svg width={132} height={34}>
-          <Path
-            d="M20 12h11v21H20zM101 12h11v21h-11zM1 1h130v12H1z"
-            fill={palette.paper}
-            stroke={palette.ink}
-            strokeWidth={2}
-          />
-        </Svg>
-      </Stack>
+    <Stack align="center" gap={16} style={isCramped ? styles.cramped : styles.empty}>
+      {hasDrawing && (
+        <Stack aria-hidden align="center" gap={0}>
+          <View style={styles.seated}>
+            <IconTile icon={icon} colour={colour} size={56} />
+          </View>
+          <Svg width={132} height={34}>
+            <Path
+              d="M20 12h11v21H20zM101 12h11v21h-11zM1 1h130v12H1z"
+              fill={palette.paper}
+              stroke={palette.ink}
+              strokeWidth={2}
+            />
+          </Svg>
+        </Stack>
+      )}
       <Stack gap={4} style={styles.words}>
         <Text variant="title" role="heading" aria-level={2} align="center">
           {title}

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colourOn, fill, outline, palette, sizes } from '../../theme';
+import { useIsCramped } from '../../theme/layout';
 import type { OneOfProps } from './Chip';
 import { Icon } from './Icon';
 import { Press } from './Press';
 import { Text } from './Text';
 
-/** One choice out of two to four, as one bar. */
+/** One choice out of two to four, as one bar. Four take two rows in a cramped window. */
 export function Segmented<Value>({
   label,
   options,
@@ -13,8 +14,10 @@ export function Segmented<Value>({
   onChange,
   disabled,
 }: OneOfProps<Value> & { disabled?: boolean }) {
+  const isGrid = useIsCramped() && options.length === 4;
+  const columnCount = isGrid ? 2 : options.length;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.bar}>
+    <View role="radiogroup" aria-label={label} style={[styles.bar, isGrid && styles.grid]}>
       {options.map((option, index) => {
         const chosen = option.value === value;
         const colour = chosen ? (option.colour ?? 'blue') : 'paper';
@@ -26,7 +29,13 @@ export function Segmented<Value>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, index > 0 && styles.divided, fill(colour)]}
+            style={[
+              styles.segment,
+              isGrid ? styles.gridCell : styles.barCell,
+              index % columnCount > 0 && styles.divided,
+              index >= columnCount && styles.secondRow,
+              fill(colour),
+            ]}
           >
             {option.icon && <Icon icon={option.icon} size={16} colour={content} />}
             <Text variant="small" colour={content} align="center" style={styles.label}>
@@ -41,8 +50,10 @@ export function Segmented<Value>({
 
 const styles = StyleSheet.create({
   bar: { ...outline, flexDirection: 'row' },
+  barCell: { flex: 1 },
+  grid: { flexWrap: 'wrap' },
+  gridCell: { width: '50%' },
   segment: {
-    flex: 1,
     minHeight: sizes.touch,
     paddingHorizontal: 4,
     flexDirection: 'row',
@@ -51,5 +62,6 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   divided: { borderLeftWidth: sizes.outline, borderLeftColor: palette.ink },
+  secondRow: { borderTopWidth: sizes.outline, borderTopColor: palette.ink },
   label: { flexShrink: 1, fontSize: 14 },
 });

@@ -4,7 +4,6 @@ import { getTimePart } from '@benchpot/domain/rules/wallTime';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useIsCramped } from '../../../theme/layout';
 import { ChoiceField } from '../../form/ChoiceFields';
 import { DateField } from '../../form/DateField';
 import { Field, useField } from '../../form/Field';
@@ -45,7 +44,6 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
   // A form's type is invariant in its values. Only the fields of `EventInput` are used here.
   const form = props.form as unknown as WriteForm<EventInput>;
   const { t } = useTranslation();
-  const isCramped = useIsCramped();
   const [type, startsAt, meetTime, answerBy] = useWatch({
     control: form.control,
     name: ['type', 'startsAt', 'meetTime', 'answerBy'],
@@ -60,7 +58,6 @@ export function EventFields<Values extends EventInput>(props: Props<Values>) {
         form={form}
         name="type"
         label={t('calendar.form.type')}
-        chips={isCramped}
         options={EVENT_TYPES.map(value => ({
           value,
           label: t(`calendar.types.${value}`),

@@ -52,6 +52,7 @@ function NoFines() {
   };
   return (
     <Empty
+      hasFloatingButton
       icon={Gavel}
       colour="orange"
       title={t('fines.list.emptyTitle')}
@@ -82,6 +83,7 @@ export function FineList({ header, ...filterProps }: FineFilterProps & { header:
       empty={
         isFilterActive(appliedFilter) ? (
           <Empty
+            hasFloatingButton
             icon={SearchX}
             title={t('fines.list.noMatchesTitle')}
             message={t('fines.list.noMatchesMessage')}
