@@ -119,22 +119,15 @@ export default function CalendarScreen() {
   );
 
   const newEventDay = selectedDay ?? (month.from > today ? month.from : undefined);
+  const newEventButton = isAdmin && (
+    <Button
+      icon={Plus}
+      label={t('calendar.form.newTitle')}
+      onPress={() => navigator.navigate('NewEvent', newEventDay ? { day: newEventDay } : undefined)}
+    />
+  );
   return (
-    <TabScreen
-      title={t('common.tabs.Calendar')}
-      wide={isWide}
-      floating={
-        isAdmin && (
-          <Button
-            icon={Plus}
-            label={t('calendar.form.newTitle')}
-            onPress={() =>
-              navigator.navigate('NewEvent', newEventDay ? { day: newEventDay } : undefined)
-            }
-          />
-        )
-      }
-    >
+    <TabScreen title={t('common.tabs.Calendar')} wide={isWide} floating={!isWide && newEventButton}>
       {isWide ? (
         <Inline gap={24} align="flex-start">
           <Stack gap={16} style={styles.mainColumn}>
@@ -142,6 +135,7 @@ export default function CalendarScreen() {
           </Stack>
           <Stack gap={16} style={styles.sideColumn}>
             {monthPicker}
+            {newEventButton}
             <CalendarLinks />
           </Stack>
         </Inline>
