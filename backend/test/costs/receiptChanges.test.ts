@@ -52,6 +52,13 @@ test('the detail omits the shares that an edit replaced', async () => {
   expect(shares.map(share => share.amountCents)).toEqual([1500, 1500]);
 });
 
+test('a stored custom split omits the members without an amount', async () => {
+  const memberIds = [ada.memberId, cem.memberId];
+  await updateReceipt({ split: { mode: 'custom', memberIds, amounts: { [cem.memberId]: 1000 } } });
+  const { split } = await ada.call(receiptsContract.get, { receiptId });
+  expect(split?.memberIds).toEqual([cem.memberId]);
+});
+
 test('a new payer takes over the credit', async () => {
   await updateReceipt({ paidBy: cem.memberId });
   expect(await getCredits(ada)).toEqual({ Cem: 500 });

@@ -49,10 +49,12 @@ export function buildSplit(mode: SplitMode, parts: readonly SplitPart[]) {
     memberIds
       .map(id => [id, sumOf(parts, part => (part.memberId === id ? part[field] : 0))] as const)
       .filter(([, sum]) => sum > 0);
+  const amounts = Object.fromEntries(mode === 'custom' ? sumByMember('amountCents') : []);
   return {
     mode,
-    memberIds,
-    amounts: Object.fromEntries(mode === 'custom' ? sumByMember('amountCents') : []),
+    // A member without a custom amount takes no part, so a change of mode must not charge them.
+    memberIds: mode === 'custom' ? Object.keys(amounts) : memberIds,
+    amounts,
     weights: Object.fromEntries(mode === 'shares' ? sumByMember('weight') : []),
   };
 }
