@@ -39,6 +39,24 @@ test('an admin overrides the suggestion for an event', async ({ server, openApp 
   await expect(getButton(page, 'Driving Ben')).toBeVisible();
 });
 
+test('changing a duty lists its assignee first, and can replace them', async ({
+  server,
+  openApp,
+}) => {
+  const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
+  const dutyTypeId = await createDutyType(ada, 'Driving');
+  await assignDuty(ada, { dutyTypeId, date: getDate(1) }, [ben.memberId]);
+
+  const page = await openApp(ada, 'duties');
+  await clickButton(page, 'Driving Ben');
+  await clickButton(page, 'Change who');
+  await expect(page.getByRole('checkbox')).toHaveText([/^Ben/, /^Ada/]);
+  await page.getByRole('checkbox', { name: /^Ben/ }).click();
+  await page.getByRole('checkbox', { name: /^Ada/ }).click();
+  await clickButton(page, 'Assign 1 person');
+  await expect(getButton(page, /^Driving Ada/)).toBeVisible();
+});
+
 test('an admin fills all coming matches except an unticked one', async ({ server, openApp }) => {
   const [ada] = await server.createTeam(['Ada', 'Ben']);
   await createDutyType(ada, 'Driving');

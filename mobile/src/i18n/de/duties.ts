@@ -36,6 +36,7 @@ export const duties = {
   event: 'Termin',
   date: 'Datum',
   assigneeCount: 'Benötigte Personen',
+  assignees: 'Derzeit eingeteilt',
   candidates: 'Wer, der Reihe nach',
   suggested: 'Vorschlag',
   suggestionTitle: 'Vorschlag: {{names}}',

@@ -33,6 +33,7 @@ export const duties = {
   event: 'Event',
   date: 'Date',
   assigneeCount: 'People needed',
+  assignees: 'Assigned now',
   candidates: 'Who, next in line first',
   suggested: 'Suggested',
   suggestionTitle: 'Suggested: {{names}}',

@@ -36,6 +36,7 @@ export const duties = {
   event: 'Activiteit',
   date: 'Datum',
   assigneeCount: 'Mensen nodig',
+  assignees: 'Nu ingedeeld',
   candidates: 'Wie, op volgorde van beurt',
   suggested: 'Voorstel',
   suggestionTitle: 'Voorstel: {{names}}',

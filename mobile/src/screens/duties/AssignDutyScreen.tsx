@@ -1,3 +1,4 @@
+import type { DutyCandidate } from '@benchpot/domain/contract/duties';
 import { TURN_WINDOW_DAYS } from '@benchpot/domain/rules/duties';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,18 @@ import { Text } from '../../components/ui/Text';
 import { showSuccess } from '../../feedback/toasts';
 import { useGoBack, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
+
+function listAssigneesFirst(
+  candidates: readonly DutyCandidate[],
+  assignedMemberIds: readonly string[],
+) {
+  const rows = candidates.map(candidate => ({
+    ...candidate,
+    id: candidate.memberId,
+    isAssigned: assignedMemberIds.includes(candidate.memberId),
+  }));
+  return [...rows.filter(row => row.isAssigned), ...rows.filter(row => !row.isAssigned)];
+}
 
 function SuggestionCallout({ memberIds }: { memberIds: string[] }) {
   const { t } = useTranslation();
@@ -62,7 +75,7 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
   });
   const { memberIds, isSuggestion } = selection;
   const { data, error, refetch } = selection.candidates;
-  const rows = data?.items.map(candidate => ({ ...candidate, id: candidate.memberId }));
+  const rows = data && listAssigneesFirst(data.items, data.assignedMemberIds);
 
   function submitSelection() {
     form.setValue('memberIds', memberIds);
@@ -113,7 +126,7 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
             {isSuggestion && data && <SuggestionCallout memberIds={memberIds} />}
           </>
         }
-        headingOf={() => t('duties.candidates')}
+        headingOf={row => t(row.isAssigned ? 'duties.assignees' : 'duties.candidates')}
         renderRow={candidate => (
           <CandidateRow
             candidate={candidate}
