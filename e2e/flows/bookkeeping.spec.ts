@@ -177,6 +177,23 @@ for (const { action, confirmation, expected } of [
   });
 }
 
+test('Pay back warns of open charges and of an amount above the pot', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, payer } = await createFinedTeam(server);
+  await admin.call(receiptsContract.create, {
+    title: 'Balls',
+    totalCents: 4000,
+    paidBy: payer.memberId,
+    split: { mode: 'kitty' },
+  });
+  const page = await openApp(admin, `ledger/${payer.memberId}`);
+  await clickButton(page, 'Pay back');
+  await expectText(getDialog(page), /^Ben de Wit still has €5\.00 to pay/);
+  await expectText(getDialog(page), /^That is more than the €0\.00 in the pot/);
+});
+
 test('reversed spending stays in the cash book beside its reversal', async ({
   server,
   openApp,

@@ -5,6 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayBack, usePayWithCredit } from '../../api/bookkeeping';
+import { useCashSummary } from '../../api/cashBook';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
@@ -13,6 +14,7 @@ import { DateField } from '../form/DateField';
 import { SubmitButton } from '../form/FormFooter';
 import { useWriteForm } from '../form/useWriteForm';
 import { Button } from '../ui/Button';
+import { Callout, Hint } from '../ui/Callout';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
@@ -30,6 +32,7 @@ function PayBackSheet({ balance, onClose }: SheetProps) {
   const team = useTeam();
   const formatMoney = useMoney();
   const name = team.member(balance.id).label;
+  const summary = useCashSummary().data;
   const form = useWriteForm(usePayBack(), {
     defaultValues: { memberId: balance.id, amountCents: balance.creditCents, bookedOn: team.today },
     onSaved() {
@@ -38,6 +41,7 @@ function PayBackSheet({ balance, onClose }: SheetProps) {
     },
   });
   const amountCents = form.watch('amountCents');
+  const isWithinCredit = amountCents <= balance.creditCents;
   const submitLabel = amountCents
     ? t('ledger.payBack.submit', { amount: formatMoney(amountCents) })
     : t('ledger.payBack.title');
@@ -48,8 +52,19 @@ function PayBackSheet({ balance, onClose }: SheetProps) {
       footer={<SubmitButton form={form} label={submitLabel} />}
     >
       <Text>{t('ledger.payBack.message', { name, amount: formatMoney(balance.creditCents) })}</Text>
+      {balance.payableCents > 0 && (
+        <Hint>
+          {t('ledger.payBack.stillOwes', { name, amount: formatMoney(balance.payableCents) })}
+        </Hint>
+      )}
       <AmountField form={form} name="amountCents" label={t('cashBook.amount')} limit={SUM_LIMIT} />
       <DateField form={form} name="bookedOn" label={t('cashBook.date')} max={team.today} />
+      {summary && isWithinCredit && amountCents > Math.max(summary.potCents, 0) && (
+        <Callout
+          colour="yellow"
+          message={t('cashBook.form.exceedsPot', { amount: formatMoney(summary.potCents) })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -54,6 +54,8 @@ export const ledger = {
     title: 'Zurückzahlen',
     message:
       '{{name}} bekommt {{amount}} zurück. Zahl es bar oder überweise es und buche es hier: Es geht aus der Kasse.',
+    stillOwes:
+      '{{name}} muss noch {{amount}} zahlen. Wähle „Guthaben nutzen“, um das zuerst zu verrechnen.',
     submit: '{{amount}} zurückzahlen',
     done: '{{name}} hat das Geld zurück',
   },

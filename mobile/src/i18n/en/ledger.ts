@@ -54,6 +54,7 @@ export const ledger = {
     title: 'Pay back',
     message:
       '{{name}} gets back {{amount}}. Hand it over or transfer it, and record it here: it comes out of the pot.',
+    stillOwes: '{{name}} still has {{amount}} to pay. To take that off first, choose “Use credit”.',
     submit: 'Pay back {{amount}}',
     done: '{{name}} is paid back',
   },

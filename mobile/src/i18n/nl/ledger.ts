@@ -57,6 +57,8 @@ export const ledger = {
     title: 'Terugbetalen',
     message:
       '{{name}} krijgt {{amount}} terug. Geef het contant of maak het over, en boek het hier: het gaat uit de pot.',
+    stillOwes:
+      '{{name}} moet nog {{amount}} betalen. Kies “Tegoed gebruiken” om dat eerst te verrekenen.',
     submit: 'Betaal {{amount}} terug',
     done: '{{name}} is terugbetaald',
   },
