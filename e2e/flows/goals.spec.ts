@@ -1,4 +1,5 @@
 import type { Player } from '@benchpot/dev/apiClient';
+import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { goalsContract } from '@benchpot/domain/contract/goals';
 import { teamsContract } from '@benchpot/domain/contract/teams';
 import type { Page } from '@playwright/test';
@@ -17,10 +18,10 @@ test.afterEach(({ server }) => {
   server.runtime.purchaseVerifier = server.store.adapter;
 });
 
-const createGoal = () =>
+const createGoal = (targetCents = 40_000) =>
   ada.call(goalsContract.create, {
     name: 'Tour',
-    targetCents: 40_000,
+    targetCents,
     deadline: '2027-12-31',
     contributionCents: 500,
     period: 'weekly',
@@ -71,6 +72,15 @@ test('reactivating a goal can charge the missed periods', async ({ openApp, serv
   await page.getByRole('switch', { name: 'Also charge the 2 missed periods' }).click();
   await clickButton(getDialog(page), 'Reactivate and charge €20.00');
   await expectText(page, '€0.00 of €15.00 paid');
+});
+
+test('a reached goal leads to the spending form', async ({ openApp }) => {
+  const { id } = await createGoal(500);
+  await ada.call(bookkeepingContract.recordPayment, { memberId: ada.memberId, amountCents: 500 });
+
+  const page = await openApp(ada, `goals/${id}`);
+  await clickButton(page, 'Spend from the pot');
+  await expect(page.getByRole('heading', { name: 'Add spending' })).toBeVisible();
 });
 
 for (const outcome of ['cancelled', 'failed'] as const) {

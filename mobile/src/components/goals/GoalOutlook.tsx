@@ -5,15 +5,22 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
+import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { Callout } from '../ui/Callout';
 
 /** Says whether the goal will reach its target, or why it is not running. */
 export function GoalOutlook({ goal }: { goal: Goal }) {
   const { t } = useTranslation();
-  const { members } = useTeam();
+  const navigator = useNavigator();
+  const { members, isAdmin } = useTeam();
   const formatMoney = useMoney();
   const { status, targetCents } = goal;
+  const spendAction = isAdmin &&
+    goal.savedCents > 0 && {
+      label: t('goals.outlook.spend'),
+      onPress: () => navigator.navigate('NewCashEntry', { kind: 'spending' }),
+    };
 
   if (goal.savedCents >= targetCents) {
     return (
@@ -24,6 +31,7 @@ export function GoalOutlook({ goal }: { goal: Goal }) {
         message={t(
           `goals.outlook.${goal.nextContributionOn ? 'reachedRunning' : 'reachedMessage'}`,
         )}
+        action={spendAction}
       />
     );
   }
@@ -32,6 +40,7 @@ export function GoalOutlook({ goal }: { goal: Goal }) {
       <Callout
         title={t(`goals.outlook.${status}Title`)}
         message={t(`goals.outlook.${status}Message`)}
+        action={spendAction}
       />
     );
   }

@@ -54,6 +54,7 @@ export const goals = {
     reachedMessage: 'Das Team hat alles zusammen. Stark gespielt.',
     reachedRunning:
       'Die Beiträge laufen bis zum Stichtag weiter, wenn kein Admin das Ziel pausiert.',
+    spend: 'Aus der Kasse ausgeben',
     onCourseTitle: 'Auf Kurs',
     onCourseMessage: 'Wenn alle zahlen, hat das Team zum Stichtag {{total}}.',
     shortTitle: 'Am Ende fehlen {{amount}}',

@@ -53,6 +53,7 @@ export const goals = {
     reachedTitle: 'Target reached',
     reachedMessage: 'The team saved it all. Well played.',
     reachedRunning: 'Contributions go on until the deadline, unless an admin deactivates the goal.',
+    spend: 'Spend from the pot',
     onCourseTitle: 'On course',
     onCourseMessage: 'If everyone pays, the team has {{total}} by the deadline.',
     shortTitle: 'Heading for {{amount}} short',

@@ -55,6 +55,7 @@ export const goals = {
     reachedMessage: 'Het team heeft alles bij elkaar. Goed gespeeld.',
     reachedRunning:
       'De bijdragen lopen door tot de einddatum, tenzij een beheerder het doel pauzeert.',
+    spend: 'Uitgeven uit de pot',
     onCourseTitle: 'Op koers',
     onCourseMessage: 'Als iedereen betaalt, heeft het team op de einddatum {{total}}.',
     shortTitle: 'Straks {{amount}} tekort',
