@@ -1,4 +1,5 @@
 import { attendanceContract } from '@benchpot/domain/contract/attendance';
+import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { eventsContract } from '@benchpot/domain/contract/events';
 import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { membersContract } from '@benchpot/domain/contract/members';
@@ -39,7 +40,7 @@ async function fillCustomSplit(page: Page, amountsByName: Record<string, string>
 const saveReceipt = (page: Page) => clickButton(page, /^Save receipt/);
 
 const expectShare = (page: Page, name: string, amount: string) =>
-  expect(getButton(page, `${name} Unpaid ${amount}`)).toBeVisible();
+  expect(getButton(page, `${name} ${amount} to pay`)).toBeVisible();
 
 /** Ben paid 10.00 for Ada and Cem. */
 async function createReceipt() {
@@ -115,6 +116,30 @@ test('picking an event selects its attendees', async ({ openApp, server }) => {
   await clickButton(page, /^Pick who was at an event/);
   await page.getByRole('radio', { name: 'Derby' }).click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Ben/);
+});
+
+test('a team without events gets no event picker', async ({ openApp }) => {
+  const page = await openApp(ada, 'receipts/new');
+  await expect(page.getByRole('checkbox')).toHaveCount(3);
+  await expectNoText(page, 'Pick who was at an event');
+});
+
+test('a share marked as paid straight to the payer leaves the pot unchanged', async ({
+  openApp,
+}) => {
+  const page = await openApp(ada, `receipts/${await createReceipt()}`);
+  await page.getByRole('radio', { name: 'Straight to Ben' }).click();
+  await clickButton(page, 'Mark paid: Cem');
+  await expect(getButton(page, 'Undo the payment of Cem')).toBeVisible();
+  const kitty = await ada.call(kittyContract.get, {});
+  expect(kitty).toMatchObject({ potCents: 0, outstandingCents: 500, creditCents: 500 });
+});
+
+test('a part-paid share is listed with its unpaid amount', async ({ openApp }) => {
+  const receiptId = await createReceipt();
+  await ada.call(bookkeepingContract.recordPayment, { memberId: cem.memberId, amountCents: 200 });
+  const page = await openApp(ben, `receipts/${receiptId}`);
+  await expect(getButton(page, 'Cem €2.00 of €5.00 paid Unpaid €3.00')).toBeVisible();
 });
 
 test('a receipt whose payer and participant were removed saves unchanged', async ({ openApp }) => {

@@ -14,7 +14,7 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
   onPick?: (event: EventOption | undefined) => void;
 }
 
-/** Picks a recent or coming event. The form holds its id, or null. */
+/** Picks a recent or coming event, if there is any. The form holds its id, or null. */
 export function EventField<Values extends FieldValues>({ onPick, ...props }: Props<Values>) {
   const { t } = useTranslation();
   const { today } = useTeam();
@@ -23,6 +23,8 @@ export function EventField<Values extends FieldValues>({ onPick, ...props }: Pro
   const eventId = typeof field.value === 'string' ? field.value : undefined;
   const [initialEventId] = useState(eventId);
   const { data, error } = useEventOptions(initialEventId);
+  if (data?.items.length === 0 && !eventId) return null;
+
   const events = data?.items ?? [];
   const recentEvents = events.filter(event => event.startsOn <= today);
   const comingEvents = events.filter(event => event.startsOn > today).reverse();

@@ -1,4 +1,5 @@
 import type { Share } from '@benchpot/domain/contract/shares';
+import { unpaidCents } from '@benchpot/domain/rules/charges';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../i18n/formats';
@@ -24,6 +25,8 @@ export function ShareRow({ share, control, hasAvatar }: Props) {
   const formatMemberLabel = useMemberLabel();
   const member = team.member(share.memberId);
   const amount = formatMoney(share.amountCents);
+  const isOwed = share.status === 'open' || share.status === 'processing';
+  const listedAmount = isOwed ? formatMoney(unpaidCents(share)) : amount;
 
   function getDetail() {
     if (share.status === 'paid') return control ? t('costs.shares.paidAmount', { amount }) : null;
@@ -41,7 +44,7 @@ export function ShareRow({ share, control, hasAvatar }: Props) {
       title={formatMemberLabel(member)}
       detail={getDetail()}
       badge={!control && <ChargeStatePill charge={share} today={team.today} whenOpen="unpaid" />}
-      amount={control ? undefined : amount}
+      amount={control ? undefined : listedAmount}
       controls={control}
       struck={share.status === 'void'}
       onPress={() => navigator.navigate('Charge', { chargeId: share.id })}

@@ -11,6 +11,15 @@ export const costs = {
     open: '{{amount}} offen',
     overdue: '{{amount}} überfällig',
   },
+  markPaid: {
+    action: 'Abhaken',
+    spoken: 'Als bezahlt abhaken: {{name}}',
+    method: 'Abhaken als',
+    direct: 'Direkt an {{name}}',
+    done: '{{name}} hat {{amount}} gezahlt',
+    undo: 'Rückgängig',
+    undoSpoken: 'Zahlung von {{name}} rückgängig machen',
+  },
   rounds: {
     title: 'Umlagen',
     round: 'Umlage',
@@ -52,14 +61,6 @@ export const costs = {
       '{{count}} Mitglieder haben kein Konto und bekommen keine Erinnerungen. Teile die Übersichtslinks aus ihren Übersichten.',
     cancelledMessage: 'Diese Umlage wurde abgebrochen. Alles Bezahlte ist jetzt Guthaben.',
     manage: 'Umlage verwalten',
-    markPaid: {
-      action: 'Abhaken',
-      spoken: 'Als bezahlt abhaken: {{name}}',
-      method: 'Abhaken als',
-      done: '{{name}} hat {{amount}} gezahlt',
-      undo: 'Rückgängig',
-      undoSpoken: 'Zahlung von {{name}} rückgängig machen',
-    },
     edit: { action: 'Umlage bearbeiten', detail: 'Titel oder Fälligkeit ändern' },
     add: {
       action: 'Mitglieder aufnehmen',

@@ -11,6 +11,15 @@ export const costs = {
     open: '{{amount}} to pay',
     overdue: '{{amount}} overdue',
   },
+  markPaid: {
+    action: 'Mark paid',
+    spoken: 'Mark paid: {{name}}',
+    method: 'Mark paid as',
+    direct: 'Straight to {{name}}',
+    done: '{{name}} paid {{amount}}',
+    undo: 'Undo',
+    undoSpoken: 'Undo the payment of {{name}}',
+  },
   rounds: {
     title: 'Payment rounds',
     round: 'Payment round',
@@ -52,14 +61,6 @@ export const costs = {
       '{{count}} members have no account and get no reminders. Share the statement links from their ledgers.',
     cancelledMessage: 'This round was cancelled. Everything that was paid has become credit.',
     manage: 'Manage round',
-    markPaid: {
-      action: 'Mark paid',
-      spoken: 'Mark paid: {{name}}',
-      method: 'Mark paid as',
-      done: '{{name}} paid {{amount}}',
-      undo: 'Undo',
-      undoSpoken: 'Undo the payment of {{name}}',
-    },
     edit: { action: 'Edit round', detail: 'Change the title or the due date' },
     add: {
       action: 'Add members',

@@ -11,6 +11,15 @@ export const costs = {
     open: '{{amount}} open',
     overdue: '{{amount}} te laat',
   },
+  markPaid: {
+    action: 'Afvinken',
+    spoken: 'Afvinken als betaald: {{name}}',
+    method: 'Afvinken als',
+    direct: 'Direct aan {{name}}',
+    done: '{{name}} betaalde {{amount}}',
+    undo: 'Herstel',
+    undoSpoken: 'Herstel: draai de betaling van {{name}} terug',
+  },
   rounds: {
     title: 'Betaalrondes',
     round: 'Betaalronde',
@@ -52,14 +61,6 @@ export const costs = {
       '{{count}} leden hebben geen account en krijgen geen herinneringen. Deel de overzichtslinks vanuit hun overzichten.',
     cancelledMessage: 'Deze ronde is geannuleerd. Alles wat was betaald, is tegoed geworden.',
     manage: 'Ronde beheren',
-    markPaid: {
-      action: 'Afvinken',
-      spoken: 'Afvinken als betaald: {{name}}',
-      method: 'Afvinken als',
-      done: '{{name}} betaalde {{amount}}',
-      undo: 'Herstel',
-      undoSpoken: 'Herstel: draai de betaling van {{name}} terug',
-    },
     edit: { action: 'Ronde bewerken', detail: 'Wijzig de titel of de betaaldatum' },
     add: {
       action: 'Leden toevoegen',

@@ -119,6 +119,7 @@ function ReceiptDetail({ receipt }: { receipt: Receipt }) {
       <ShareList
         shares={receipt.shares}
         formerMembers={receipt.formerMembers}
+        payeeId={receipt.paidBy}
         header={<ReceiptHeader receipt={receipt} canChange={canChange} />}
       />
       {isVoiding && <VoidReceiptSheet receipt={receipt} onClose={() => setIsVoiding(false)} />}

@@ -4,21 +4,24 @@ import type { RecordedMethod } from '@benchpot/domain/rules/payments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordPayment } from '../../api/bookkeeping';
+import { usePayShareDirectly } from '../../api/charges';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
 import { Button } from '../ui/Button';
 
+export type MarkPaidMethod = RecordedMethod | 'direct';
+
 export interface RecordedPayment {
   id: string;
   memberId: string;
   amountCents: number;
-  method: RecordedMethod;
+  method: MarkPaidMethod;
 }
 
 interface Props {
   share: Share;
-  method: RecordedMethod;
+  method: MarkPaidMethod;
   onRecorded: (payment: RecordedPayment) => void;
 }
 
@@ -28,26 +31,30 @@ export function MarkPaidButton({ share, method, onRecorded }: Props) {
   const formatMoney = useMoney();
   const name = useTeam().member(share.memberId).label;
   const recordPayment = useRecordPayment();
+  const payShareDirectly = usePayShareDirectly();
   // Keeps the button disabled until the refetched share replaces it.
   const [isRecorded, setIsRecorded] = useState(false);
+  const payment = { memberId: share.memberId, amountCents: unpaidCents(share) };
+
+  function handleRecorded({ id }: { id: string }) {
+    setIsRecorded(true);
+    onRecorded({ ...payment, id, method });
+    const amount = formatMoney(payment.amountCents);
+    showSuccess(t('costs.markPaid.done', { name, amount }));
+  }
 
   function markPaid() {
-    const payment = { memberId: share.memberId, amountCents: unpaidCents(share), method };
-    recordPayment.send({ ...payment, chargeIds: [share.id] }, ({ id }) => {
-      setIsRecorded(true);
-      onRecorded({ ...payment, id });
-      const amount = formatMoney(payment.amountCents);
-      showSuccess(t('costs.rounds.markPaid.done', { name, amount }));
-    });
+    if (method === 'direct') payShareDirectly.send({ chargeId: share.id }, handleRecorded);
+    else recordPayment.send({ ...payment, method, chargeIds: [share.id] }, handleRecorded);
   }
 
   return (
     <Button
       look="confirm"
       compact
-      label={t('costs.rounds.markPaid.action')}
-      spokenLabel={t('costs.rounds.markPaid.spoken', { name })}
-      disabled={recordPayment.isPending || isRecorded}
+      label={t('costs.markPaid.action')}
+      spokenLabel={t('costs.markPaid.spoken', { name })}
+      disabled={recordPayment.isPending || payShareDirectly.isPending || isRecorded}
       onPress={markPaid}
     />
   );
