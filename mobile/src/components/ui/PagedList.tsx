@@ -38,6 +38,7 @@ export function PagedList<Item extends { id: string }>({
     const heading = headingOf(item);
     const differs = (other: Item | undefined) => !other || headingOf(other) !== heading;
     const isFirst = differs(items[index - 1]);
+    const isLast = differs(items[index + 1]);
     return (
       <View style={[column, isFirst && styles.group]}>
         {isFirst && !!heading && (
@@ -46,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
           </Text>
         )}
         <View
-          style={[styles.row, isFirst && styles.first, differs(items[index + 1]) && styles.last]}
+          style={[styles.row, isFirst && styles.first, isLast ? styles.last : styles.overlapping]}
         >
           {!isFirst && <View style={styles.divider} />}
           {renderRow(item)}
@@ -99,6 +100,8 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: sizes.outline },
   last: { borderBottomWidth: sizes.outline },
+  // FlashList ignores a height change of one pixel, which would leave a gap in the outline.
+  overlapping: { paddingBottom: 1, marginBottom: -1 },
   divider: { height: 1, backgroundColor: palette.line },
   footer: { paddingTop: 14, paddingBottom: 78 },
 });
