@@ -1,45 +1,41 @@
-import type { ShareProgress } from '@benchpot/domain/contract/shares';
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { isAdmin } from '@benchpot/domain/rules/permissions';
-import { isAnyOf } from '../db/expressions';
+import { sql } from 'kysely';
+import { sumOrZero } from '../db/expressions';
 import type { MemberScope, TeamScope } from '../db/scope';
 import type { MemberRow } from '../db/tables/teams';
 import { excuseCharges } from './money/chargeChanges';
 import { listChargesBySource } from './money/charges';
 import { notify } from './notices/notify';
 
-/** The charges of the given rounds or receipts in creation order, void ones included. */
-const selectShares = ({ db, team }: TeamScope, sourceIds: readonly string[]) =>
+const selectShares = ({ db, team }: TeamScope) =>
   db
     .selectFrom('charges')
     .innerJoin('members', 'members.id', 'charges.memberId')
-    .select(['sourceId', 'memberId', 'amountCents', 'paidCents'])
-    .select(['charges.status', 'members.status as memberStatus'])
     .where('charges.teamId', '=', team.id)
-    .where(isAnyOf('sourceId', sourceIds))
-    .orderBy('charges.seq');
+    .where('members.teamId', '=', team.id);
 
-/** Only the columns that a summary needs: a page of rounds has about a thousand shares. */
-export const listShareAmounts = (scope: TeamScope, sourceIds: readonly string[]) =>
-  selectShares(scope, sourceIds).execute();
-
+/** The charges of a round or receipt in creation order, void ones included. */
 export const listShares = (scope: TeamScope, sourceId: string) =>
-  selectShares(scope, [sourceId])
-    .select(['charges.id', 'overdueFrom', 'contest', 'heldBy', 'eventId'])
+  selectShares(scope)
+    .select(['charges.id', 'sourceId', 'memberId', 'amountCents', 'paidCents', 'charges.status'])
+    .select(['members.status as memberStatus', 'overdueFrom', 'contest', 'heldBy', 'eventId'])
+    .where('sourceId', '=', sourceId)
+    .orderBy('charges.seq')
     .execute();
 
-export type ShareAmounts = Awaited<ReturnType<typeof listShareAmounts>>[number];
 export type ShareRow = Awaited<ReturnType<typeof listShares>>[number];
 
-export function getShareProgress(shares: readonly ShareAmounts[]): ShareProgress {
-  const counted = shares.filter(share => share.status !== 'void');
-  return {
-    shareCount: counted.length,
-    paidCount: counted.filter(share => share.status === 'paid').length,
-    chargedCents: sumOf(counted, share => share.amountCents),
-    paidCents: sumOf(counted, share => share.paidCents),
-  };
-}
+/** Aggregates non-void charges into one `ShareProgress` row. The caller adds which charges. */
+export const selectShareProgress = (scope: TeamScope) =>
+  selectShares(scope)
+    .select([
+      sql<number>`count(*)`.as('shareCount'),
+      sql<number>`count(*) filter (where charges.status = 'paid')`.as('paidCount'),
+      sumOrZero('charges.amountCents').as('chargedCents'),
+      sumOrZero('charges.paidCents').as('paidCents'),
+    ])
+    .where('charges.status', '<>', 'void');
 
 interface MemberAmounts {
   memberStatus: MemberRow['status'];

@@ -105,7 +105,8 @@ export const accountContract = {
     output: z.object({
       exportedAt: timestamp,
       account,
-      records: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))),
+      // A schema for the rows would copy every cell without checking any.
+      records: z.record(z.string(), z.array(z.unknown().meta({ type: 'object' }))),
     }),
   }),
   delete: accountEndpoint({

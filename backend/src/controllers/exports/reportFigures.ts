@@ -4,7 +4,7 @@ import type { CashKind } from '@benchpot/domain/rules/payments';
 import { sql } from 'kysely';
 import { sumOrZero } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
-import { getFineRanking } from '../../services/fineStatistics';
+import { getFineStatistics } from '../../services/fineStatistics';
 import { selectBalances } from '../../services/money/balances';
 
 const LARGEST_LINE_COUNT = 5;
@@ -94,7 +94,7 @@ export async function loadReportFigures(scope: TeamScope, range: DayRange) {
     largestIncome: await listLargestLines(scope, range, 'income'),
     largestSpending: await listLargestLines(scope, range, 'spending'),
     balances: (await selectBalances(scope).execute(scope.db)).rows,
-    fines: await getFineRanking(scope, range),
+    fines: await getFineStatistics(scope, range),
   };
 }
 

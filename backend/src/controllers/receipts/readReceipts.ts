@@ -3,10 +3,10 @@ import { sumOf } from '@benchpot/domain/rules/amounts';
 import { mayChangeReceipt } from '@benchpot/domain/rules/receipts';
 import { getOwnShareCents } from '@benchpot/domain/rules/splits';
 import { sql } from 'kysely';
-import { afterCursor, PAGE_LIMIT, toPage } from '../../db/expressions';
+import { afterCursor, isAnyOf, PAGE_LIMIT, toPage } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import { found } from '../../refusals';
-import { collapseFormerMembers, getShareProgress, listShares } from '../../services/shares';
+import { collapseFormerMembers, listShares, selectShareProgress } from '../../services/shares';
 import { handle } from '../handler';
 import {
   buildSplit,
@@ -42,9 +42,11 @@ export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId
   const parts = await listParts(scope, receiptId);
   const chargedParts = parts.filter(part => part.chargeId);
   // Charges that an edit replaced belong to no part.
-  const chargeIds = new Set(chargedParts.map(part => part.chargeId));
-  const shares = (await listShares(scope, receiptId)).filter(share => chargeIds.has(share.id));
-  const progress = getShareProgress(shares);
+  const chargeIds = chargedParts.flatMap(part => part.chargeId ?? []);
+  const shares = (await listShares(scope, receiptId)).filter(share => chargeIds.includes(share.id));
+  const progress = await selectShareProgress(scope)
+    .where(isAnyOf('charges.id', chargeIds))
+    .executeTakeFirstOrThrow();
   const { rows, formerMembers } = collapseFormerMembers(scope, shares);
   return {
     ...receipt,

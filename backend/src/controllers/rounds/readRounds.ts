@@ -1,17 +1,16 @@
 import { roundsContract, type RoundSummary } from '@benchpot/domain/contract/rounds';
-import { afterCursor, PAGE_LIMIT, toPage } from '../../db/expressions';
+import { sql, type InferResult } from 'kysely';
+import { afterCursor, chargeIsUnpaid, PAGE_LIMIT, toPage } from '../../db/expressions';
 import type { MemberScope } from '../../db/scope';
-import type { RoundRow } from '../../db/tables/costs';
+import { found } from '../../refusals';
 import {
   collapseFormerMembers,
-  getShareProgress,
-  listShareAmounts,
   listShares,
-  type ShareAmounts,
+  selectShareProgress,
   type ShareRow,
 } from '../../services/shares';
 import { handle } from '../handler';
-import { findRound, selectRounds } from './queries';
+import { selectRounds } from './queries';
 
 /** Keeps a void share only if it is the last of a member who has no other. */
 function dropSupersededShares(shares: readonly ShareRow[]) {
@@ -21,44 +20,40 @@ function dropSupersededShares(shares: readonly ShareRow[]) {
   return [...current, ...voidByMember.values()];
 }
 
-function summarizeRound(
-  { actor }: MemberScope,
-  round: RoundRow,
-  shares: ShareAmounts[],
-): RoundSummary {
-  const current = shares.filter(share => share.status !== 'void');
-  return {
-    ...round,
-    progress: getShareProgress(shares),
-    unpaidMemberIds: current
-      .filter(share => share.status !== 'paid' && share.memberStatus === 'active')
-      .map(share => share.memberId),
-    myStatus: current.find(share => share.memberId === actor.id)?.status ?? null,
-  };
+function selectRoundsWithProgress(scope: MemberScope) {
+  const unpaidMemberIds = sql<string[]>`coalesce(json_agg(member_id order by charges.seq)
+    filter (where ${chargeIsUnpaid} and members.status = 'active'), '[]')`;
+  const myStatus = sql<RoundSummary['myStatus']>`(array_agg(charges.status order by charges.seq)
+    filter (where member_id = ${scope.actor.id}))[1]`;
+  const progress = selectShareProgress(scope)
+    .select([unpaidMemberIds.as('unpaidMemberIds'), myStatus.as('myStatus')])
+    .where('sourceId', '=', sql.ref<string>('rounds.id'));
+  return selectRounds(scope).crossJoinLateral(progress.as('progress')).selectAll();
+}
+
+type RoundWithProgress = InferResult<ReturnType<typeof selectRoundsWithProgress>>[number];
+
+function toRoundSummary(round: RoundWithProgress): RoundSummary {
+  const { shareCount, paidCount, chargedCents, paidCents } = round;
+  return { ...round, progress: { shareCount, paidCount, chargedCents, paidCents } };
 }
 
 export const listRounds = handle(roundsContract.list, async (scope, { status, cursor }) => {
-  let query = selectRounds(scope).selectAll().where(afterCursor(cursor, 'seq'));
+  let query = selectRoundsWithProgress(scope).where(afterCursor(cursor, 'seq'));
   if (status) query = query.where('status', '=', status);
   const rows = await query.orderBy('seq', 'desc').limit(PAGE_LIMIT).execute();
-  const { items: rounds, nextCursor } = toPage(rows, round => [round.seq]);
-  const shares = await listShareAmounts(
-    scope,
-    rounds.map(round => round.id),
-  );
+  const { items, nextCursor } = toPage(rows, round => [round.seq]);
   const { totalCount } = await selectRounds(scope)
     .select(({ fn }) => fn.countAll<number>().as('totalCount'))
     .executeTakeFirstOrThrow();
-  const items = rounds.map(round => {
-    const roundShares = shares.filter(share => share.sourceId === round.id);
-    return summarizeRound(scope, round, roundShares);
-  });
-  return { items, nextCursor, totalCount };
+  return { items: items.map(toRoundSummary), nextCursor, totalCount };
 });
 
 export const getRound = handle(roundsContract.get, async (scope, { roundId }) => {
-  const round = await findRound(scope, roundId);
+  const round = found(
+    await selectRoundsWithProgress(scope).where('id', '=', roundId).executeTakeFirst(),
+  );
   const shares = dropSupersededShares(await listShares(scope, roundId));
   const { rows, formerMembers } = collapseFormerMembers(scope, shares);
-  return { ...summarizeRound(scope, round, shares), shares: rows, formerMembers };
+  return { ...toRoundSummary(round), shares: rows, formerMembers };
 });
