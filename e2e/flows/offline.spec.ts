@@ -1,5 +1,7 @@
 import { PASSWORD } from '@benchpot/dev/apiClient';
 import { authContract } from '@benchpot/domain/contract/auth';
+import { roundsContract } from '@benchpot/domain/contract/rounds';
+import { createTeamWithMatch } from '../../backend/test/calendar/support';
 import { giveFine, listFines } from '../../backend/test/fines/support';
 import { clickButton, expectNoText, expectText, fillField } from '../support/locators';
 import { waitForStoredText } from '../support/storedCache';
@@ -77,6 +79,25 @@ test('an unreachable server shows cached data and signs nobody out', async ({
 
   await expectText(page, "You're offline");
   await expectText(page, /Wrong socks/);
+});
+
+test('tabs that were never opened can be read offline', async ({ server, openApp }) => {
+  const { admin: ada } = await createTeamWithMatch(server, { title: 'Derby' });
+  await giveFine(ada, ada, { reason: 'Wrong socks' });
+  await ada.call(roundsContract.create, {
+    title: 'Tour deposit',
+    amountCents: 2000,
+    memberIds: [ada.memberId],
+  });
+  const textsByTab = { Fines: 'Wrong socks', Costs: 'Tour deposit', Calendar: 'Derby' };
+  const page = await openApp(ada);
+  for (const text of Object.values(textsByTab)) await waitForStoredText(page, text);
+  await page.context().setOffline(true);
+
+  for (const [name, text] of Object.entries(textsByTab)) {
+    await page.getByRole('tab', { name }).click();
+    await expectText(page, text);
+  }
 });
 
 test("one user's cache is not shown to the next", async ({ server, openApp }) => {

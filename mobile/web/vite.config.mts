@@ -28,7 +28,7 @@ const chunkGroups: Rolldown.CodeSplittingGroup[] = [
   { name: 'de-start', test: /i18n[\\/]de[\\/]start/ },
   { name: 'signIn', test: /screens[\\/]auth|JoinScreen/ },
   { name: 'pay', test: /screens[\\/](payments|statement)/ },
-  { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen|NextEventCard/ },
+  { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen|NextEventCard|prefetchTabs/ },
   { name: 'screens', test: /src[\\/]screens/ },
 ];
 

@@ -1,11 +1,10 @@
-import type { EndpointReference, OutputOf } from '@benchpot/domain/contract/endpoint';
+import type { EndpointReference } from '@benchpot/domain/contract/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useContext, useMemo } from 'react';
 import { TeamContext } from '../stores/team';
-import { getQueryKey } from './cache';
-import { callApi, type Sent } from './client';
-import { getReadOptions } from './readOptions';
+import type { Sent } from './client';
+import { getPagedReadOptions, getReadOptions, type ItemOf } from './readOptions';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -30,27 +29,11 @@ export function useRead<E extends EndpointReference>(
   });
 }
 
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-type ItemOf<E extends EndpointReference> = OutputOf<E> extends Page<infer Item> ? Item : never;
-
 /** A list that loads page by page. `firstPage` holds whatever else the reply carries. */
 export function usePagedRead<E extends EndpointReference>(endpoint: E, input: Sent<E>) {
   const navigation = useNavigation();
-  const teamId = useContext(TeamContext)?.id;
   const query = useInfiniteQuery({
-    queryKey: [...getQueryKey(endpoint, teamId, input), 'pages'],
-    queryFn: async ({ pageParam, signal }) =>
-      (await callApi(
-        endpoint,
-        { ...input, cursor: pageParam || undefined },
-        { teamId, signal },
-      )) as OutputOf<E> & Page<ItemOf<E>>,
-    initialPageParam: '',
-    getNextPageParam: page => page.nextCursor,
+    ...getPagedReadOptions(endpoint, input, useContext(TeamContext)?.id),
     placeholderData: keepPreviousData,
     enabled: () => navigation.isFocused(),
   });

@@ -15,7 +15,7 @@ import { palette } from '../theme';
 import { openPath, useRequestedPath } from './container';
 import { createLazyScreens, createScreen } from './createScreens';
 import { createLinking, getStateForPath } from './linking';
-import { preloadAllScreens } from './preloading';
+import { PRELOAD_DELAY_MS, preloadAllScreens } from './preloading';
 import { openRoutes, signedInRoutes, signedOutRoutes } from './routes';
 import { TeamNavigator } from './TeamNavigator';
 
@@ -34,9 +34,6 @@ const signedInScreens = [
   { name: 'Team', component: TeamNavigator },
   ...openScreens,
 ];
-
-// Once the first screen is up, the others are loaded so that each opens at once.
-const PRELOAD_DELAY_MS = 2500;
 
 /** @param ignoresLaunchUrl True after a sign-in or sign-out, when that URL is outdated. */
 export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean }) {

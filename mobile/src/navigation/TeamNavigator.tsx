@@ -13,6 +13,7 @@ import { createLazyScreens, createScreen } from './createScreens';
 import { useParams } from './hooks';
 import { tabRoutes, teamRoutes } from './routes';
 import { BottomTabs, WithSidebar, type SidebarProps } from './TeamTabs';
+import { useTabPrefetch } from './useTabPrefetch';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -23,6 +24,7 @@ const renderBottomTabs = (props: BottomTabBarProps) => <BottomTabs {...props} />
 const renderSidebar = (props: SidebarProps) => <WithSidebar {...props} />;
 
 function Tabs() {
+  useTabPrefetch();
   return (
     <Tab.Navigator
       tabBar={renderBottomTabs}

@@ -4,6 +4,9 @@ import { getStateForPath } from './linking';
 import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } from './routes';
 import type { Route } from './routeTable';
 
+// Once the first screen is up, the others are loaded so that each opens at once.
+export const PRELOAD_DELAY_MS = 2500;
+
 const routesByName: Record<string, Route> = {
   ...tabRoutes,
   ...teamRoutes,
