@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import mobilePackage from '../mobile/package.json' with { type: 'json' };
@@ -68,8 +68,9 @@ async function compileWithHermes(bundlePath: string) {
   }
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`;
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
-  await runProgram(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
-  console.log(`${bytecodePath}: ${Math.round(statSync(bytecodePath).size / 1000)} kB`);
+  // Hermes rejects unsupported syntax before it optimises, which takes most of its time.
+  await runProgram(compilerPath, ['-emit-binary', '-O0', '-w', '-out', bytecodePath, bundlePath]);
+  console.log(`Hermes compiled ${bundlePath}.`);
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
