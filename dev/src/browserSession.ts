@@ -1,11 +1,13 @@
 import type { Session } from '@benchpot/domain/contract/auth';
 
-/** Playwright storage state in which the web app at `origin` starts signed in with `session`. */
-export function createStorageState(origin: string, session: Session | null) {
-  if (!session) return undefined;
-  const value = JSON.stringify({ token: session.token, userId: session.userId });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: 'benchpot.session', value }] }],
-  };
+/**
+ * An init script that signs a page in on its first visit to `origin` only, so that a sign-out lasts.
+ * Playwright's `storageState` would load a second page in each context, which is slow.
+ */
+export function createSignInScript(origin: string, { token, userId }: Session) {
+  const storedSession = JSON.stringify({ token, userId });
+  return `if (location.origin === ${JSON.stringify(origin)} && !sessionStorage.hasSignedIn) {
+    sessionStorage.hasSignedIn = true;
+    localStorage.setItem('benchpot.session', ${JSON.stringify(storedSession)});
+  }`;
 }

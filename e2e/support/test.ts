@@ -1,7 +1,7 @@
 import { startWorker } from '@benchpot/backend/jobs/worker';
 import { createWebAppRouter } from '@benchpot/backend/routes/webApp';
 import type { Account, Player } from '@benchpot/dev/apiClient';
-import { createStorageState } from '@benchpot/dev/browserSession';
+import { createSignInScript } from '@benchpot/dev/browserSession';
 import { seedDemo } from '@benchpot/dev/demo/index';
 import type { Demo } from '@benchpot/dev/demo/seedStep';
 import { startScratchServer, type ScratchServer } from '@benchpot/dev/scratchServer';
@@ -58,11 +58,7 @@ export const test = base.extend<
     const pages: Page[] = [];
     await use(async (user, path = '', options = {}) => {
       const origin = user?.url ?? appUrl;
-      const context = await browser.newContext({
-        baseURL: origin,
-        storageState: createStorageState(origin, user),
-        ...options,
-      });
+      const context = await browser.newContext({ baseURL: origin, ...options });
       context.on('weberror', error => consoleErrors.push(String(error.error().stack)));
       context.on('console', message => {
         if (message.type() === 'error' && !EXPECTED_NETWORK_ERROR.test(message.text()))
@@ -70,6 +66,7 @@ export const test = base.extend<
       });
       const page = await context.newPage();
       pages.push(page);
+      if (user) await page.addInitScript(createSignInScript(origin, user));
       const isTeamPath = user?.teamId && !/^(\/|http|about:)/.test(path);
       await page.goto(isTeamPath ? `/teams/${user.teamId}/${path}` : path || '/');
       return page;
