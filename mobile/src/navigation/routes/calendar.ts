@@ -1,8 +1,9 @@
+import type { EventType } from '@benchpot/domain/rules/events';
 import type { RouteTable } from '../routeTable';
 
 export type CalendarParams = {
   Event: { eventId: string };
-  NewEvent: { day?: string } | undefined;
+  NewEvent: { day?: string; type?: EventType } | undefined;
   EditEvent: { eventId: string };
   DuplicateEvent: { eventId: string };
   EventAnswers: { eventId: string };

@@ -1,5 +1,6 @@
 import { day as daySchema } from '@benchpot/domain/contract/fields';
 import { addDays } from '@benchpot/domain/rules/days';
+import { EVENT_TYPES } from '@benchpot/domain/rules/events';
 import { useTranslation } from 'react-i18next';
 import { CreateEventForm } from '../../components/calendar/form/CreateEventForm';
 import { createBlankValues } from '../../components/calendar/form/formValues';
@@ -10,11 +11,13 @@ import { useTeam } from '../../stores/team';
 export default function NewEventScreen() {
   const { t } = useTranslation();
   const { today } = useTeam();
-  const day = daySchema.safeParse(useParams<'NewEvent'>().day).data ?? addDays(today, 1);
+  const params = useParams<'NewEvent'>();
+  const day = daySchema.safeParse(params.day).data ?? addDays(today, 1);
+  const type = EVENT_TYPES.find(eventType => eventType === params.type) ?? 'training';
   const title = t('calendar.form.newTitle');
   return (
     <AdminOnly title={title}>
-      <CreateEventForm title={title} initialValues={createBlankValues(day)} />
+      <CreateEventForm title={title} initialValues={createBlankValues(day, type)} />
     </AdminOnly>
   );
 }

@@ -124,7 +124,7 @@ function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
             message={t('duties.planEmptyMessage')}
             action={{
               label: t('duties.planEmptyAction'),
-              onPress: () => navigator.navigate('NewEvent'),
+              onPress: () => navigator.navigate('NewEvent', { type: eventType }),
             }}
           />
         }

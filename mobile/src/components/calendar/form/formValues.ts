@@ -1,13 +1,13 @@
 import type { EventDetail, EventInput } from '@benchpot/domain/contract/events';
-import { shiftSchedule } from '@benchpot/domain/rules/events';
+import { shiftSchedule, type EventType } from '@benchpot/domain/rules/events';
 import { getDayPart, joinWallTime } from '@benchpot/domain/rules/wallTime';
 
 export const DEFAULT_START_TIME = '19:00';
 const DEFAULT_END_TIME = '20:30';
 
-export const createBlankValues = (day: string): EventInput => ({
+export const createBlankValues = (day: string, type: EventType): EventInput => ({
   title: '',
-  type: 'training',
+  type,
   startsAt: joinWallTime(day, DEFAULT_START_TIME),
   endsAt: joinWallTime(day, DEFAULT_END_TIME),
   allDay: false,
