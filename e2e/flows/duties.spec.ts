@@ -1,9 +1,12 @@
+import { eventsContract } from '@benchpot/domain/contract/events';
 import {
   assignDuty,
+  buildMatch,
   createDutyType,
   createMatch,
   getDate,
 } from '../../backend/test/duties/support';
+import { getRadio } from '../support/calendar';
 import { clickButton, expectText, fillField, getButton, getDialog } from '../support/locators';
 import { expect, test } from '../support/test';
 
@@ -68,6 +71,31 @@ test('an admin fills all coming matches except an unticked one', async ({ server
   await page.getByRole('checkbox').first().click();
   await clickButton(page, 'Assign 2 turns');
   await expect(getButton(page, /^Driving/)).toContainText(['Ada', 'Ben']);
+});
+
+test('planning without a match leads to the form for a new match', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  await createDutyType(ada, 'Driving');
+  const page = await openApp(ada, 'duties/plan');
+  await clickButton(page, 'New event');
+  await expect(getRadio(page, 'Type', 'Match')).toBeChecked();
+});
+
+test("a duty's event picker lists next month's match before a past one", async ({
+  server,
+  openApp,
+}) => {
+  const [ada] = await server.createTeam(['Ada']);
+  await createDutyType(ada, 'Driving');
+  await ada.call(eventsContract.create, { ...buildMatch(-7), title: 'Friendly' });
+  await ada.call(eventsContract.create, { ...buildMatch(40), title: 'Cup final' });
+  const page = await openApp(ada, 'duties/assign');
+  await clickButton(page, 'Event: No event');
+  await expect(getDialog(page).getByRole('radio')).toHaveText([
+    'No event',
+    /Cup final$/,
+    /Friendly$/,
+  ]);
 });
 
 test('a member marks their own duty as done', async ({ server, openApp }) => {

@@ -189,3 +189,18 @@ describe('notices', () => {
     expect(notice).toMatchObject({ body: 'Sat 9 Mar is off. Frost' });
   });
 });
+
+describe('event options', () => {
+  const NEXT_MONTH = { startsAt: '2030-04-13T14:30', endsAt: '2030-04-13T16:15' };
+
+  test("omit next month's event by default", async () => {
+    const { admin } = await createTeamWithMatch(server, NEXT_MONTH);
+    expect((await admin.call(eventsContract.listOptions, {})).items).toEqual([]);
+  });
+
+  test('include an event that starts on the `to` date', async () => {
+    const { admin, eventId } = await createTeamWithMatch(server, NEXT_MONTH);
+    const { items } = await admin.call(eventsContract.listOptions, { to: '2030-04-13' });
+    expect(items).toMatchObject([{ id: eventId }]);
+  });
+});

@@ -147,11 +147,15 @@ export const eventsContract = {
     output: eventList,
   }),
   listOptions: teamEndpoint({
-    summary: 'Recent and coming events with their attendees, to link a fine or a receipt to',
+    summary: 'Recent and coming events with their attendees, to link a fine, receipt or duty to',
     method: 'GET',
     path: '/event-options',
     permission: 'member',
-    input: z.object({ includeId: id.optional() }),
+    input: z.object({
+      includeId: id.optional(),
+      /** The last start date to list. The default is 14 days after today. */
+      to: day.optional(),
+    }),
     output: listOf(eventOption),
   }),
   get: teamEndpoint({

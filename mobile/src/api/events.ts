@@ -7,9 +7,9 @@ export const useEvents = (range: DayRange) => useRead(eventsContract.list, range
 
 export const useEvent = (eventId: string) => useRead(eventsContract.get, { eventId });
 
-/** Recent and coming events with their attendees. `includeId` adds one outside that range. */
-export const useEventOptions = (includeId?: string) =>
-  useRead(eventsContract.listOptions, { includeId });
+/** Recent events and those up to `to`, with their attendees. `includeId` adds any other event. */
+export const useEventOptions = (includeId?: string, to?: string) =>
+  useRead(eventsContract.listOptions, { includeId, to });
 
 export const useCreateEvent = () => useWrite(eventsContract.create);
 export const useUpdateEvent = () => useWrite(eventsContract.update);

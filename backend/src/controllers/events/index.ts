@@ -8,7 +8,7 @@ import { getEvent, listEventOptions, listEvents } from './readEvents';
 
 export const eventsHandlers = [
   handle(eventsContract.list, listEvents),
-  handle(eventsContract.listOptions, (scope, { includeId }) => listEventOptions(scope, includeId)),
+  handle(eventsContract.listOptions, listEventOptions),
   handle(eventsContract.get, (scope, { eventId }) => getEvent(scope, eventId)),
   handle(eventsContract.create, createEvents),
   handle(eventsContract.update, editEvents),

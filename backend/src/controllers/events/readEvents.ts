@@ -110,9 +110,11 @@ export async function getEvent(scope: MemberScope, eventId: string): Promise<Eve
 }
 
 /** Newest first. `includeId` adds an event that lies outside the date range. */
-export async function listEventOptions(scope: MemberScope, includeId: string | undefined) {
+export async function listEventOptions(
+  scope: MemberScope,
+  { includeId, to = addDays(scope.today, OPTION_DAYS_AFTER) }: { includeId?: string; to?: string },
+) {
   const from = addDays(scope.today, -OPTION_DAYS_BEFORE);
-  const to = addDays(scope.today, OPTION_DAYS_AFTER);
   const events = await selectEvents(scope)
     .select(selectAttendeeIds(scope).as('attendeeIds'))
     .where(eb => {

@@ -108,7 +108,7 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
               label={t('duties.duty')}
               options={dutyTypes.map(toDutyTypeOption)}
             />
-            <EventField form={form} name="eventId" label={t('duties.event')} />
+            <EventField plansAhead form={form} name="eventId" label={t('duties.event')} />
             {!eventId && <DateField form={form} name="date" label={t('duties.date')} />}
             <Inline align="flex-end">
               <AssigneeCountField
