@@ -1,3 +1,4 @@
+import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { uploadCsv } from '../support/imports';
 import { clickButton, expectNoText, expectText, fillField, getButton } from '../support/locators';
@@ -54,6 +55,23 @@ test('the open set-up steps remain after a roster import with debts', async ({
   await expectText(page, 'Enter the opening balance');
   await expectText(page, 'Add the bank details');
   await expectText(page, 'Agree on the fine rules');
+});
+
+test('the opening balance step remains after a payment, until it is dismissed', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, payer } = await createFinedTeam(server);
+  await admin.call(bookkeepingContract.recordPayment, {
+    memberId: payer.memberId,
+    amountCents: 500,
+  });
+  const page = await openApp(admin);
+  await expectText(page, 'Enter the opening balance');
+  await clickButton(page, 'Hide');
+  await page.reload();
+  await expectText(page, '€5.00 in the pot');
+  await expectNoText(page, 'Enter the opening balance');
 });
 
 test('a member sees removed members as one line', async ({ server, openApp }) => {

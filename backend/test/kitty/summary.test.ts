@@ -80,6 +80,15 @@ test('needsFineRules stays true after the first charge, until a rule exists', as
   expect((await ada.call(kittyContract.get, {})).needsFineRules).toBe(false);
 });
 
+test('needsOpeningBalance stays true after a payment, until an opening balance exists', async () => {
+  const [ada] = await server.createTeam(['Ada']);
+  await giveFine(ada, ada);
+  await recordPayment(ada, ada, 250);
+  expect((await ada.call(kittyContract.get, {})).needsOpeningBalance).toBe(true);
+  await ada.call(cashBookContract.add, { kind: 'opening', amountCents: 100 });
+  expect((await ada.call(kittyContract.get, {})).needsOpeningBalance).toBe(false);
+});
+
 test('setup is null after the first charge', async () => {
   const [ada] = await server.createTeam(['Ada']);
   await giveFine(ada, ada);

@@ -30,6 +30,8 @@ const kitty = z.object({
   myUnpaidCounts: z.array(z.object({ kind: z.enum(CHARGE_KINDS), count: z.int() })),
   /** True until the team has a fine rule or has collected something. */
   needsFineRules: z.boolean(),
+  /** True while the team has no opening balance, or only a reversed one. */
+  needsOpeningBalance: z.boolean(),
   /** Null once the team has a charge. */
   setup: z.object({ hasOpeningBalance: z.boolean(), hasFineRules: z.boolean() }).nullable(),
 });

@@ -43,6 +43,7 @@ export const getKitty = handle(kittyContract.get, async scope => {
   const unlistedRows = rows.filter(row => !isListed(scope, row));
   const collectedCents = sumOf(rows, row => row.collectedCents);
   const needsFineRules = collectedCents === 0 && !(await hasFineRules(scope));
+  const hasOpeningBalance = actorRow.openingCents > 0;
   return {
     collectedCents,
     outstandingCents: sumOf(rows, row => row.balanceCents),
@@ -56,8 +57,9 @@ export const getKitty = handle(kittyContract.get, async scope => {
     },
     myUnpaidCounts: actorRow.unpaidCounts ?? [],
     needsFineRules,
+    needsOpeningBalance: !hasOpeningBalance,
     setup: rows.some(row => row.hasCharges)
       ? null
-      : { hasOpeningBalance: actorRow.openingCents > 0, hasFineRules: !needsFineRules },
+      : { hasOpeningBalance, hasFineRules: !needsFineRules },
   };
 });

@@ -7,6 +7,7 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { useNavigator } from '../../navigation/hooks';
+import { dismissSetup, useIsSetupDismissed } from '../../stores/dismissedSetup';
 import { useTeam } from '../../stores/team';
 import { IconTile } from '../ui/Icon';
 import { ListRow, RowGroup } from '../ui/ListRow';
@@ -78,16 +79,27 @@ function StepList({ steps }: { steps: readonly ReturnType<typeof useSetupSteps>[
   );
 }
 
-/** The steps that an admin skipped before the first charge, until something is collected. */
+/**
+ * The steps that an admin skipped before the first charge. Once something is collected, only the
+ * opening balance remains, because the pot is wrong without it.
+ */
 export function SkippedSetupSteps({ kitty }: { kitty: Kitty }) {
   const { t } = useTranslation();
-  const steps = useSetupSteps({
-    hasOpeningBalance: kitty.potCents !== 0,
+  const team = useTeam();
+  const isDismissed = useIsSetupDismissed(team.id);
+  const skippedSteps = useSetupSteps({
+    hasOpeningBalance: !kitty.needsOpeningBalance,
     hasFineRules: !kitty.needsFineRules,
   }).filter(({ name, isDone }) => !isDone && name !== 'firstFine');
-  if (kitty.collectedCents > 0 || steps.length === 0) return null;
+  const steps = skippedSteps.filter(
+    ({ name }) => kitty.collectedCents === 0 || name === 'openingBalance',
+  );
+  if (isDismissed || steps.length === 0) return null;
   return (
-    <Section title={t('kitty.setup.title')}>
+    <Section
+      title={t('kitty.setup.title')}
+      action={{ label: t('kitty.setup.dismiss'), onPress: () => dismissSetup(team.id) }}
+    >
       <StepList steps={steps} />
     </Section>
   );

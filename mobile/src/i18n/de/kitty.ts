@@ -95,6 +95,7 @@ export const kitty = {
     message:
       'Du bist Admin von {{team}}. Erledige die Schritte in beliebiger Reihenfolge oder lass welche aus.',
     progress: '{{done}} von {{total}} erledigt',
+    dismiss: 'Ausblenden',
     steps: {
       members: { title: 'Hol dein Team dazu', detail: 'Per Einladung oder mit Namen' },
       invite: {
@@ -103,7 +104,7 @@ export const kitty = {
       },
       openingBalance: {
         title: 'Trag den Anfangsbestand ein',
-        detail: 'Was heute auf dem Konto und in bar da ist',
+        detail: 'Was das Team vor Benchpot hatte',
       },
       bankDetails: {
         title: 'Gib die Bankverbindung an',

@@ -94,6 +94,7 @@ export const kitty = {
     title: 'Get the kitty match-fit',
     message: 'You are an admin of {{team}}. Take these steps in any order, or skip some.',
     progress: '{{done}} of {{total}} done',
+    dismiss: 'Hide',
     steps: {
       members: { title: 'Add your teammates', detail: 'Invite them, or add them by name' },
       invite: {
@@ -102,7 +103,7 @@ export const kitty = {
       },
       openingBalance: {
         title: 'Enter the opening balance',
-        detail: 'What is in the bank and the tin today',
+        detail: 'What the team had before Benchpot',
       },
       bankDetails: {
         title: 'Add the bank details',

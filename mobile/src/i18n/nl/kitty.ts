@@ -95,6 +95,7 @@ export const kitty = {
     message:
       'Je bent beheerder van {{team}}. Doe deze stappen in elke volgorde, of sla er een paar over.',
     progress: '{{done}} van {{total}} gedaan',
+    dismiss: 'Verbergen',
     steps: {
       members: { title: 'Voeg je teamgenoten toe', detail: 'Nodig ze uit of voer hun namen in' },
       invite: {
@@ -103,7 +104,7 @@ export const kitty = {
       },
       openingBalance: {
         title: 'Voer het beginsaldo in',
-        detail: 'Wat er nu op de bank en in het potje zit',
+        detail: 'Wat het team al had vóór Benchpot',
       },
       bankDetails: {
         title: 'Voeg de bankgegevens toe',
