@@ -74,13 +74,14 @@ test('reactivating a goal can charge the missed periods', async ({ openApp, serv
   await expectText(page, '€0.00 of €15.00 paid');
 });
 
-test('a reached goal leads to the spending form', async ({ openApp }) => {
+test('a reached goal leads to the spending form, filled in with its name', async ({ openApp }) => {
   const { id } = await createGoal(500);
   await ada.call(bookkeepingContract.recordPayment, { memberId: ada.memberId, amountCents: 500 });
 
   const page = await openApp(ada, `goals/${id}`);
   await clickButton(page, 'Spend from the pot');
   await expect(page.getByRole('heading', { name: 'Add spending' })).toBeVisible();
+  await expect(page.getByLabel('Description')).toHaveValue('Tour');
 });
 
 for (const outcome of ['cancelled', 'failed'] as const) {

@@ -19,7 +19,7 @@ export function GoalOutlook({ goal }: { goal: Goal }) {
   const spendAction = isAdmin &&
     goal.savedCents > 0 && {
       label: t('goals.outlook.spend'),
-      onPress: () => navigator.navigate('NewCashEntry', { kind: 'spending' }),
+      onPress: () => navigator.navigate('NewCashEntry', { kind: 'spending', title: goal.name }),
     };
 
   if (goal.savedCents >= targetCents) {

@@ -42,6 +42,8 @@ export const cashBook = {
     kind: 'Was ist es?',
     description: 'Beschreibung',
     done: 'Ins Kassenbuch eingetragen',
+    openingAfterEntries:
+      'Die Kasse zählt schon {{amount}} aus dem Kassenbuch mit. Trag nur ein, was vorher da war.',
     openingExists:
       'Das Kassenbuch beginnt schon mit {{amount}}, und das hier kommt dazu. Um die Buchung zu ersetzen, storniere sie im Kassenbuch.',
     exceedsPot: 'Das ist mehr als die {{amount}} in der Kasse. Du kannst es trotzdem speichern.',

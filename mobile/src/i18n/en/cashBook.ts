@@ -42,6 +42,8 @@ export const cashBook = {
     kind: 'What is it?',
     description: 'Description',
     done: 'Added to the cash book',
+    openingAfterEntries:
+      'The pot already counts {{amount}} from the cash book. Enter only what was there before that.',
     openingExists:
       'The book already opens with {{amount}}, and this is added to it. To replace that line, reverse it in the cash book.',
     exceedsPot: 'That is more than the {{amount}} in the pot. You can still save it.',

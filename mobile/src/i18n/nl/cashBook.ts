@@ -43,6 +43,8 @@ export const cashBook = {
     kind: 'Wat is het?',
     description: 'Omschrijving',
     done: 'In het kasboek gezet',
+    openingAfterEntries:
+      'De pot telt al {{amount}} uit het kasboek mee. Vul alleen in wat er daarvoor al was.',
     openingExists:
       'Het kasboek begint al met {{amount}}, en dit komt erbij. Wil je die boeking vervangen, draai haar dan terug in het kasboek.',
     exceedsPot: 'Dat is meer dan de {{amount}} in de pot. Je kunt het toch opslaan.',

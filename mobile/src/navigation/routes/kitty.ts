@@ -8,7 +8,7 @@ export type KittyParams = {
   Charge: { chargeId: string };
   RecordPayment: { memberId: string; chargeId?: string };
   CashBook: { filter?: CashBookFilter } | undefined;
-  NewCashEntry: { kind?: ManualCashKind } | undefined;
+  NewCashEntry: { kind?: ManualCashKind; title?: string } | undefined;
   Activity: undefined;
 };
 

@@ -25,7 +25,8 @@ function CashEntryForm() {
   const form = useWriteForm(useAddCashEntry(), {
     defaultValues: {
       kind: MANUAL_CASH_KINDS.find(kind => kind === params.kind) ?? 'spending',
-      title: '',
+      // A link that repeats the `title` parameter yields an array.
+      title: typeof params.title === 'string' ? params.title : '',
       bookedOn: today,
     },
     onSaved() {
@@ -60,6 +61,13 @@ function CashEntryForm() {
       {kind === 'opening' && opening && (
         <Callout
           message={t('cashBook.form.openingExists', { amount: formatMoney(opening.amountCents) })}
+        />
+      )}
+      {kind === 'opening' && !opening && summary && summary.potCents !== 0 && (
+        <Callout
+          message={t('cashBook.form.openingAfterEntries', {
+            amount: formatMoney(summary.potCents),
+          })}
         />
       )}
       {kind === 'spending' && summary && amountCents > Math.max(summary.potCents, 0) && (
