@@ -1,3 +1,5 @@
+import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { chargesContract } from '@benchpot/domain/contract/charges';
 import type { InputOf } from '@benchpot/domain/contract/endpoint';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
@@ -147,5 +149,28 @@ describe('when members may add receipts', () => {
     await expect(cem.call(receiptsContract.void, { receiptId: id })).rejects.toMatchObject({
       status: 403,
     });
+  });
+});
+
+describe('paidDirectCents', () => {
+  /** Ben paid 10.00 for Ada and Cem, and Cem paid his share straight to Ben. */
+  async function createDirectPayment() {
+    const receipt = await ada.call(receiptsContract.create, buildReceipt(ben, [ada, cem]));
+    const [share] = await listOwnCharges(cem);
+    const payment = await ada.call(chargesContract.payDirectly, { chargeId: share.id });
+    return { receiptId: receipt.id, paymentId: payment.id };
+  }
+
+  test('counts only the shares paid straight to the payer', async () => {
+    const { receiptId } = await createDirectPayment();
+    await recordCash(ada, ada, 300);
+    expect((await ada.call(receiptsContract.get, { receiptId })).paidDirectCents).toBe(500);
+  });
+
+  test('omits a reversed payment', async () => {
+    const { receiptId, paymentId } = await createDirectPayment();
+    await recordCash(ada, ada, 300);
+    await ada.call(bookkeepingContract.reversePayment, { paymentId, reason: 'Wrong member' });
+    expect((await ada.call(receiptsContract.get, { receiptId })).paidDirectCents).toBe(0);
   });
 });

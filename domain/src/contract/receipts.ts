@@ -82,6 +82,8 @@ const receipt = receiptSummary.extend({
   ownShareCents: z.int(),
   /** The payer's credit from this receipt, less the waived shares that they bore. */
   creditedCents: z.int(),
+  /** The part of `creditedCents` that members paid straight to the payer. */
+  paidDirectCents: z.int(),
   /** True once a share is part paid, paid or processing. */
   isLocked: z.boolean(),
   /** True when a share was voided or lowered after the split. */

@@ -35,6 +35,21 @@ export async function getCreditedCents({ db, team }: TeamScope, receiptId: strin
   return creditedCents;
 }
 
+/** The sum paid straight to the payer on the receipt's shares, without reversed payments. */
+export async function getPaidDirectCents({ db, team }: TeamScope, receiptId: string) {
+  const allocations = await db
+    .selectFrom('charges')
+    .innerJoin('allocations', 'allocations.chargeId', 'charges.id')
+    .innerJoin('payments', 'payments.id', 'allocations.paymentId')
+    .select('allocations.amountCents')
+    .where('allocations.teamId', '=', team.id)
+    .where('charges.sourceId', '=', receiptId)
+    .where('payments.method', '=', 'direct')
+    .where('payments.status', '=', 'succeeded')
+    .execute();
+  return sumOf(allocations, allocation => allocation.amountCents);
+}
+
 export const hasPayment = (share: Pick<ChargeRow, 'paidCents' | 'heldBy'>) =>
   share.paidCents > 0 || share.heldBy !== null;
 

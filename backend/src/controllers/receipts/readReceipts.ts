@@ -12,6 +12,7 @@ import {
   buildSplit,
   getCreditedCents,
   getLinkedEventId,
+  getPaidDirectCents,
   hasPayment,
   listParts,
   selectReceipts,
@@ -57,6 +58,7 @@ export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId
     split: mayChangeReceipt(scope, receipt) ? buildSplit(receipt.splitMode, parts) : null,
     ownShareCents: getOwnShareCents(receipt.paidBy, parts),
     creditedCents: await getCreditedCents(scope, receiptId),
+    paidDirectCents: progress.paidCents > 0 ? await getPaidDirectCents(scope, receiptId) : 0,
     isLocked: shares.some(hasPayment),
     hasAdjustedShares: progress.chargedCents !== sumOf(chargedParts, part => part.amountCents),
   };

@@ -14,7 +14,7 @@ export function PayerRow({ receipt }: { receipt: Receipt }) {
   const navigator = useNavigator();
   const team = useTeam();
   const formatMoney = useMoney();
-  const { paidBy, totalCents, ownShareCents, creditedCents } = receipt;
+  const { paidBy, totalCents, ownShareCents, creditedCents, paidDirectCents } = receipt;
 
   if (!paidBy) {
     return (
@@ -29,7 +29,14 @@ export function PayerRow({ receipt }: { receipt: Receipt }) {
     );
   }
 
+  const hasDirectPayments = paidDirectCents > 0;
+  const remainingCents = hasDirectPayments ? creditedCents - paidDirectCents : creditedCents;
+  const isRepaid = hasDirectPayments && remainingCents <= 0;
+
   function getDetail() {
+    if (isRepaid) return t('costs.receipts.allPaidDirect');
+    if (hasDirectPayments)
+      return t('costs.receipts.partPaidDirect', { amount: formatMoney(paidDirectCents) });
     if (creditedCents !== totalCents - ownShareCents) return t('costs.receipts.afterAdjustments');
     if (ownShareCents === 0) return t('costs.receipts.asCredit');
     return t('costs.receipts.ownShare', { amount: formatMoney(ownShareCents) });
@@ -42,11 +49,11 @@ export function PayerRow({ receipt }: { receipt: Receipt }) {
       leading={<Avatar of={payer} />}
       title={
         paidBy === team.me.id
-          ? t('costs.receipts.youGetBack')
-          : t('costs.receipts.getsBack', { name: payer.shortName })
+          ? t(`costs.receipts.${isRepaid ? 'youGotBack' : 'youGetBack'}`)
+          : t(`costs.receipts.${isRepaid ? 'gotBack' : 'getsBack'}`, { name: payer.shortName })
       }
       detail={getDetail()}
-      amount={formatMoney(creditedCents)}
+      amount={formatMoney(isRepaid ? paidDirectCents : remainingCents)}
       chevron={canOpenLedger}
       onPress={canOpenLedger ? () => navigator.navigate('Ledger', { memberId: paidBy }) : undefined}
     />

@@ -128,6 +128,10 @@ export const costs = {
     ownShare: 'Eigener Anteil: {{amount}}',
     asCredit: 'Als Guthaben in der Kasse',
     afterAdjustments: 'Nach gestrichenen oder gesenkten Anteilen',
+    gotBack: '{{name}} bekam zurück',
+    youGotBack: 'Du bekamst zurück',
+    partPaidDirect: '{{amount}} schon direkt erhalten',
+    allPaidDirect: 'Alles direkt erhalten',
     fromPot: 'Aus der Kasse bezahlt',
     fromPotDetail: 'Zum Kassenbuch',
     voiding: {

@@ -126,6 +126,10 @@ export const costs = {
     ownShare: 'Own share: {{amount}}',
     asCredit: 'Credited in the kitty',
     afterAdjustments: 'After shares were voided or lowered',
+    gotBack: '{{name}} got back',
+    youGotBack: 'You got back',
+    partPaidDirect: '{{amount}} already received directly',
+    allPaidDirect: 'All received directly',
     fromPot: 'Paid from the pot',
     fromPotDetail: 'See the cash book',
     voiding: {

@@ -129,6 +129,10 @@ export const costs = {
     ownShare: 'Eigen deel: {{amount}}',
     asCredit: 'Als tegoed in de teamkas',
     afterAdjustments: 'Na geschrapte of verlaagde delen',
+    gotBack: '{{name}} kreeg terug',
+    youGotBack: 'Je kreeg terug',
+    partPaidDirect: '{{amount}} al rechtstreeks ontvangen',
+    allPaidDirect: 'Alles rechtstreeks ontvangen',
     fromPot: 'Betaald uit de pot',
     fromPotDetail: 'Bekijk het kasboek',
     voiding: {
