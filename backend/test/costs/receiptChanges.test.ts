@@ -2,6 +2,7 @@ import type { Player } from '@benchpot/dev/apiClient';
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
 import { cashBookContract } from '@benchpot/domain/contract/cashBook';
 import { chargesContract } from '@benchpot/domain/contract/charges';
+import { ledgerContract } from '@benchpot/domain/contract/ledger';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { beforeEach, expect, test } from 'vitest';
@@ -44,6 +45,18 @@ test('a new total replaces the shares and the credit', async () => {
   await updateReceipt({ totalCents: 3000 });
   expect(await getBalances(ada)).toEqual({ Ada: 1500, Cem: 1500 });
   expect(await getCredits(ada)).toEqual({ Ben: 3000 });
+});
+
+test("the payer's ledger marks the credit from a higher total as a change", async () => {
+  await updateReceipt({ totalCents: 3000 });
+  const { items } = await ada.call(ledgerContract.list, {
+    memberId: ben.memberId,
+    filter: 'credit',
+  });
+  expect(items).toMatchObject([
+    { credit: { amountCents: 2000, isReceiptChange: true } },
+    { credit: { amountCents: 1000, isReceiptChange: false } },
+  ]);
 });
 
 test('the detail omits the shares that an edit replaced', async () => {

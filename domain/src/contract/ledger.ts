@@ -32,6 +32,8 @@ const creditEntry = z.object({
   sourceId: id,
   subject: z.string(),
   amountCents: z.int(),
+  /** True when the member has an earlier entry for the same receipt. */
+  isReceiptChange: z.boolean(),
 });
 export type CreditEntry = z.infer<typeof creditEntry>;
 

@@ -19,6 +19,11 @@ const voidedBy = sql<string | null>`case when status = 'void' then (
   select created_by from activities
   where subject_id = charges.id and action = 'charge_voided' limit 1) end`;
 
+const isReceiptChange = sql<boolean>`cause = 'receipt' and seq > (
+  select min(earlier.seq) from credit_entries as earlier
+  where earlier.source_id = credit_entries.source_id
+    and earlier.member_id = credit_entries.member_id)`;
+
 async function listChargeEntries(scope: TeamScope, { memberId, filter, cursor }: LedgerQuery) {
   if (filter === 'payments' || filter === 'credit') return [];
   const rows = await selectChargePage(scope, cursor)
@@ -66,6 +71,7 @@ async function listCreditEntries(
   const rows = await db
     .selectFrom('creditEntries')
     .select(['id', 'seq', 'bookedOn', 'cause', 'sourceId', 'subject', 'amountCents'])
+    .select(isReceiptChange.as('isReceiptChange'))
     .where('teamId', '=', team.id)
     .where('memberId', '=', memberId)
     // The unfiltered ledger already shows these two causes, as a payment and as a charge.

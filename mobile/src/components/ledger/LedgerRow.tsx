@@ -100,7 +100,7 @@ function CreditRow({ credit, day }: { credit: CreditEntry; day: string }) {
   const navigator = useNavigator();
   const formatSignedMoney = useSignedMoney();
   const date = useDates().day(day);
-  const { cause, sourceId, subject, amountCents } = credit;
+  const { cause, sourceId, subject, amountCents, isReceiptChange } = credit;
   const openPayment = () => navigator.navigate('Payment', { paymentId: sourceId });
   const openCharge = () => navigator.navigate('Charge', { chargeId: sourceId });
   const openSource = {
@@ -113,11 +113,10 @@ function CreditRow({ credit, day }: { credit: CreditEntry; day: string }) {
     payback: () => navigator.navigate('CashBook', { filter: 'spending' }),
     reversal: undefined,
   }[cause];
-  const isReceiptReduction = cause === 'receipt' && amountCents < 0;
   return (
     <ListRow
       leading={<IconTile icon={Wallet} colour="tint" />}
-      title={t(`ledger.creditCauses.${isReceiptReduction ? 'receipt_reduced' : cause}`)}
+      title={t(`ledger.creditCauses.${isReceiptChange ? 'receipt_changed' : cause}`)}
       detail={subject ? `${date} · ${subject}` : date}
       badge={<Pill label={t('ledger.filters.credit')} colour="purple" />}
       amount={formatSignedMoney(amountCents)}

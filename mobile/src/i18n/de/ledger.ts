@@ -41,7 +41,7 @@ export const ledger = {
   },
   creditCauses: {
     receipt: 'Beleg ausgelegt',
-    receipt_reduced: 'Beleg geändert',
+    receipt_changed: 'Beleg geändert',
     overpayment: 'Zu viel gezahlt',
     excused: 'Posten entfallen',
     used: 'Guthaben verrechnet',

@@ -41,7 +41,7 @@ export const ledger = {
   },
   creditCauses: {
     receipt: 'Fronted a receipt',
-    receipt_reduced: 'Receipt changed',
+    receipt_changed: 'Receipt changed',
     overpayment: 'Paid too much',
     excused: 'Charge cancelled',
     used: 'Credit used',

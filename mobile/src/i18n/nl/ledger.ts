@@ -44,7 +44,7 @@ export const ledger = {
   },
   creditCauses: {
     receipt: 'Bon voorgeschoten',
-    receipt_reduced: 'Bon gewijzigd',
+    receipt_changed: 'Bon gewijzigd',
     overpayment: 'Te veel betaald',
     excused: 'Post vervallen',
     used: 'Tegoed gebruikt',
