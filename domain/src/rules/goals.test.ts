@@ -4,6 +4,7 @@ import {
   getProgressPercent,
   listDuePeriods,
   listPeriods,
+  selectVisibleGoals,
   suggestContribution,
 } from './goals';
 
@@ -43,4 +44,15 @@ test('nothing is suggested when no period is left', () => {
 
 test('progress is capped at 100%', () => {
   expect(getProgressPercent({ savedCents: 1500, targetCents: 1000 })).toBe(100);
+});
+
+test('an active goal hides the stopped goals', () => {
+  expect(selectVisibleGoals([{ status: 'active' }, { status: 'inactive' }])).toEqual([
+    { status: 'active' },
+  ]);
+});
+
+test('without an active goal, the newest goal that was not cancelled is visible', () => {
+  const goals = [{ status: 'ended' }, { status: 'inactive' }, { status: 'cancelled' }] as const;
+  expect(selectVisibleGoals(goals)).toEqual([{ status: 'inactive' }]);
 });

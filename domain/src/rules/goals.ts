@@ -69,3 +69,10 @@ export function suggestContribution(plan: ContributionPlan) {
 
 export const getProgressPercent = (goal: { savedCents: number; targetCents: number }) =>
   Math.min(100, Math.floor((goal.savedCents * 100) / goal.targetCents));
+
+/** The active goals, or else the newest one that was not cancelled. `goals` is oldest first. */
+export function selectVisibleGoals<Goal extends { status: GoalStatus }>(goals: readonly Goal[]) {
+  const activeGoals = goals.filter(goal => goal.status === 'active');
+  if (activeGoals.length > 0) return activeGoals;
+  return goals.filter(goal => goal.status !== 'cancelled').slice(-1);
+}

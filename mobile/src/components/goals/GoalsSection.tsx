@@ -1,3 +1,4 @@
+import { selectVisibleGoals } from '@benchpot/domain/rules/goals';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { useGoals } from '../../api/startScreens';
@@ -11,13 +12,14 @@ import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { GoalCard } from './GoalCard';
 
-/** The active savings goals, for the Kitty tab. Renders nothing for a member of a team with none. */
+/** The savings goals, for the Kitty tab. Renders nothing for a member of a team with none. */
 export function GoalsSection() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { isAdmin } = useTeam();
   const { data, error, refetch } = useGoals();
   const openNewGoal = () => navigator.navigate('NewGoal');
+  const openGoals = () => navigator.navigate('Goals');
 
   if (!data && error) {
     const retry = { label: t('goals.reload'), onPress: () => void refetch() };
@@ -26,13 +28,15 @@ export function GoalsSection() {
   if (!data) return <Skeleton cards={[90]} rows={0} />;
   if (data.items.length === 0 && !isAdmin) return null;
 
-  const activeGoals = data.items.filter(goal => goal.status === 'active');
+  const visibleGoals = selectVisibleGoals(data.items);
+  const hasHiddenGoals = data.items.length > visibleGoals.length;
+  const seeAllLabel = t('goals.seeAll', { count: data.items.length });
   return (
     <Section
       title={t('goals.title')}
       action={isAdmin && { label: t('goals.add'), onPress: openNewGoal }}
     >
-      {activeGoals.map(goal => (
+      {visibleGoals.map(goal => (
         <GoalCard key={goal.id} goal={goal} />
       ))}
       {data.items.length === 0 && (
@@ -46,11 +50,18 @@ export function GoalsSection() {
           />
         </RowGroup>
       )}
-      {data.items.length > activeGoals.length && (
-        <LinkButton
-          label={t('goals.seeAll', { count: data.items.length })}
-          onPress={() => navigator.navigate('Goals')}
-        />
+      {hasHiddenGoals && visibleGoals.length === 0 && (
+        <RowGroup>
+          <MenuRow
+            icon={Target}
+            title={t('goals.noneRunning')}
+            detail={seeAllLabel}
+            onPress={openGoals}
+          />
+        </RowGroup>
+      )}
+      {hasHiddenGoals && visibleGoals.length > 0 && (
+        <LinkButton label={seeAllLabel} onPress={openGoals} />
       )}
     </Section>
   );

@@ -7,6 +7,7 @@ export const goals = {
   manage: 'Ziel verwalten',
   seeAll_one: 'Ziel ansehen',
   seeAll_other: 'Alle {{count}} Ziele ansehen',
+  noneRunning: 'Gerade läuft kein Ziel',
   loadFailed: 'Die Sparziele wurden nicht geladen.',
   reload: 'Ziele laden',
   emptyTitle: 'Gemeinsam sparen',

@@ -7,6 +7,7 @@ export const goals = {
   manage: 'Manage goal',
   seeAll_one: 'See the goal',
   seeAll_other: 'See all {{count}} goals',
+  noneRunning: 'No goal is running',
   loadFailed: 'The savings goals did not load.',
   reload: 'Load goals',
   emptyTitle: 'Save up together',

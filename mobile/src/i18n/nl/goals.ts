@@ -7,6 +7,7 @@ export const goals = {
   manage: 'Doel beheren',
   seeAll_one: 'Bekijk het doel',
   seeAll_other: 'Bekijk alle {{count}} doelen',
+  noneRunning: 'Er loopt geen doel',
   loadFailed: 'De spaardoelen zijn niet geladen.',
   reload: 'Doelen laden',
   emptyTitle: 'Samen sparen',
