@@ -43,6 +43,7 @@ export async function getPaidDirectCents({ db, team }: TeamScope, receiptId: str
     .innerJoin('payments', 'payments.id', 'allocations.paymentId')
     .select('allocations.amountCents')
     .where('allocations.teamId', '=', team.id)
+    .where('charges.teamId', '=', team.id)
     .where('charges.sourceId', '=', receiptId)
     .where('payments.method', '=', 'direct')
     .where('payments.status', '=', 'succeeded')
