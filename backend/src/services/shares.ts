@@ -18,7 +18,7 @@ const selectShares = ({ db, team }: TeamScope) =>
 /** The charges of a round or receipt in creation order, void ones included. */
 export const listShares = (scope: TeamScope, sourceId: string) =>
   selectShares(scope)
-    .select(['charges.id', 'sourceId', 'memberId', 'amountCents', 'paidCents', 'charges.status'])
+    .select(['charges.id', 'memberId', 'amountCents', 'paidCents', 'charges.status'])
     .select(['members.status as memberStatus', 'overdueFrom', 'contest', 'heldBy', 'eventId'])
     .where('sourceId', '=', sourceId)
     .orderBy('charges.seq')

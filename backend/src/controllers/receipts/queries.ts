@@ -37,18 +37,18 @@ export async function getCreditedCents({ db, team }: TeamScope, receiptId: strin
 
 /** The sum paid straight to the payer on the receipt's shares, without reversed payments. */
 export async function getPaidDirectCents({ db, team }: TeamScope, receiptId: string) {
-  const allocations = await db
+  const { paidDirectCents } = await db
     .selectFrom('charges')
     .innerJoin('allocations', 'allocations.chargeId', 'charges.id')
     .innerJoin('payments', 'payments.id', 'allocations.paymentId')
-    .select('allocations.amountCents')
+    .select(sumOrZero('allocations.amountCents').as('paidDirectCents'))
     .where('allocations.teamId', '=', team.id)
     .where('charges.teamId', '=', team.id)
     .where('charges.sourceId', '=', receiptId)
     .where('payments.method', '=', 'direct')
     .where('payments.status', '=', 'succeeded')
-    .execute();
-  return sumOf(allocations, allocation => allocation.amountCents);
+    .executeTakeFirstOrThrow();
+  return paidDirectCents;
 }
 
 export const hasPayment = (share: Pick<ChargeRow, 'paidCents' | 'heldBy'>) =>

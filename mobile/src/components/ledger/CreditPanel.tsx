@@ -9,12 +9,13 @@ import { useCashSummary } from '../../api/cashBook';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
 import { useTeam } from '../../stores/team';
+import { PotExceededWarning } from '../cashBook/PotExceededWarning';
 import { AmountField } from '../form/AmountField';
 import { DateField } from '../form/DateField';
 import { SubmitButton } from '../form/FormFooter';
 import { useWriteForm } from '../form/useWriteForm';
 import { Button } from '../ui/Button';
-import { Callout, Hint } from '../ui/Callout';
+import { Hint } from '../ui/Callout';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
@@ -59,11 +60,8 @@ function PayBackSheet({ balance, onClose }: SheetProps) {
       )}
       <AmountField form={form} name="amountCents" label={t('cashBook.amount')} limit={SUM_LIMIT} />
       <DateField form={form} name="bookedOn" label={t('cashBook.date')} max={team.today} />
-      {summary && isWithinCredit && amountCents > Math.max(summary.potCents, 0) && (
-        <Callout
-          colour="yellow"
-          message={t('cashBook.form.exceedsPot', { amount: formatMoney(summary.potCents) })}
-        />
+      {summary && isWithinCredit && (
+        <PotExceededWarning amountCents={amountCents} potCents={summary.potCents} />
       )}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { MANUAL_CASH_KINDS } from '@benchpot/domain/contract/cashBook';
 import { useTranslation } from 'react-i18next';
 import { useAddCashEntry, useCashSummary } from '../../api/cashBook';
+import { PotExceededWarning } from '../../components/cashBook/PotExceededWarning';
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateField';
@@ -70,11 +71,8 @@ function CashEntryForm() {
           })}
         />
       )}
-      {kind === 'spending' && summary && amountCents > Math.max(summary.potCents, 0) && (
-        <Callout
-          colour="yellow"
-          message={t('cashBook.form.exceedsPot', { amount: formatMoney(summary.potCents) })}
-        />
+      {kind === 'spending' && summary && (
+        <PotExceededWarning amountCents={amountCents} potCents={summary.potCents} />
       )}
     </Screen>
   );
