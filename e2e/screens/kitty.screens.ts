@@ -13,8 +13,10 @@ async function captureSheet(page, buttonName: string | RegExp, screenName: strin
 }
 
 test('kitty', async ({ demo, openApp }) => {
-  const page = await openApp(demo.admin);
+  // The next event loads only in a wide window.
+  const page = await openApp(demo.admin, '', { viewport: { width: 1280, height: 800 } });
   await expectText(page, 'Who owes what');
+  await expectText(page, 'Next up');
   await captureScreen(page, 'kitty');
   await clickButton(page, /^Collected/);
   await captureScreen(page, 'kitty-collected');
