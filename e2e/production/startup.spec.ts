@@ -7,7 +7,7 @@ import { test as base, expect } from './support';
 
 const SCRIPT_BUDGET_BYTES = 250_000;
 const APP_CHUNK = /\/assets\/app-/;
-const LAZY_CHUNKS = /\/assets\/(en|signIn|pay|tabs|screens)-/;
+const LAZY_CHUNKS = /\/assets\/(en|schemas|reads|signIn|pay|tabs|screens)-/;
 
 const test = base.extend<{ admin: Player }>({
   admin: async ({ deployment }, use) => {
@@ -71,6 +71,7 @@ test('the Kitty and the team list need no lazy chunk', async ({ admin, openApp }
 for (const { resource, path, url } of [
   { resource: 'the balances', path: '', url: /\/api\/teams\/[\w-]+\/kitty/ },
   { resource: "a linked screen's team", path: '/calendar', url: /\/api\/teams\/[\w-]+$/ },
+  { resource: "a linked screen's data", path: '/calendar', url: /\/api\/teams\/[\w-]+\/events/ },
   { resource: "a linked screen's code", path: '/calendar', url: /\/assets\/tabs-/ },
 ]) {
   test(`the app requests ${resource} before its UI has loaded`, async ({ admin, openApp }) => {

@@ -6,6 +6,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, NativeModules } from 'react-native';
 import { listScreenPaths } from '../../e2e/support/screenPaths';
 import * as routeTables from '../src/navigation/routes';
+import { endSession } from '../src/stores/session';
+import { listChainedReads } from './support/networking';
 import {
   hasStringOutsideText,
   pressControl,
@@ -15,6 +17,8 @@ import {
 } from './support/renderApp';
 
 const openLink = url => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+const waitUntilLoaded = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 const createAdmin = async () => (await createTeamWithPlayers(testServer.url, ['Ada']))[0];
 
 test('from sign-in through a fine, a payment and an answer', async () => {
@@ -96,9 +100,25 @@ test('every screen opens from a link while the app runs', async () => {
   const failedScreens = [];
   for (const { name, path } of listScreenPaths(routeTables, testServer.pathParams)) {
     await openLink(`benchpot:/${path}`);
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+    await waitUntilLoaded();
     if (screen.queryByText(/This screen tripped|Wide of the goal/) || hasStringOutsideText())
       failedScreens.push(name);
   }
   expect(failedScreens).toEqual([]);
+});
+
+test('every screen that a link opens with an empty cache makes one round of requests', async () => {
+  const chainedReads = [];
+  for (const { name, path } of listScreenPaths(routeTables, testServer.pathParams)) {
+    Linking.getInitialURL.mockResolvedValueOnce(`benchpot:/${path}`);
+    const urls = await listChainedReads(async () => {
+      await renderApp(testServer.demoAdmin);
+      await screen.findAllByRole('button');
+      await waitUntilLoaded();
+    });
+    chainedReads.push(...urls.map(url => `${name}: ${url}`));
+    screen.unmount();
+    await endSession();
+  }
+  expect(chainedReads).toEqual([]);
 });

@@ -13,7 +13,7 @@ async function loadApp(path: string) {
   if (useSession.getState().session) prefetchStartScreen(state.cache.client, path);
 
   const { preloadScreenAt } = await import('../src/navigation/preloading');
-  await preloadScreenAt(path);
+  await preloadScreenAt(state.cache.client, path);
   // The browser loads its currency data at first use, which would otherwise delay the first render.
   formatMoney(0, 'EUR', getCurrentLanguage());
 

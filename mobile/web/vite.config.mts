@@ -20,15 +20,21 @@ const moduleTypes = { '.js': 'jsx' } as const;
 // A module goes to the first group that needs it. A few large chunks load faster than one per screen.
 const chunkGroups: Rolldown.CodeSplittingGroup[] = [
   { name: 'startup', test: /web[\\/]main/ },
-  // `app` imports react-dom's small index module, and must not have to wait for `reactDom`.
-  { name: 'routes', test: /navigation[\\/]preloading|react-dom[\\/]index/ },
+  // This also holds what `app` shares with `reactDom` and `reads`, so that none waits for another.
+  {
+    name: 'routes',
+    test: /navigation[\\/]preloading|react-dom[\\/]index|rules[\\/](amounts|charges|goals|names|permissions)\./,
+  },
   { name: 'reactDom', test: /react-dom[\\/](client|cjs[\\/]react-dom-client)/ },
   { name: 'app', test: /web[\\/]renderApp/ },
   { name: 'nl-start', test: /i18n[\\/]nl[\\/]start/ },
   { name: 'de-start', test: /i18n[\\/]de[\\/]start/ },
+  // These two import no UI, so a linked screen's data is requested while `app` downloads.
+  { name: 'schemas', test: /contract[\\/](auth|invites)/ },
+  { name: 'reads', test: /api[\\/]fetchScreenReads/ },
   { name: 'signIn', test: /screens[\\/]auth|JoinScreen/ },
   { name: 'pay', test: /screens[\\/](payments|statement)/ },
-  { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen|NextEventCard|prefetchTabs/ },
+  { name: 'tabs', test: /(Fines|Costs|Calendar|More)Screen|NextEventCard/ },
   { name: 'screens', test: /src[\\/]screens/ },
 ];
 

@@ -2,8 +2,10 @@ import { chargesContract } from '@benchpot/domain/contract/charges';
 import { dutiesContract } from '@benchpot/domain/contract/duties';
 import { eventsContract } from '@benchpot/domain/contract/events';
 import { finesContract } from '@benchpot/domain/contract/fines';
+import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { teamSettingsContract } from '@benchpot/domain/contract/teamSettings';
 import { describe, expect, test } from 'vitest';
+import { buildReceipt } from '../costs/support';
 import { useServer } from '../support/server';
 import {
   createCalendarTeam,
@@ -201,6 +203,14 @@ describe('event options', () => {
   test('include an event that starts on the `to` date', async () => {
     const { admin, eventId } = await createTeamWithMatch(server, NEXT_MONTH);
     const { items } = await admin.call(eventsContract.listOptions, { to: '2030-04-13' });
+    expect(items).toMatchObject([{ id: eventId }]);
+  });
+
+  test('include the event of `receiptId`, whatever its date', async () => {
+    const { admin, ben, eventId } = await createTeamWithMatch(server, NEXT_MONTH);
+    const receipt = { ...buildReceipt(admin, [ben]), eventId };
+    const { id: receiptId } = await admin.call(receiptsContract.create, receipt);
+    const { items } = await admin.call(eventsContract.listOptions, { receiptId });
     expect(items).toMatchObject([{ id: eventId }]);
   });
 });

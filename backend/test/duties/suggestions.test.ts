@@ -46,6 +46,17 @@ describe('the candidates for a duty', () => {
     expect(first).toMatchObject({ memberId: ada.memberId, turnCount: 0 });
   });
 
+  test('are those of the first unarchived duty type when none is given', async () => {
+    const date = getDate(7);
+    const kitWashId = await createDutyType(ada, 'Kit wash');
+    await createDutyType(ada, 'Flags');
+    await assignDuty(ada, { dutyTypeId: kitWashId, date }, [ben.memberId]);
+    await ada.call(dutiesContract.updateType, { dutyTypeId, archived: true });
+
+    const { assignedMemberIds } = await ada.call(dutiesContract.listCandidates, { date });
+    expect(assignedMemberIds).toEqual([ben.memberId]);
+  });
+
   test('do not have the duty that is being edited counted', async () => {
     await assignDuty(ada, { dutyTypeId, date: getDate(7) }, [ada.memberId]);
     const [first] = await listCandidates({ date: getDate(7) });
@@ -105,6 +116,13 @@ describe('a plan for all coming matches', () => {
     expect(tally).toHaveLength(16);
     expect(sumOf(tally, entry => entry.turnCount)).toBe(90);
     expect(new Set(tally.map(entry => entry.turnCount))).toEqual(new Set([5, 6]));
+  });
+
+  test("takes the duty type's assignee count when none is given", async () => {
+    await createMatch(ada, 7);
+    await ada.call(dutiesContract.updateType, { dutyTypeId, assigneeCount: 2 });
+    const { items } = await ada.call(dutiesContract.previewPlan, {});
+    expect(items).toMatchObject([{ suggestedMemberIds: [ada.memberId, ben.memberId] }]);
   });
 
   test('is not saved by its preview', async () => {

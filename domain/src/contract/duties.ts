@@ -44,6 +44,9 @@ const dutyKey = z.object({ dutyTypeId: id, eventId: id.nullish(), date: day.null
 /** Identifies a duty. `date` is required without `eventId`, and ignored with it. */
 export type DutyKey = z.infer<typeof dutyKey>;
 
+/** The default is the first duty type that is not archived. */
+const optionalDutyTypeId = id.optional();
+
 const plannedEvent = z.object({
   id,
   title: z.string(),
@@ -118,7 +121,7 @@ export const dutiesContract = {
     method: 'GET',
     path: '/duties/candidates',
     permission: 'admin',
-    input: dutyKey,
+    input: dutyKey.extend({ dutyTypeId: optionalDutyTypeId }),
     output: listOf(candidate).extend({ assignedMemberIds: z.array(id) }),
     errors: ['dutyDateMissing'],
   }),
@@ -155,8 +158,9 @@ export const dutiesContract = {
     permission: 'admin',
     readOnly: true,
     input: z.object({
-      dutyTypeId: id,
-      assigneeCount,
+      dutyTypeId: optionalDutyTypeId,
+      /** The default is that of the duty type. */
+      assigneeCount: assigneeCount.optional(),
       eventType: z.enum(PLANNABLE_EVENT_TYPES).default('match'),
       skippedEventIds: z.array(id).max(MAX_PLANNED_EVENTS).default([]),
     }),

@@ -152,7 +152,10 @@ export const eventsContract = {
     path: '/event-options',
     permission: 'member',
     input: z.object({
+      /** Adds this event, whatever its date. */
       includeId: id.optional(),
+      /** Adds the event that this receipt is linked to. */
+      receiptId: id.optional(),
       /** The last start date to list. The default is 14 days after today. */
       to: day.optional(),
     }),

@@ -1,3 +1,4 @@
+import { addDays } from './days';
 import { byName, type Named } from './names';
 
 export const DUTY_ICON_NAMES = [
@@ -13,6 +14,19 @@ export type DutyIconName = (typeof DUTY_ICON_NAMES)[number];
 
 export const TURN_WINDOW_DAYS = 90;
 export const MAX_ASSIGNEE_COUNT = 30;
+const PLANNING_DAYS_AHEAD = 365;
+
+export const getLastPlannableDay = (today: string) => addDays(today, PLANNING_DAYS_AHEAD);
+
+interface DutyKeyFields {
+  dutyTypeId?: string;
+  eventId?: string | null;
+  date?: string | null;
+}
+
+/** Drops `date` when there is an `eventId`, so that one duty always has the same key. */
+export const normalizeDutyKey = ({ dutyTypeId, eventId, date }: DutyKeyFields) =>
+  eventId ? { dutyTypeId, eventId } : { dutyTypeId, date };
 
 /** A member's history for one duty type. */
 export interface TurnStats {

@@ -49,5 +49,6 @@ export const useFineOffences = () => useWrite(attendanceContract.fineOffences);
 export const useRollCallRules = () => useRead(attendanceContract.listRollCallRules, {});
 export const useSetRollCallRule = () => useWrite(attendanceContract.setRollCallRule);
 
-export const useAttendanceStatistics = (day: string) =>
+/** Of the season that contains `day`; without it, of the current season. */
+export const useAttendanceStatistics = (day?: string) =>
   useRead(attendanceContract.getStatistics, { day });

@@ -1,10 +1,9 @@
-import { dutiesContract, type Duty, type DutyKey } from '@benchpot/domain/contract/duties';
+import { dutiesContract, type Duty } from '@benchpot/domain/contract/duties';
 import type { Sent } from './client';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
-export const useDutyTypes = ({ enabled = true } = {}) =>
-  useRead(dutiesContract.listTypes, {}, { enabled });
+export const useDutyTypes = () => useRead(dutiesContract.listTypes, {});
 
 export const useCreateDutyType = () => useWrite(dutiesContract.createType);
 
@@ -17,15 +16,20 @@ export const useEventDuties = (eventId: string) =>
 
 export const useDutyTally = () => useRead(dutiesContract.getTally, {});
 
-export const useDutyCandidates = (key: DutyKey) =>
+export type CandidatesKey = Sent<typeof dutiesContract.listCandidates>;
+
+export const useDutyCandidates = (key: CandidatesKey) =>
   useRead(dutiesContract.listCandidates, key, { enabled: !!(key.eventId ?? key.date) });
 
 export const useAssignDuty = () => useWrite(dutiesContract.assign);
 
 export const useUnassignDuty = () => useWrite(dutiesContract.unassign);
 
-export const useDutyPlanPreview = (input: Sent<typeof dutiesContract.previewPlan>) =>
-  useRead(dutiesContract.previewPlan, input, { keepPrevious: true });
+/** The server has a default for each setting. */
+export type PlanSettings = Sent<typeof dutiesContract.previewPlan>;
+
+export const useDutyPlanPreview = (settings: PlanSettings) =>
+  useRead(dutiesContract.previewPlan, settings, { keepPrevious: true });
 
 export const useApplyDutyPlan = () => useWrite(dutiesContract.applyPlan);
 

@@ -1,5 +1,6 @@
 import { eventsContract } from '@benchpot/domain/contract/events';
 import type { DayRange } from '@benchpot/domain/rules/days';
+import type { Sent } from './client';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
@@ -7,9 +8,9 @@ export const useEvents = (range: DayRange) => useRead(eventsContract.list, range
 
 export const useEvent = (eventId: string) => useRead(eventsContract.get, { eventId });
 
-/** Recent events and those up to `to`, with their attendees. `includeId` adds any other event. */
-export const useEventOptions = (includeId?: string, to?: string) =>
-  useRead(eventsContract.listOptions, { includeId, to });
+export const useEventOptions = (input: Sent<typeof eventsContract.listOptions>) =>
+  useRead(eventsContract.listOptions, input);
+export type EventOptionsRead = ReturnType<typeof useEventOptions>;
 
 export const useCreateEvent = () => useWrite(eventsContract.create);
 export const useUpdateEvent = () => useWrite(eventsContract.update);

@@ -3,7 +3,6 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openTeam } from '../stores/team';
 import { isRefusal } from './client';
-import { prefetchTeam } from './prefetch';
 import { getReadOptions } from './readOptions';
 import { startEndpoints } from './startEndpoints';
 
@@ -12,7 +11,6 @@ export function useOpenTeam(teamId: string) {
   const { t } = useTranslation();
   const client = useQueryClient();
   const { data, error, refetch } = useQuery(getReadOptions(startEndpoints.getTeam, {}, teamId));
-  useEffect(() => prefetchTeam(client, teamId), [client, teamId]);
   const isGone = isRefusal(error, 'notFound');
 
   useEffect(() => {

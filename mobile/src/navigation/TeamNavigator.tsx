@@ -13,7 +13,7 @@ import { createLazyScreens, createScreen } from './createScreens';
 import { useParams } from './hooks';
 import { tabRoutes, teamRoutes } from './routes';
 import { BottomTabs, WithSidebar, type SidebarProps } from './TeamTabs';
-import { useTabPrefetch } from './useTabPrefetch';
+import { useTeamPrefetch } from './useTeamPrefetch';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -24,7 +24,6 @@ const renderBottomTabs = (props: BottomTabBarProps) => <BottomTabs {...props} />
 const renderSidebar = (props: SidebarProps) => <WithSidebar {...props} />;
 
 function Tabs() {
-  useTabPrefetch();
   return (
     <Tab.Navigator
       tabBar={renderBottomTabs}
@@ -42,6 +41,7 @@ export function TeamNavigator() {
   const { t } = useTranslation();
   const { teamId } = useParams<'Team'>();
   const team = useOpenTeam(teamId);
+  useTeamPrefetch(teamId);
 
   if (!team.data) {
     return (

@@ -1,6 +1,8 @@
 import { findFocusedRoute } from '@react-navigation/native';
+import type { QueryClient } from '@tanstack/react-query';
 import { loadComponent } from '../components/ui/useLazyComponent';
 import { getStateForPath } from './linking';
+import { prefetchLinkedScreen } from './prefetching';
 import { openRoutes, signedInRoutes, signedOutRoutes, tabRoutes, teamRoutes } from './routes';
 import type { Route } from './routeTable';
 
@@ -21,8 +23,11 @@ const preloadRoutes = (routes: Route[]) =>
 
 export const preloadAllScreens = () => preloadRoutes(Object.values(routesByName));
 
-export async function preloadScreenAt(path: string) {
-  const focusedRoute = findFocusedRoute(getStateForPath(path));
+/** Requests the data of the screen at `path`, and resolves once its code has loaded. */
+export async function preloadScreenAt(client: QueryClient, path: string) {
+  const rootState = getStateForPath(path);
+  prefetchLinkedScreen(client, rootState);
+  const focusedRoute = findFocusedRoute(rootState);
   const route = focusedRoute && routesByName[focusedRoute.name];
   if (route) await preloadRoutes([route]);
 }

@@ -6,11 +6,16 @@ import { findEvent } from '../../services/calendar/events';
 export const selectDutyTypes = ({ db, team }: TeamScope) =>
   db.selectFrom('dutyTypes').selectAll().where('teamId', '=', team.id).orderBy('seq');
 
-export const findDutyType = async (scope: TeamScope, dutyTypeId: string) =>
-  found(await selectDutyTypes(scope).where('id', '=', dutyTypeId).executeTakeFirst());
+/** Without `dutyTypeId`, finds the first duty type that is not archived. */
+export const findDutyType = async (scope: TeamScope, dutyTypeId: string | undefined) =>
+  found(
+    await selectDutyTypes(scope)
+      .where(eb => (dutyTypeId ? eb('id', '=', dutyTypeId) : eb('archived', '=', false)))
+      .executeTakeFirst(),
+  );
 
 /** Resolves `key`. `otherAssignments` are those of other duty types at the same event or date. */
-export async function findDuty(scope: TeamScope, key: DutyKey) {
+export async function findDuty(scope: TeamScope, key: Partial<DutyKey>) {
   const dutyType = await findDutyType(scope, key.dutyTypeId);
   const event = key.eventId ? await findEvent(scope, key.eventId) : null;
   const date = event?.startsOn ?? key.date;

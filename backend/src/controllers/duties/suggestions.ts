@@ -54,6 +54,7 @@ export const suggestionHandlers = [
 
   handle(dutiesContract.previewPlan, async (scope, input) => {
     const dutyType = await findDutyType(scope, input.dutyTypeId);
+    const { assigneeCount = dutyType.assigneeCount } = input;
     const events = await selectEvents(scope)
       .where('type', '=', input.eventType)
       .where('cancelledAt', 'is', null)
@@ -71,7 +72,7 @@ export const suggestionHandlers = [
         id: event.id,
         title: event.title,
         date: event.startsOn,
-        assigneeCount: input.skippedEventIds.includes(event.id) ? 0 : input.assigneeCount,
+        assigneeCount: input.skippedEventIds.includes(event.id) ? 0 : assigneeCount,
         assignedMemberIds: getMemberIds(rows.filter(row => row.dutyTypeId === dutyType.id)),
         busyMemberIds: getMemberIds(rows.filter(row => row.dutyTypeId !== dutyType.id)),
         declinedMemberIds: getMemberIds(declinedRsvps.filter(row => row.eventId === event.id)),

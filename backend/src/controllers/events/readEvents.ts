@@ -1,7 +1,8 @@
-import type { EventDetail } from '@benchpot/domain/contract/events';
+import type { ParsedInputOf } from '@benchpot/domain/contract/endpoint';
+import type { EventDetail, eventsContract } from '@benchpot/domain/contract/events';
 import type { Answer, AnswerCounts } from '@benchpot/domain/rules/attendance';
 import { addDays, monthOf, type DayRange } from '@benchpot/domain/rules/days';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { MemberScope } from '../../db/scope';
 import type { EventRow } from '../../db/tables/calendar';
 import {
@@ -109,17 +110,30 @@ export async function getEvent(scope: MemberScope, eventId: string): Promise<Eve
   };
 }
 
-/** Newest first. `includeId` adds an event that lies outside the date range. */
+const selectReceiptEventIds = ({ db, team }: MemberScope, receiptId: string) =>
+  db
+    .selectFrom('charges')
+    .select('eventId')
+    .where('teamId', '=', team.id)
+    .where('sourceId', '=', receiptId)
+    .where('status', '!=', 'void');
+
+/** Newest first. */
 export async function listEventOptions(
   scope: MemberScope,
-  { includeId, to = addDays(scope.today, OPTION_DAYS_AFTER) }: { includeId?: string; to?: string },
+  input: ParsedInputOf<typeof eventsContract.listOptions>,
 ) {
+  const { includeId, receiptId, to = addDays(scope.today, OPTION_DAYS_AFTER) } = input;
   const from = addDays(scope.today, -OPTION_DAYS_BEFORE);
   const events = await selectEvents(scope)
     .select(selectAttendeeIds(scope).as('attendeeIds'))
     .where(eb => {
-      const isOffered = eb.between('startsOn', from, to).and('cancelledAt', 'is', null);
-      return includeId ? eb.or([isOffered, eb('id', '=', includeId)]) : isOffered;
+      const conditions: Expression<SqlBool>[] = [
+        eb.between('startsOn', from, to).and('cancelledAt', 'is', null),
+      ];
+      if (includeId) conditions.push(eb('id', '=', includeId));
+      if (receiptId) conditions.push(eb('id', 'in', selectReceiptEventIds(scope, receiptId)));
+      return eb.or(conditions);
     })
     .execute();
   return { items: events.reverse() };

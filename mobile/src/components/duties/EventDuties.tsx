@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDutyTypes, useEventDuties } from '../../api/duties';
+import { useEventDuties } from '../../api/duties';
 import { useNavigator } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 import { RowGroup } from '../ui/ListRow';
@@ -17,8 +17,6 @@ export function EventDuties({ eventId }: { eventId: string }) {
   const team = useTeam();
   const navigator = useNavigator();
   const duties = useEventDuties(eventId);
-  // The assign screen needs these before it can request its candidates.
-  useDutyTypes({ enabled: team.isAdmin });
   const [selectedDutyId, setSelectedDutyId] = useState<string>();
   const selectedDuty = duties.data?.items.find(duty => duty.id === selectedDutyId);
   const mayAssign = team.isAdmin && !duties.data?.isEventCancelled;

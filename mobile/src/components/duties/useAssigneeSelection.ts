@@ -1,7 +1,6 @@
-import type { DutyKey } from '@benchpot/domain/contract/duties';
 import { pickCandidates } from '@benchpot/domain/rules/duties';
 import { useState } from 'react';
-import { useDutyCandidates } from '../../api/duties';
+import { useDutyCandidates, type CandidatesKey } from '../../api/duties';
 
 /** What the user changed for one duty. */
 interface Draft {
@@ -16,7 +15,7 @@ interface Defaults {
 }
 
 /** Who is ticked for `dutyKey`: its current assignees, the fair suggestion, or a manual choice. */
-export function useAssigneeSelection(dutyKey: DutyKey, defaults: Defaults) {
+export function useAssigneeSelection(dutyKey: CandidatesKey, defaults: Defaults) {
   const candidates = useDutyCandidates(dutyKey);
   const [drafts, setDrafts] = useState<Record<string, Draft>>({});
   const draftKey = JSON.stringify(dutyKey);

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { EventOptionsRead } from '../../api/events';
 import { useSaveReceipt } from '../../api/receipts';
 import { showSuccess } from '../../feedback/toasts';
 import { useMoney } from '../../i18n/formats';
@@ -33,10 +34,11 @@ interface Props {
   /** The receipt being edited. */
   receipt?: Receipt;
   defaultValues: DefaultValues<ReceiptValues>;
+  eventOptions: EventOptionsRead;
   onSaved: (receiptId: string) => void;
 }
 
-export function ReceiptForm({ receipt, defaultValues, onSaved }: Props) {
+export function ReceiptForm({ receipt, defaultValues, eventOptions, onSaved }: Props) {
   const { t } = useTranslation();
   const team = useTeam();
   const formatMoney = useMoney();
@@ -129,6 +131,7 @@ export function ReceiptForm({ receipt, defaultValues, onSaved }: Props) {
             form={form}
             name="eventId"
             label={t('costs.form.event')}
+            eventOptions={eventOptions}
             onPick={selectAttendees}
           />
           <ParticipantsField

@@ -82,7 +82,9 @@ export default function AttendanceScreen() {
   const [type, setType] = useState<EventType | null>(null);
   const [selectedMemberId, setSelectedMemberId] = useState<string>();
   const season = seasonOf(addMonths(team.today, 12 * seasonOffset), team.seasonStart);
-  const { data, error, refetch } = useAttendanceStatistics(season.from);
+  const { data, error, refetch } = useAttendanceStatistics(
+    seasonOffset === 0 ? undefined : season.from,
+  );
   const allItems = data?.items ?? [];
   const items = allItems.filter(item => !type || item.type === type);
   const rows = team.members

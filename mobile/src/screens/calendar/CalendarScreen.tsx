@@ -1,4 +1,3 @@
-import { day as daySchema } from '@benchpot/domain/contract/fields';
 import { monthOf } from '@benchpot/domain/rules/days';
 import type { EventType } from '@benchpot/domain/rules/events';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -22,6 +21,7 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Inline, Stack } from '../../components/ui/Stack';
 import { useDates } from '../../i18n/formats';
 import { useNavigator, useParams } from '../../navigation/hooks';
+import { parseMonthParam } from '../../navigation/parseMonthParam';
 import { useTeam } from '../../stores/team';
 import { useIsWide } from '../../theme/layout';
 
@@ -55,7 +55,7 @@ export default function CalendarScreen() {
   const navigator = useNavigator();
   const isWide = useIsWide();
   const params = useParams<'Calendar'>();
-  const month = monthOf(daySchema.safeParse(`${params.month}-01`).data ?? today);
+  const month = parseMonthParam(params.month, today);
   const [type, setType] = useState<EventType | null>(null);
   const [pickedDay, setPickedDay] = useState<string | null>(null);
   const [isGridExpanded, setIsGridExpanded] = useState(false);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useEventOptions } from '../../api/events';
 import { useReceipt } from '../../api/receipts';
 import { ReceiptForm } from '../../components/receipts/ReceiptForm';
 import { AdminOnly } from '../../components/team/AdminOnly';
@@ -10,6 +11,7 @@ export default function EditReceiptScreen() {
   const goBack = useGoBack();
   const { receiptId } = useParams<'EditReceipt'>();
   const read = useReceipt(receiptId);
+  const eventOptions = useEventOptions({ receiptId });
   return (
     <LoadedScreen title={t('costs.receipts.edit')} read={read} skeleton={{ fields: 4 }}>
       {receipt => {
@@ -18,6 +20,7 @@ export default function EditReceiptScreen() {
           <ReceiptForm
             receipt={receipt}
             defaultValues={{ receiptId, title, totalCents, paidBy, paidOn, eventId, split }}
+            eventOptions={eventOptions}
             onSaved={goBack}
           />
         ) : (

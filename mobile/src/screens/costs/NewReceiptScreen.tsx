@@ -1,15 +1,20 @@
 import type { EventOption } from '@benchpot/domain/contract/events';
 import { may } from '@benchpot/domain/rules/permissions';
 import { useTranslation } from 'react-i18next';
-import { useEventOptions } from '../../api/events';
+import { useEventOptions, type EventOptionsRead } from '../../api/events';
 import { ReceiptForm } from '../../components/receipts/ReceiptForm';
 import { AdminOnly } from '../../components/team/AdminOnly';
 import { LoadedScreen } from '../../components/ui/LoadedScreen';
 import { useNavigator, useParams } from '../../navigation/hooks';
 import { useTeam } from '../../stores/team';
 
+interface FormProps {
+  eventOptions: EventOptionsRead;
+  event?: EventOption;
+}
+
 /** Starts with the attendees of `event`, or else with the whole team. */
-function NewReceiptForm({ event }: { event?: EventOption }) {
+function NewReceiptForm({ eventOptions, event }: FormProps) {
   const navigator = useNavigator();
   const { me, members, today } = useTeam();
   const memberIds = event?.attendeeIds ?? members.map(member => member.id);
@@ -22,6 +27,7 @@ function NewReceiptForm({ event }: { event?: EventOption }) {
         eventId: event?.id ?? null,
         split: { mode: 'equal', memberIds, amounts: {}, weights: {} },
       }}
+      eventOptions={eventOptions}
       onSaved={receiptId => navigator.replace('Receipt', { receiptId })}
     />
   );
@@ -30,13 +36,18 @@ function NewReceiptForm({ event }: { event?: EventOption }) {
 export default function NewReceiptScreen() {
   const { t } = useTranslation();
   const { eventId } = useParams<'NewReceipt'>();
-  const events = useEventOptions(eventId);
+  const eventOptions = useEventOptions({ includeId: eventId });
   const canAdd = may(useTeam().standing, 'addReceipts');
   if (!canAdd) return <AdminOnly title={t('costs.receipts.new')}>{null}</AdminOnly>;
-  if (!eventId) return <NewReceiptForm />;
+  if (!eventId) return <NewReceiptForm eventOptions={eventOptions} />;
   return (
-    <LoadedScreen title={t('costs.receipts.new')} read={events} skeleton={{ fields: 4 }}>
-      {({ items }) => <NewReceiptForm event={items.find(event => event.id === eventId)} />}
+    <LoadedScreen title={t('costs.receipts.new')} read={eventOptions} skeleton={{ fields: 4 }}>
+      {({ items }) => (
+        <NewReceiptForm
+          eventOptions={eventOptions}
+          event={items.find(event => event.id === eventId)}
+        />
+      )}
     </LoadedScreen>
   );
 }

@@ -1,8 +1,13 @@
 import type { DutyCandidate } from '@benchpot/domain/contract/duties';
-import { TURN_WINDOW_DAYS } from '@benchpot/domain/rules/duties';
+import {
+  getLastPlannableDay,
+  normalizeDutyKey,
+  TURN_WINDOW_DAYS,
+} from '@benchpot/domain/rules/duties';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
-import { useAssignDuty } from '../../api/duties';
+import { useAssignDuty, useDutyCandidates } from '../../api/duties';
+import { useEventOptions, type EventOptionsRead } from '../../api/events';
 import { EventField } from '../../components/calendar/EventField';
 import { AssigneeCountField } from '../../components/duties/AssigneeCountField';
 import { CandidateRow } from '../../components/duties/CandidateRow';
@@ -50,7 +55,11 @@ function SuggestionCallout({ memberIds }: { memberIds: string[] }) {
   );
 }
 
-function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
+interface FormProps extends DutyTypeChoices {
+  eventOptions: EventOptionsRead;
+}
+
+function AssignDutyForm({ dutyTypes, initialType, eventOptions }: FormProps) {
   const { t } = useTranslation();
   const params = useParams<'AssignDuty'>();
   const { today } = useTeam();
@@ -69,7 +78,14 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
   });
   const { dutyTypeId, eventId, date } = form.watch();
   const dutyType = dutyTypes.find(({ id }) => id === dutyTypeId) ?? initialType;
-  const selection = useAssigneeSelection(eventId ? { dutyTypeId, eventId } : { dutyTypeId, date }, {
+  // The screen requests the default type's candidates without an id, before the types have loaded.
+  const isDefaultType = !params.dutyTypeId && dutyTypeId === initialType.id;
+  const candidatesKey = normalizeDutyKey({
+    dutyTypeId: isDefaultType ? undefined : dutyTypeId,
+    eventId,
+    date,
+  });
+  const selection = useAssigneeSelection(candidatesKey, {
     assigneeCount: dutyType.assigneeCount,
     startsWithSuggestion: params.suggest === 'true',
   });
@@ -108,7 +124,13 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
               label={t('duties.duty')}
               options={dutyTypes.map(toDutyTypeOption)}
             />
-            <EventField plansAhead form={form} name="eventId" label={t('duties.event')} />
+            <EventField
+              listsComingEventsFirst
+              form={form}
+              name="eventId"
+              label={t('duties.event')}
+              eventOptions={eventOptions}
+            />
             {!eventId && <DateField form={form} name="date" label={t('duties.date')} />}
             <Inline align="flex-end">
               <AssigneeCountField
@@ -143,10 +165,14 @@ function AssignDutyForm({ dutyTypes, initialType }: DutyTypeChoices) {
 
 export default function AssignDutyScreen() {
   const { t } = useTranslation();
-  const { dutyTypeId } = useParams<'AssignDuty'>();
+  const { today } = useTeam();
+  const { dutyTypeId, eventId, date = today } = useParams<'AssignDuty'>();
+  const eventOptions = useEventOptions({ includeId: eventId, to: getLastPlannableDay(today) });
+  // The form reads this too, but mounts only once the duty types have loaded.
+  useDutyCandidates(normalizeDutyKey({ dutyTypeId, eventId, date }));
   return (
     <DutyTypesGuard title={t('duties.assign')} initialTypeId={dutyTypeId}>
-      {choices => <AssignDutyForm {...choices} />}
+      {choices => <AssignDutyForm {...choices} eventOptions={eventOptions} />}
     </DutyTypesGuard>
   );
 }

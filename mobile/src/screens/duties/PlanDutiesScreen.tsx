@@ -3,7 +3,7 @@ import { sumOf } from '@benchpot/domain/rules/amounts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApplyDutyPlan, useDutyPlanPreview } from '../../api/duties';
+import { useApplyDutyPlan, useDutyPlanPreview, type PlanSettings } from '../../api/duties';
 import { AssigneeCountField } from '../../components/duties/AssigneeCountField';
 import { toDutyTypeOption } from '../../components/duties/DutyIcon';
 import { DutyTypesGuard, type DutyTypeChoices } from '../../components/duties/DutyTypesGuard';
@@ -54,20 +54,19 @@ function ApplyPlanButton({ dutyTypeId, plannedEvents, isStale }: ApplyButtonProp
 function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const [dutyTypeId, setDutyTypeId] = useState(initialType.id);
-  const [assigneeCount, setAssigneeCount] = useState(initialType.assigneeCount);
-  const [eventType, setEventType] = useState<(typeof PLANNABLE_EVENT_TYPES)[number]>('match');
-  const [skippedEventIds, setSkippedEventIds] = useState<string[]>([]);
-  const preview = useDutyPlanPreview({ dutyTypeId, assigneeCount, eventType, skippedEventIds });
-
-  function selectDutyType(selectedId: string) {
-    setDutyTypeId(selectedId);
-    setAssigneeCount(dutyTypes.find(({ id }) => id === selectedId)?.assigneeCount ?? assigneeCount);
-  }
+  const [settings, setSettings] = useState<PlanSettings>({});
+  const preview = useDutyPlanPreview(settings);
+  const dutyType = dutyTypes.find(({ id }) => id === settings.dutyTypeId) ?? initialType;
+  const {
+    assigneeCount = dutyType.assigneeCount,
+    eventType = 'match',
+    skippedEventIds = [],
+  } = settings;
+  const updateSettings = (changes: PlanSettings) => setSettings({ ...settings, ...changes });
 
   function setEventIncluded(eventId: string, isIncluded: boolean) {
     const otherIds = skippedEventIds.filter(id => id !== eventId);
-    setSkippedEventIds(isIncluded ? otherIds : [...otherIds, eventId]);
+    updateSettings({ skippedEventIds: isIncluded ? otherIds : [...otherIds, eventId] });
   }
 
   return (
@@ -76,7 +75,7 @@ function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
       scrolls={false}
       footer={
         <ApplyPlanButton
-          dutyTypeId={dutyTypeId}
+          dutyTypeId={dutyType.id}
           plannedEvents={preview.data?.items ?? []}
           isStale={preview.isPlaceholderData}
         />
@@ -90,8 +89,8 @@ function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
               <ChipGroup
                 label={t('duties.duty')}
                 options={dutyTypes.map(toDutyTypeOption)}
-                value={dutyTypeId}
-                onChange={selectDutyType}
+                value={dutyType.id}
+                onChange={dutyTypeId => updateSettings({ dutyTypeId, assigneeCount: undefined })}
               />
             </Field>
             <Field label={t('duties.planEventType')}>
@@ -102,10 +101,13 @@ function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
                   label: t(`duties.planEventTypes.${value}`),
                 }))}
                 value={eventType}
-                onChange={setEventType}
+                onChange={type => updateSettings({ eventType: type })}
               />
             </Field>
-            <AssigneeCountField value={assigneeCount} onChange={setAssigneeCount} />
+            <AssigneeCountField
+              value={assigneeCount}
+              onChange={count => updateSettings({ assigneeCount: count })}
+            />
           </>
         }
         headingOf={() => t('duties.planPreview')}
@@ -135,6 +137,8 @@ function PlanDutiesForm({ dutyTypes, initialType }: DutyTypeChoices) {
 
 export default function PlanDutiesScreen() {
   const { t } = useTranslation();
+  // The form reads this too, but mounts only once the duty types have loaded.
+  useDutyPlanPreview({});
   return (
     <DutyTypesGuard title={t('duties.planTitle')}>
       {choices => <PlanDutiesForm {...choices} />}

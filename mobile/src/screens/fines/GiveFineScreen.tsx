@@ -3,6 +3,7 @@ import { MAX_FINE_TIMES } from '@benchpot/domain/rules/fines';
 import { may, mayFine } from '@benchpot/domain/rules/permissions';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
+import { useEventOptions } from '../../api/events';
 import { useGiveFine } from '../../api/fines';
 import { EventField } from '../../components/calendar/EventField';
 import { NoteField } from '../../components/charges/NoteField';
@@ -27,6 +28,7 @@ function GiveFineForm() {
   const params = useParams<'GiveFine'>();
   const formatMoney = useMoney();
   const goBack = useGoBack();
+  const eventOptions = useEventOptions({ includeId: params.eventId });
   const members = team.members.filter(member => mayFine(team.standing, member.id));
 
   const form = useWriteForm(useGiveFine(), {
@@ -71,7 +73,13 @@ function GiveFineForm() {
         />
       </FieldRow>
       <NoteField form={form} name="note" />
-      <EventField form={form} name="eventId" label={t('fines.form.event')} onPick={copyEventDate} />
+      <EventField
+        form={form}
+        name="eventId"
+        label={t('fines.form.event')}
+        eventOptions={eventOptions}
+        onPick={copyEventDate}
+      />
       <DateField form={form} name="chargedOn" label={t('fines.form.date')} max={team.today} />
     </Screen>
   );
