@@ -1,4 +1,5 @@
 import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { cashBookContract } from '@benchpot/domain/contract/cashBook';
 import { chargesContract } from '@benchpot/domain/contract/charges';
 import type { InputOf } from '@benchpot/domain/contract/endpoint';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
@@ -172,5 +173,47 @@ describe('paidDirectCents', () => {
     await recordCash(ada, ada, 300);
     await ada.call(bookkeepingContract.reversePayment, { paymentId, reason: 'Wrong member' });
     expect((await ada.call(receiptsContract.get, { receiptId })).paidDirectCents).toBe(0);
+  });
+});
+
+describe('openCreditCents', () => {
+  /** Ben paid 10.00 for Ada and Cem. Returns the receipt's id. */
+  const createBensReceipt = async () =>
+    (await ada.call(receiptsContract.create, buildReceipt(ben, [ada, cem]))).id;
+
+  const payBenBack = (amountCents: number) =>
+    ada.call(bookkeepingContract.payBack, { memberId: ben.memberId, amountCents });
+
+  const getOpenCreditCents = async (receiptId: string) =>
+    (await ada.call(receiptsContract.get, { receiptId })).openCreditCents;
+
+  test('falls with a pay-back', async () => {
+    const receiptId = await createBensReceipt();
+    await payBenBack(400);
+    expect(await getOpenCreditCents(receiptId)).toBe(600);
+  });
+
+  test('returns when the pay-back is reversed', async () => {
+    const receiptId = await createBensReceipt();
+    const { id: entryId } = await payBenBack(1000);
+    await ada.call(cashBookContract.reverse, { entryId, reason: 'Wrong member' });
+    expect(await getOpenCreditCents(receiptId)).toBe(1000);
+  });
+
+  test('falls on the oldest receipt first', async () => {
+    const olderId = await createBensReceipt();
+    const newerId = await createBensReceipt();
+    await payBenBack(1300);
+    expect([await getOpenCreditCents(olderId), await getOpenCreditCents(newerId)]).toEqual([
+      0, 700,
+    ]);
+  });
+
+  test('is unaffected by a direct payment on a later receipt', async () => {
+    const olderId = await createBensReceipt();
+    await createBensReceipt();
+    const [, newerShare] = await listOwnCharges(cem);
+    await ada.call(chargesContract.payDirectly, { chargeId: newerShare.id });
+    expect(await getOpenCreditCents(olderId)).toBe(1000);
   });
 });

@@ -84,6 +84,8 @@ const receipt = receiptSummary.extend({
   creditedCents: z.int(),
   /** The part of `creditedCents` that members paid straight to the payer. */
   paidDirectCents: z.int(),
+  /** The part of `creditedCents` that the payer has not yet received or used. */
+  openCreditCents: z.int(),
   /** True once a share is part paid, paid or processing. */
   isLocked: z.boolean(),
   /** True when a share was voided or lowered after the split. */

@@ -8,7 +8,7 @@ import { serializeCache } from './serializeCache';
 import { startEndpoints } from './startEndpoints';
 
 /** Raise this when a reply changes shape, so that no screen meets one stored by an older app. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const STALE_TIME_MS = 30_000;
 const MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 const OUTSIDE_TEAMS = 'account';

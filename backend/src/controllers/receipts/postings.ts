@@ -7,7 +7,7 @@ import { addCashLine } from '../../services/money/cashBook';
 import { createCharges } from '../../services/money/charges';
 import { changeCredit } from '../../services/money/credit';
 import { notify, type Notice } from '../../services/notices/notify';
-import { getCreditedCents } from './queries';
+import { getCreditedCents } from './payerCredit';
 
 export interface ReceiptState {
   receipt: ReceiptRow;
@@ -34,7 +34,7 @@ export async function setPayerCredit(scope: TeamScope, receipt: ReceiptRow, cred
   if (!receipt.paidBy) return;
   await changeCredit(scope, {
     memberId: receipt.paidBy,
-    amountCents: creditCents - (await getCreditedCents(scope, receipt.id)),
+    amountCents: creditCents - (await getCreditedCents(scope, [receipt.id])),
     cause: 'receipt',
     sourceId: receipt.id,
     subject: receipt.title,

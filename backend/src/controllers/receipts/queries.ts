@@ -1,7 +1,6 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { mayChangeReceipt } from '@benchpot/domain/rules/receipts';
 import type { SplitMode, SplitPart } from '@benchpot/domain/rules/splits';
-import { sumOrZero } from '../../db/expressions';
 import type { MemberScope, TeamScope } from '../../db/scope';
 import type { ChargeRow } from '../../db/tables/money';
 import { forbidden, found } from '../../refusals';
@@ -22,34 +21,6 @@ export const listParts = ({ db, team }: TeamScope, receiptId: string) =>
     .where('teamId', '=', team.id)
     .where('receiptId', '=', receiptId)
     .execute();
-
-/** The payer's net credit from the receipt. The entries of any previous payer sum to zero. */
-export async function getCreditedCents({ db, team }: TeamScope, receiptId: string) {
-  const { creditedCents } = await db
-    .selectFrom('creditEntries')
-    .select(sumOrZero('amountCents').as('creditedCents'))
-    .where('teamId', '=', team.id)
-    .where('sourceId', '=', receiptId)
-    .where('cause', '=', 'receipt')
-    .executeTakeFirstOrThrow();
-  return creditedCents;
-}
-
-/** The sum paid straight to the payer on the receipt's shares, without reversed payments. */
-export async function getPaidDirectCents({ db, team }: TeamScope, receiptId: string) {
-  const { paidDirectCents } = await db
-    .selectFrom('charges')
-    .innerJoin('allocations', 'allocations.chargeId', 'charges.id')
-    .innerJoin('payments', 'payments.id', 'allocations.paymentId')
-    .select(sumOrZero('allocations.amountCents').as('paidDirectCents'))
-    .where('allocations.teamId', '=', team.id)
-    .where('charges.teamId', '=', team.id)
-    .where('charges.sourceId', '=', receiptId)
-    .where('payments.method', '=', 'direct')
-    .where('payments.status', '=', 'succeeded')
-    .executeTakeFirstOrThrow();
-  return paidDirectCents;
-}
 
 export const hasPayment = (share: Pick<ChargeRow, 'paidCents' | 'heldBy'>) =>
   share.paidCents > 0 || share.heldBy !== null;

@@ -8,15 +8,8 @@ import type { TeamScope } from '../../db/scope';
 import { found } from '../../refusals';
 import { collapseFormerMembers, listShares, selectShareProgress } from '../../services/shares';
 import { handle } from '../handler';
-import {
-  buildSplit,
-  getCreditedCents,
-  getLinkedEventId,
-  getPaidDirectCents,
-  hasPayment,
-  listParts,
-  selectReceipts,
-} from './queries';
+import { getCreditBeforeLaterReceipts, getCreditedCents, getPaidDirectCents } from './payerCredit';
+import { buildSplit, getLinkedEventId, hasPayment, listParts, selectReceipts } from './queries';
 
 const selectSummaries = (scope: TeamScope) =>
   selectReceipts(scope).select([
@@ -49,6 +42,9 @@ export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId
     .where(isAnyOf('charges.id', chargeIds))
     .executeTakeFirstOrThrow();
   const { rows, formerMembers } = collapseFormerMembers(scope, shares);
+  const creditedCents = await getCreditedCents(scope, [receiptId]);
+  const paidDirectCents = progress.paidCents > 0 ? await getPaidDirectCents(scope, [receiptId]) : 0;
+  const availableCreditCents = await getCreditBeforeLaterReceipts(scope, receipt);
   return {
     ...receipt,
     shares: rows,
@@ -57,8 +53,9 @@ export const getReceipt = handle(receiptsContract.get, async (scope, { receiptId
     eventId: getLinkedEventId(shares),
     split: mayChangeReceipt(scope, receipt) ? buildSplit(receipt.splitMode, parts) : null,
     ownShareCents: getOwnShareCents(receipt.paidBy, parts),
-    creditedCents: await getCreditedCents(scope, receiptId),
-    paidDirectCents: progress.paidCents > 0 ? await getPaidDirectCents(scope, receiptId) : 0,
+    creditedCents,
+    paidDirectCents,
+    openCreditCents: Math.min(Math.max(0, creditedCents - paidDirectCents), availableCreditCents),
     isLocked: shares.some(hasPayment),
     hasAdjustedShares: progress.chargedCents !== sumOf(chargedParts, part => part.amountCents),
   };

@@ -14,7 +14,8 @@ export function PayerRow({ receipt }: { receipt: Receipt }) {
   const navigator = useNavigator();
   const team = useTeam();
   const formatMoney = useMoney();
-  const { paidBy, totalCents, ownShareCents, creditedCents, paidDirectCents } = receipt;
+  const { paidBy, totalCents, ownShareCents, creditedCents, paidDirectCents, openCreditCents } =
+    receipt;
 
   if (!paidBy) {
     return (
@@ -29,14 +30,16 @@ export function PayerRow({ receipt }: { receipt: Receipt }) {
     );
   }
 
-  const hasDirectPayments = paidDirectCents > 0;
-  const remainingCents = hasDirectPayments ? creditedCents - paidDirectCents : creditedCents;
-  const isRepaid = hasDirectPayments && remainingCents <= 0;
+  const settledCents = Math.max(creditedCents - openCreditCents, paidDirectCents);
+  const isRepaid = settledCents > 0 && openCreditCents === 0;
 
   function getDetail() {
-    if (isRepaid) return t('costs.receipts.allPaidDirect');
-    if (hasDirectPayments)
-      return t('costs.receipts.partPaidDirect', { amount: formatMoney(paidDirectCents) });
+    const isOnlyDirect = settledCents === paidDirectCents;
+    if (isRepaid) return t(`costs.receipts.${isOnlyDirect ? 'allPaidDirect' : 'allSettled'}`);
+    if (settledCents > 0) {
+      const amount = formatMoney(settledCents);
+      return t(`costs.receipts.${isOnlyDirect ? 'partPaidDirect' : 'partSettled'}`, { amount });
+    }
     if (creditedCents !== totalCents - ownShareCents) return t('costs.receipts.afterAdjustments');
     if (ownShareCents === 0) return t('costs.receipts.asCredit');
     return t('costs.receipts.ownShare', { amount: formatMoney(ownShareCents) });
@@ -53,7 +56,7 @@ export function PayerRow({ receipt }: { receipt: Receipt }) {
           : t(`costs.receipts.${isRepaid ? 'gotBack' : 'getsBack'}`, { name: payer.shortName })
       }
       detail={getDetail()}
-      amount={formatMoney(isRepaid ? paidDirectCents : remainingCents)}
+      amount={formatMoney(isRepaid ? settledCents : openCreditCents)}
       chevron={canOpenLedger}
       onPress={canOpenLedger ? () => navigator.navigate('Ledger', { memberId: paidBy }) : undefined}
     />

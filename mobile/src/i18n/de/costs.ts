@@ -132,6 +132,8 @@ export const costs = {
     youGotBack: 'Du bekamst zurück',
     partPaidDirect: '{{amount}} schon direkt erhalten',
     allPaidDirect: 'Alles direkt erhalten',
+    partSettled: '{{amount}} schon ausgeglichen',
+    allSettled: 'Vollständig ausgeglichen',
     fromPot: 'Aus der Kasse bezahlt',
     fromPotDetail: 'Zum Kassenbuch',
     voiding: {

@@ -130,6 +130,8 @@ export const costs = {
     youGotBack: 'You got back',
     partPaidDirect: '{{amount}} already received directly',
     allPaidDirect: 'All received directly',
+    partSettled: '{{amount}} already settled',
+    allSettled: 'Fully settled',
     fromPot: 'Paid from the pot',
     fromPotDetail: 'See the cash book',
     voiding: {

@@ -133,6 +133,8 @@ export const costs = {
     youGotBack: 'Je kreeg terug',
     partPaidDirect: '{{amount}} al rechtstreeks ontvangen',
     allPaidDirect: 'Alles rechtstreeks ontvangen',
+    partSettled: '{{amount}} al verrekend',
+    allSettled: 'Volledig verrekend',
     fromPot: 'Betaald uit de pot',
     fromPotDetail: 'Bekijk het kasboek',
     voiding: {
