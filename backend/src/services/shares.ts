@@ -9,15 +9,13 @@ import { listChargesBySource } from './money/charges';
 import { notify } from './notices/notify';
 
 const selectShares = ({ db, team }: TeamScope) =>
-  db
-    .selectFrom('charges')
-    .innerJoin('members', 'members.id', 'charges.memberId')
-    .where('charges.teamId', '=', team.id)
-    .where('members.teamId', '=', team.id);
+  db.selectFrom('charges').where('charges.teamId', '=', team.id);
 
 /** The charges of a round or receipt in creation order, void ones included. */
 export const listShares = (scope: TeamScope, sourceId: string) =>
   selectShares(scope)
+    .innerJoin('members', 'members.id', 'charges.memberId')
+    .where('members.teamId', '=', scope.team.id)
     .select(['charges.id', 'memberId', 'amountCents', 'paidCents', 'charges.status'])
     .select(['members.status as memberStatus', 'overdueFrom', 'contest', 'heldBy', 'eventId'])
     .where('sourceId', '=', sourceId)

@@ -50,7 +50,10 @@ export const costSamples = [
     premiumContract.getAvailability,
   ),
   defineInput(receiptsContract.create, buildReceipt),
-  defineInput(receiptsContract.get, createReceipt),
+  defineInput(receiptsContract.get, async fixture => {
+    const oldReceipt = (await fixture.admin.call(receiptsContract.list, {})).items.at(-1);
+    return oldReceipt ? { receiptId: oldReceipt.id } : createReceipt(fixture);
+  }),
   defineInput(receiptsContract.void, createReceipt),
   defineInput(receiptsContract.deletePhoto, createReceipt),
   defineInput(receiptsContract.update, async fixture => ({
@@ -89,7 +92,10 @@ export const costSamples = [
   }),
 
   defineInput(goalsContract.create, buildGoal),
-  defineInput(goalsContract.get, createGoal),
+  defineInput(goalsContract.get, async fixture => {
+    const [oldestGoal] = (await fixture.admin.call(goalsContract.list, {})).items;
+    return oldestGoal ? { goalId: oldestGoal.id } : createGoal(fixture);
+  }),
   defineInput(goalsContract.deactivate, createGoal),
   defineInput(goalsContract.cancel, createGoal),
   defineInput(goalsContract.update, async fixture => ({

@@ -53,7 +53,7 @@ export const goalsHandlers = [
     await updateGoal(scope, goalId, { ...values, nextPeriodOn });
     if (values.name !== previous.name) await relabelCharges(scope, goalId, { reason: values.name });
     await chargeDueContributions(scope);
-    await notifyReachedTargets(scope);
+    await notifyReachedTargets(scope, [goalId]);
     return { id: goalId };
   }),
 

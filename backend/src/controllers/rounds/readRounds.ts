@@ -21,8 +21,11 @@ function dropSupersededShares(shares: readonly ShareRow[]) {
 }
 
 function selectRoundsWithProgress(scope: MemberScope) {
+  // PostgreSQL evaluates this subquery once; a join would read the members again for every round.
+  const activeMemberIds = sql`select id from members
+    where team_id = ${scope.team.id} and status = 'active'`;
   const unpaidMemberIds = sql<string[]>`coalesce(json_agg(member_id order by charges.seq)
-    filter (where ${chargeIsUnpaid} and members.status = 'active'), '[]')`;
+    filter (where ${chargeIsUnpaid} and member_id in (${activeMemberIds})), '[]')`;
   const myStatus = sql<RoundSummary['myStatus']>`(array_agg(charges.status order by charges.seq)
     filter (where member_id = ${scope.actor.id}))[1]`;
   const progress = selectShareProgress(scope)

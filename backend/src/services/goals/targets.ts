@@ -1,13 +1,16 @@
+import { isAnyOf } from '../../db/expressions';
 import type { TeamScope } from '../../db/scope';
 import { notify } from '../notices/notify';
 import { savedCentsExpression } from './queries';
 
-/** Notifies the admins, once per target, of each goal whose paid contributions have reached it. */
-export async function notifyReachedTargets(scope: TeamScope) {
+/** Notifies the admins, once per target, of each of `goalIds` whose contributions have reached it. */
+export async function notifyReachedTargets(scope: TeamScope, goalIds: readonly string[]) {
+  if (goalIds.length === 0) return;
   const reachedGoals = await scope.db
     .updateTable('goals')
     .set(builder => ({ notifiedTargetCents: builder.ref('targetCents') }))
     .where('teamId', '=', scope.team.id)
+    .where(isAnyOf('id', goalIds))
     .whereRef('notifiedTargetCents', '<', 'targetCents')
     .where('targetCents', '<=', savedCentsExpression)
     .returning(['id', 'name', 'targetCents'])

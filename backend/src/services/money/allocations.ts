@@ -7,7 +7,7 @@ import { notifyReachedTargets } from '../goals/targets';
 
 export interface Allocation {
   paymentId: string;
-  charge: Pick<ChargeRow, 'id' | 'kind'>;
+  charge: Pick<ChargeRow, 'id' | 'kind' | 'sourceId'>;
   amountCents: number;
 }
 
@@ -32,9 +32,10 @@ export async function insertAllocations(scope: TeamScope, allocations: readonly 
       contest = case when not ${isFullyPaid} then contest end
     from (select charge_id, sum(amount_cents) as cents from inserted group by charge_id) as total
     where charges.id = total.charge_id`.execute(db);
-  if (allocations.some(({ charge }) => charge.kind === 'contribution')) {
-    await notifyReachedTargets(scope);
-  }
+  const goalIds = allocations
+    .filter(({ charge }) => charge.kind === 'contribution')
+    .flatMap(({ charge }) => charge.sourceId ?? []);
+  await notifyReachedTargets(scope, goalIds);
 }
 
 /** Allocates `payment` to `charges` in their order, and returns the unallocated amount. */

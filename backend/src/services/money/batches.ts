@@ -31,7 +31,7 @@ async function insertCashEntries(scope: TeamScope, entries: readonly NewCashEntr
 async function loadPayableCharges({ db, team }: TeamScope, memberIds: readonly string[]) {
   const charges = await db
     .selectFrom('charges')
-    .select(['id', 'memberId', 'kind', 'status', 'amountCents', 'paidCents'])
+    .select(['id', 'memberId', 'kind', 'sourceId', 'status', 'amountCents', 'paidCents'])
     .where('teamId', '=', team.id)
     .where(isAnyOf('memberId', memberIds))
     .where('status', '=', 'open')
