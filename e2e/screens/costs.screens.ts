@@ -1,3 +1,7 @@
+import { bookkeepingContract } from '@benchpot/domain/contract/bookkeeping';
+import { chargesContract } from '@benchpot/domain/contract/charges';
+import { receiptsContract } from '@benchpot/domain/contract/receipts';
+import { buildReceipt, listOwnCharges } from '../../backend/test/costs/support';
 import { chooseFile, clickButton, expectText, fillField, getButton } from '../support/locators';
 import { createReceiptPhoto } from '../support/photos';
 import { captureScreen } from '../support/screenshots';
@@ -87,4 +91,22 @@ test('receipt with a photo', async ({ openApp, server }) => {
   await clickButton(page, 'Close');
   await clickButton(page, 'Void receipt');
   await captureScreen(page, 'receipt-void');
+});
+
+test('receipt while its payer is repaid', async ({ openApp, server }) => {
+  const [ada, ben, cem] = await server.createTeam(['Ada Lindgren', 'Ben de Wit', 'Cem Yilmaz']);
+  const { id } = await ada.call(receiptsContract.create, buildReceipt(ben, [ada, cem]));
+  const [share] = await listOwnCharges(cem);
+  await ada.call(chargesContract.payDirectly, { chargeId: share.id });
+  const page = await openApp(ada, `receipts/${id}`);
+  await expectText(page, '€5.00 already received directly');
+  await captureScreen(page, 'receipt-paid-directly');
+
+  await ada.call(bookkeepingContract.payBack, { memberId: ben.memberId, amountCents: 200 });
+  await expectText(page, '€7.00 already settled');
+  await captureScreen(page, 'receipt-part-settled');
+
+  await ada.call(bookkeepingContract.payBack, { memberId: ben.memberId, amountCents: 300 });
+  await expectText(page, 'Ben got back');
+  await captureScreen(page, 'receipt-settled');
 });

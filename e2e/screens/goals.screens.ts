@@ -1,4 +1,5 @@
 import { goalsContract } from '@benchpot/domain/contract/goals';
+import { createGoal, GOAL_START_TIME, recordCash } from '../../backend/test/costs/support';
 import { clickButton, expectText, fillField } from '../support/locators';
 import { captureScreen } from '../support/screenshots';
 import { test } from '../support/test';
@@ -60,4 +61,19 @@ test('goal list and reactivation', async ({ openApp, server }) => {
   await page.goto(`/teams/${ada.teamId}/premium`);
   await expectText(page, /^Active until/);
   await captureScreen(page, 'premium-active');
+});
+
+test('reached and stopped goal', async ({ openApp, server }) => {
+  server.clock.set(GOAL_START_TIME);
+  const [ada, ben] = await server.createTeam(['Ada Lindgren', 'Ben de Wit']);
+  const goalId = await createGoal(ada, { targetCents: 1000 });
+  await recordCash(ada, ada, 500);
+  await recordCash(ada, ben, 500);
+  const page = await openApp(ada, `goals/${goalId}`);
+  await expectText(page, 'Target reached');
+  await captureScreen(page, 'goal-reached');
+
+  await ada.call(goalsContract.deactivate, { goalId });
+  await expectText(page, 'Reactivate');
+  await captureScreen(page, 'goal-stopped');
 });
