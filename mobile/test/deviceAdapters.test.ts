@@ -57,7 +57,7 @@ describe('camera', () => {
 
   test('returns a downscaled photo as an upload part', async () => {
     mockCameraResponse({
-      assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg' }],
+      assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg', fileSize: 1024 }],
     });
     const photo = await camera.getPhoto('camera');
     expect(getFormPart(photo)).toEqual({ uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpg' });
@@ -81,10 +81,19 @@ describe('camera', () => {
     await expect(camera.getPhoto('camera')).rejects.toThrow('Disk full');
   });
 
-  test('checks the camera permission on iOS only', async () => {
+  test('reports a library photo without a file as unavailable', async () => {
+    const assets = [{ uri: 'file:///a.jpg', fileName: 'a.jpg', width: 0, height: 0 }];
+    ImagePicker.launchImageLibrary.mockImplementation((_options, callback) => callback({ assets }));
+    expect(await camera.getPhoto('library')).toBe('unavailable');
+  });
+
+  test.each([
+    ['blocked', 'denied'],
+    ['unavailable', 'unavailable'],
+  ])('reports the permission status %s as %s on iOS only', async (status, expected) => {
     mockCameraResponse({ didCancel: true });
-    RNPermissions.request.mockResolvedValue('blocked');
-    expect(await camera.getPhoto('camera')).toBe(Platform.OS === 'ios' ? 'denied' : 'cancelled');
+    RNPermissions.request.mockResolvedValue(status);
+    expect(await camera.getPhoto('camera')).toBe(Platform.OS === 'ios' ? expected : 'cancelled');
   });
 });
 
@@ -95,14 +104,31 @@ describe('files', () => {
     name: 'U17/U19 report.pdf',
   };
 
+  async function pickFormPart(uri) {
+    RNDocumentPicker.pick.mockResolvedValue([{ uri, name: 'my bank.csv', type: null }]);
+    return getFormPart(await files.pick());
+  }
+
   test('returns a picked file as an upload part', async () => {
-    RNDocumentPicker.pick.mockResolvedValue([{ uri: 'content://1', name: 'bank.csv', type: null }]);
-    expect(getFormPart(await files.pick())).toEqual({
-      uri: 'content://1',
-      name: 'bank.csv',
+    expect(await pickFormPart('file:///my%20bank.csv')).toMatchObject({
+      name: 'my bank.csv',
       type: 'application/octet-stream',
     });
   });
+
+  if (Platform.OS === 'ios') {
+    test('moves a picked file from the inbox to the cache', async () => {
+      const { uri } = await pickFormPart('file:///tmp/Inbox/my%20bank.csv');
+      const [sourcePath, destinationPath] = ReactNativeFs.moveFile.mock.calls[0];
+      expect(sourcePath).toBe('/tmp/Inbox/my bank.csv');
+      expect(destinationPath).toMatch(/^\/caches\/downloads\/[\w-]+\/my bank\.csv$/);
+      expect(uri).toBe(encodeURI(`file://${destinationPath}`));
+    });
+  } else {
+    test('uploads a picked file from its content URI', async () => {
+      expect(await pickFormPart('content://1')).toMatchObject({ uri: 'content://1' });
+    });
+  }
 
   test('returns null when the picker is closed', async () => {
     RNDocumentPicker.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });

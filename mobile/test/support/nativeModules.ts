@@ -47,6 +47,7 @@ Object.assign(NativeModules, {
     getConstants: () => ({ CachesDirectoryPath: '/caches' }),
     mkdir: jest.fn(async () => undefined),
     downloadFile: jest.fn(),
+    moveFile: jest.fn(async () => undefined),
     exists: jest.fn(async () => false),
     unlink: jest.fn(async () => undefined),
   },
