@@ -3,8 +3,10 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import 'intl-pluralrules';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Modal, NativeModules, Platform } from 'react-native';
+import { KeyboardAvoidingView, Modal, NativeModules, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Sheet } from '../src/components/ui/Sheet';
 import { Toasts } from '../src/components/ui/Toasts';
 import { showSuccess } from '../src/feedback/toasts';
@@ -53,11 +55,28 @@ test('a dismissed picker changes nothing', async () => {
 test.each([
   [200, 1],
   [20, 0],
-])('dragging a sheet down by %i points closes it %i times', (translationY, expectedCount) => {
+])('dragging a sheet down by %i points closes it %i times', (distance, expectedCount) => {
   const onClose = jest.fn();
   renderTranslated(<Sheet title="Filters" onClose={onClose} />);
-  act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY }]));
+  // On Android `translationY` returns to 0 once the sheet has moved as far as the pointer.
+  const events = [
+    { state: State.BEGAN, absoluteY: 400, translationY: 0 },
+    { state: State.ACTIVE, absoluteY: 400, translationY: 0 },
+    { state: State.ACTIVE, absoluteY: 400 + distance, translationY: distance },
+    { state: State.END, absoluteY: 400 + distance, translationY: 0 },
+  ];
+  act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), events));
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a sheet stays inside the horizontal safe area', () => {
+  renderTranslated(
+    <SafeAreaInsetsContext value={{ top: 24, right: 48, bottom: 0, left: 30 }}>
+      <Sheet title="Filters" onClose={jest.fn()} />
+    </SafeAreaInsetsContext>,
+  );
+  const [container] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  expect(container).toHaveStyle({ paddingLeft: 30, paddingRight: 48 });
 });
 
 function ScreenWithSheet() {

@@ -64,6 +64,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   }
 
   const { SheetDragHandle } = platform();
+  const safeArea = {
+    paddingTop: insets.top + 24,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const position = { paddingBottom: insets.bottom, transform: [{ translateY: dragOffset }] };
   const titleRow = (
     <Inline align="flex-start" style={styles.titleRow}>
@@ -83,7 +88,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + 24 }]}
+        style={[styles.scrim, isWide && styles.centred, safeArea]}
       >
         <View style={[styles.sheet, isWide && styles.dialog, position]}>
           {SheetDragHandle ? (

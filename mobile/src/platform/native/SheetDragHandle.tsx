@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -11,13 +12,18 @@ const DISMISS_DISTANCE = 80;
 
 /** Dragging its children down dismisses a sheet. */
 export function SheetDragHandle({ onDrag, onDismiss, children }: SheetDragHandleProps) {
+  // Android measures `translationY` against the root view below, which moves with the sheet.
+  const startY = useRef(0);
   const panGesture = usePanGesture({
     testID: 'sheet-drag',
     activeOffsetY: ACTIVATION_DISTANCE,
-    onUpdate: ({ translationY }) => onDrag(Math.max(0, translationY)),
-    onDeactivate({ translationY, canceled }) {
+    onActivate({ absoluteY }) {
+      startY.current = absoluteY;
+    },
+    onUpdate: ({ absoluteY }) => onDrag(Math.max(0, absoluteY - startY.current)),
+    onDeactivate({ absoluteY, canceled }) {
       onDrag(0);
-      if (!canceled && translationY > DISMISS_DISTANCE) onDismiss();
+      if (!canceled && absoluteY - startY.current > DISMISS_DISTANCE) onDismiss();
     },
   });
   // On Android a Modal is a separate window, so the root view has to be inside it.
