@@ -93,6 +93,18 @@ test('a denied camera shows a message, and the receipt still saves', async () =>
   expect(await screen.findByText('Receipt saved')).toBeOnTheScreen();
 });
 
+test('a changed form blocks the native back gesture in both stacks', async () => {
+  const { demoAdmin } = testServer;
+  Linking.getInitialURL.mockResolvedValueOnce(`benchpot://teams/${demoAdmin.teamId}/rounds/new`);
+  await renderApp(demoAdmin);
+
+  await typeInto('Title', 'New kit');
+
+  const listBlockingScreens = () =>
+    screen.root.findAll(node => node.type === 'RNSScreen' && node.props.preventNativeDismiss);
+  await waitFor(() => expect(listBlockingScreens().length).toBe(2));
+});
+
 test('every screen opens from a link while the app runs', async () => {
   await renderApp(testServer.demoAdmin);
   await screen.findByRole('button', { name: /Veterans/ });

@@ -3,7 +3,13 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import 'intl-pluralrules';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, NativeModules, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Modal,
+  NativeModules,
+  Platform,
+} from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -93,6 +99,11 @@ test('a toast is rendered inside the modal of an open sheet', () => {
   renderTranslated(<ScreenWithSheet />);
   act(() => showSuccess('Copied'));
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Copied')).toBeOnTheScreen();
+});
+
+test('a toast is announced to screen readers', () => {
+  showSuccess('Fine given');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Fine given');
 });
 
 test('a toast stays visible after its sheet closes', () => {

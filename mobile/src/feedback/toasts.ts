@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { ApiError } from '../api/client';
 import { translator } from '../i18n';
@@ -27,10 +28,14 @@ export function restoreToast() {
   if (visibleToast) showToast(visibleToast);
 }
 
-export const showSuccess = (message: string) =>
-  showToast({ type: 'success', text1: message, visibilityTime: 2500 });
+function showMessage(type: 'success' | 'error', message: string, visibilityTime: number) {
+  showToast({ type, text1: message, visibilityTime });
+  // On a phone, `role="alert"` does not make a screen reader announce the toast.
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
-export const showProblem = (message: string) =>
-  showToast({ type: 'error', text1: message, visibilityTime: 5000 });
+export const showSuccess = (message: string) => showMessage('success', message, 2500);
+
+export const showProblem = (message: string) => showMessage('error', message, 5000);
 
 export const showFailure = (error: unknown) => showProblem(describeFailure(error));

@@ -1,5 +1,5 @@
-import { useNavigation, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
@@ -15,17 +15,10 @@ export function DiscardGuard({ isDirty, hasUnsavedChanges }: Props) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
-  // `beforeRemove` cannot cancel the iOS back gesture, so the gesture is disabled instead.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isDirty }), [navigation, isDirty]);
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', event => {
-        if (!isDirty || hasUnsavedChanges?.() === false) return;
-        event.preventDefault();
-        setPendingAction(event.data.action);
-      }),
-    [navigation, isDirty, hasUnsavedChanges],
-  );
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (hasUnsavedChanges?.() === false) navigation.dispatch(action);
+    else setPendingAction(action);
+  });
 
   if (!pendingAction) return null;
   return (
