@@ -9,6 +9,8 @@ import { expect, test } from '../support/test';
 
 const SUBMIT_LABEL = 'Give 1 fine · €2.50';
 
+const dropResponse = route => route.fetch().then(() => route.abort());
+
 async function openFilledFineForm(server, openApp) {
   const [ada] = await server.createTeam(['Ada', 'Ben']);
   const page = await openApp(ada, 'fines/new');
@@ -59,7 +61,6 @@ test('after a lost response the app says so, and a retry gives one fine', async 
   openApp,
 }) => {
   const { ada, page } = await openFilledFineForm(server, openApp);
-  const dropResponse = route => route.fetch().then(() => route.abort());
   await page.route('**/api/teams/*/fines', dropResponse, { times: 1 });
   await clickButton(page, SUBMIT_LABEL);
   await expectText(page, /do not know if that was saved/);
@@ -67,6 +68,18 @@ test('after a lost response the app says so, and a retry gives one fine', async 
 
   await expectText(page, 'Fine given');
   expect(await listFines(ada)).toHaveLength(1);
+});
+
+test('after a lost response, an edited form gives no second fine', async ({ server, openApp }) => {
+  const { ada, page } = await openFilledFineForm(server, openApp);
+  await page.route('**/api/teams/*/fines', dropResponse, { times: 1 });
+  await clickButton(page, SUBMIT_LABEL);
+  await expectText(page, /do not know if that was saved/);
+  await fillField(page, 'Reason', 'Very late');
+  await clickButton(page, SUBMIT_LABEL);
+
+  await expectText(page, /earlier try was saved after all/);
+  expect(await listFines(ada)).toMatchObject([{ reason: 'Late' }]);
 });
 
 test('an unreachable server shows cached data and signs nobody out', async ({

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openTeam } from '../stores/team';
 import { isRefusal } from './client';
+import { usePatchSelector } from './optimistic';
 import { getReadOptions } from './readOptions';
 import { startEndpoints } from './startEndpoints';
 
@@ -10,7 +11,10 @@ import { startEndpoints } from './startEndpoints';
 export function useOpenTeam(teamId: string) {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const { data, error, refetch } = useQuery(getReadOptions(startEndpoints.getTeam, {}, teamId));
+  const { data, error, refetch } = useQuery({
+    ...getReadOptions(startEndpoints.getTeam, {}, teamId),
+    select: usePatchSelector(startEndpoints.getTeam, teamId),
+  });
   const isGone = isRefusal(error, 'notFound');
 
   useEffect(() => {

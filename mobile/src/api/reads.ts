@@ -4,6 +4,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useContext, useMemo } from 'react';
 import { TeamContext } from '../stores/team';
 import type { Sent } from './client';
+import { usePatchSelector } from './optimistic';
 import { getPagedReadOptions, getReadOptions, type ItemOf } from './readOptions';
 
 interface ReadOptions {
@@ -22,8 +23,10 @@ export function useRead<E extends EndpointReference>(
   { enabled = true, keepPrevious }: ReadOptions = {},
 ) {
   const navigation = useNavigation();
+  const teamId = useContext(TeamContext)?.id;
   return useQuery({
-    ...getReadOptions(endpoint, input, useContext(TeamContext)?.id),
+    ...getReadOptions(endpoint, input, teamId),
+    select: usePatchSelector(endpoint, teamId),
     enabled: () => enabled && navigation.isFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -1,13 +1,19 @@
 import { isWrite, type EndpointReference, type OutputOf } from '@benchpot/domain/contract/endpoint';
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { nanoid } from 'nanoid/non-secure';
 import { useContext, useRef } from 'react';
 import { showFailure } from '../feedback/toasts';
 import { TeamContext } from '../stores/team';
 import { getQueryKey, refreshAfterChange } from './cache';
-import { callApi, type Sent } from './client';
+import { callApi, isRefusal, type Sent } from './client';
+import {
+  addPendingPatches,
+  removePendingPatches,
+  sendInOrder,
+  type PendingPatch,
+} from './optimistic';
 
-/** Changes every cached reply of a read. */
+/** Changes every reply of a read. `change` must be idempotent: a reply may already include it. */
 export type Patch = <Read extends EndpointReference>(
   read: Read,
   change: (reply: OutputOf<Read>) => OutputOf<Read>,
@@ -25,6 +31,11 @@ export interface Write<E extends EndpointReference> {
   pendingInput: Sent<E> | undefined;
   /** Rejects when refused, for callers that show the failure themselves. */
   run: (input: Sent<E>) => Promise<OutputOf<E>>;
+  /**
+   * Like `run`, where `input` replaces that of a failed attempt. If that attempt was a POST and was
+   * saved after all, it rejects once with `keyReused`.
+   */
+  runAsRetry: (input: Sent<E>) => Promise<OutputOf<E>>;
   /** Shows a failure as a toast. */
   send: (input: Sent<E>, onDone?: (output: OutputOf<E>) => unknown) => void;
 }
@@ -44,37 +55,53 @@ export function useWrite<E extends EndpointReference>(
     return unsettled.current.key;
   }
 
+  function sendRequest(input: Sent<E>) {
+    if (!optimistic) return callApi(endpoint, input, { teamId, idempotencyKey: keyFor(input) });
+    // Setting a value twice is harmless, whereas the server would ignore a tap with an earlier key.
+    return sendInOrder(endpoint.path, () =>
+      callApi(endpoint, input, { teamId, idempotencyKey: nanoid(32) }),
+    );
+  }
+
   const mutation = useMutation({
-    mutationFn: (input: Sent<E>) =>
-      callApi(endpoint, input, { teamId, idempotencyKey: keyFor(input) }),
+    mutationFn: sendRequest,
     onMutate(input) {
-      const before: [QueryKey, unknown][] = [];
-      optimistic?.(input, (read, change) => {
-        const filter = { queryKey: getQueryKey(read, teamId) };
-        void client.cancelQueries(filter);
-        before.push(...client.getQueriesData(filter));
-        client.setQueriesData<OutputOf<typeof read>>(filter, reply =>
-          reply === undefined ? reply : change(reply),
-        );
-      });
-      return before;
+      const patches: PendingPatch[] = [];
+      optimistic?.(input, (read, change) =>
+        patches.push({
+          queryKey: getQueryKey(read, teamId),
+          change: reply => reply && change(reply as OutputOf<typeof read>),
+        }),
+      );
+      addPendingPatches(patches);
+      return patches;
     },
-    onError: (_error, _input, before) =>
-      before?.forEach(([key, reply]) => client.setQueryData(key, reply)),
-    onSuccess() {
+    onError(error) {
+      if (isRefusal(error, 'keyReused')) unsettled.current = undefined;
+    },
+    onSuccess(_output, _input, patches) {
       unsettled.current = undefined;
+      for (const { queryKey, change } of patches) client.setQueriesData({ queryKey }, change);
     },
-    onSettled() {
+    onSettled(_output, _error, _input, patches = []) {
+      removePendingPatches(patches);
       if (isWrite(endpoint))
         void refreshAfterChange(client, endpoint.access === 'team' ? teamId : undefined);
     },
   });
+
+  function runAsRetry(input: Sent<E>) {
+    if (unsettled.current && endpoint.method === 'POST')
+      unsettled.current.request = JSON.stringify(input);
+    return mutation.mutateAsync(input);
+  }
 
   return {
     endpoint,
     isPending: mutation.isPending,
     pendingInput: mutation.isPending ? mutation.variables : undefined,
     run: mutation.mutateAsync,
+    runAsRetry,
     send: (input, onDone) => void mutation.mutateAsync(input).then(onDone).catch(showFailure),
   };
 }

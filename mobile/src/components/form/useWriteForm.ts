@@ -11,10 +11,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { config as configureZod } from 'zod';
-import { ApiError } from '../../api/client';
+import { ApiError, isRefusal } from '../../api/client';
 import type { Write } from '../../api/writes';
 import { describeFailure } from '../../feedback/toasts';
-import { translateProblem } from '../../i18n';
+import { translateProblem, translator } from '../../i18n';
 
 // The web app's Content Security Policy forbids the parsers that zod would generate.
 configureZod({ jitless: true });
@@ -52,6 +52,7 @@ export function useWriteForm<E extends Endpoint>(
   const saved = useRef({ values: JSON.stringify(defaultValues), at: 0 });
   // A ref, because a second tap can arrive before the render that disables the button.
   const isSubmitting = useRef(false);
+  const duplicateWarningTime = useRef(0);
 
   function reportUnshown(messages: Record<string, string>) {
     const unshown = Object.entries(messages).find(([name]) => !shownFields.has(name));
@@ -79,6 +80,10 @@ export function useWriteForm<E extends Endpoint>(
 
   function showRefusal(error: unknown) {
     if (error instanceof ApiError && onRefused?.(error)) return;
+    if (isRefusal(error, 'keyReused')) {
+      duplicateWarningTime.current = Date.now();
+      return setFailure(translator.t('common.savedEarlier'));
+    }
     const fields = error instanceof ApiError ? error.fields : {};
     if (Object.keys(fields).length === 0) return setFailure(describeFailure(error));
     reportUnshown(fields);
@@ -92,13 +97,13 @@ export function useWriteForm<E extends Endpoint>(
     }
   }
 
-  const submit = form.handleSubmit(async enteredValues => {
+  const validateAndSend = form.handleSubmit(async enteredValues => {
     const wasJustSaved = !hasUnsavedChanges() && Date.now() - saved.current.at < SECOND_TAP_MS;
     if (isSubmitting.current || wasJustSaved) return;
     isSubmitting.current = true;
     try {
       const values = prepare(enteredValues);
-      const output = await write.run(values);
+      const output = await write.runAsRetry(values);
       saved.current = { values: JSON.stringify(form.getValues()), at: Date.now() };
       await onSaved(output, values);
     } catch (error) {
@@ -108,5 +113,10 @@ export function useWriteForm<E extends Endpoint>(
     }
   });
 
-  return { ...form, submit: () => void submit(), failure, shownFields, hasUnsavedChanges };
+  function submit() {
+    const wasJustWarned = Date.now() - duplicateWarningTime.current < SECOND_TAP_MS;
+    if (!wasJustWarned) void validateAndSend();
+  }
+
+  return { ...form, submit, failure, shownFields, hasUnsavedChanges };
 }

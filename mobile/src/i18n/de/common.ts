@@ -15,6 +15,8 @@ export const common = {
   retry: 'Noch mal',
   save: 'Speichern',
   saved: 'Gespeichert',
+  savedEarlier:
+    'Dein früherer Versuch wurde doch gespeichert, ohne diese Änderungen. Geh zurück und prüf ihn. Sendest du das hier auch, zählt es als zweites Mal.',
   search: 'Suchen',
   share: 'Teilen',
   today: 'Heute',

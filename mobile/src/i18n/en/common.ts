@@ -15,6 +15,8 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
+  savedEarlier:
+    'Your earlier try was saved after all, without these changes. Go back to check it. Sending this too counts as a second one.',
   search: 'Search',
   share: 'Share',
   today: 'Today',

@@ -15,6 +15,8 @@ export const common = {
   retry: 'Opnieuw',
   save: 'Opslaan',
   saved: 'Opgeslagen',
+  savedEarlier:
+    'Je eerdere poging is toch opgeslagen, zonder deze wijzigingen. Ga terug om het te controleren. Verstuur je dit ook, dan telt het als een tweede keer.',
   search: 'Zoeken',
   share: 'Delen',
   today: 'Vandaag',
