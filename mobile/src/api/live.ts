@@ -35,6 +35,22 @@ function readStream(client: QueryClient, signal: AbortSignal, onReady: () => voi
   });
 }
 
+/**
+ * Invalidation does not restart a first request or a prefetch, whose reply may predate the stream.
+ * Cancelling them would delay the first screen, so they are invalidated once they have settled.
+ */
+function invalidatePendingReads(client: QueryClient) {
+  const pendingQueries = client.getQueryCache().findAll({
+    fetchStatus: 'fetching',
+    predicate: query => query.state.data === undefined || !query.isActive(),
+  });
+  for (const { promise, queryKey } of pendingQueries) {
+    void Promise.allSettled([promise]).then(() =>
+      client.invalidateQueries({ queryKey, exact: true }),
+    );
+  }
+}
+
 function followChanges(client: QueryClient) {
   const stop = new AbortController();
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -53,6 +69,7 @@ function followChanges(client: QueryClient) {
   function connect() {
     readStream(client, stop.signal, () => {
       delay = FIRST_RETRY_MS;
+      invalidatePendingReads(client);
       catchUp();
     }).then(reconnect, reconnect);
   }
