@@ -3,8 +3,9 @@ import { prefetchStartScreen } from '../src/api/prefetch';
 import { getCurrentLanguage, translator } from '../src/i18n';
 import { installPlatform, type AppAdapters } from '../src/platform';
 import { browser } from '../src/platform/web';
+import { watchStoredSession } from '../src/platform/web/secureStore';
 import { restoreState } from '../src/restoreState';
-import { useSession } from '../src/stores/session';
+import { restoreSession, useSession } from '../src/stores/session';
 import './page.css';
 
 /** Each step runs while the chunks of the later steps still download. */
@@ -26,6 +27,10 @@ export async function startInBrowser(adapters: AppAdapters) {
   if (!container) throw new Error('index.html has no element with the id "app".');
   translator.on('languageChanged', language => (document.documentElement.lang = language));
   installPlatform({ ...browser, ...adapters });
+  // A tab that kept an ended session would store its data again, or later clear the next session.
+  watchStoredSession(() => {
+    if (useSession.getState().session) void restoreSession();
+  });
 
   // react-dom is requested last because it takes the least time to evaluate.
   const [{ createRoot }, { renderApp, state }] = await Promise.all([

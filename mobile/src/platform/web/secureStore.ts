@@ -8,3 +8,10 @@ export const secureStore: SecureStore = {
   write: secret => Promise.resolve(localStorage.setItem(KEY, secret)),
   clear: () => Promise.resolve(localStorage.removeItem(KEY)),
 };
+
+/** Calls `onChange` when another tab writes or clears the stored session. */
+export function watchStoredSession(onChange: () => void) {
+  addEventListener('storage', ({ key }) => {
+    if (key === KEY) onChange();
+  });
+}
