@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { refetchStaleQueries } from '../api/cache';
 import { TeamsScreen } from '../screens/teams/TeamsScreen';
 import { setDestination, useDestination } from '../stores/destination';
@@ -42,7 +43,11 @@ export function RootNavigator({ ignoresLaunchUrl }: { ignoresLaunchUrl: boolean 
   const destination = useDestination(state => state.path);
   const requestedPath = useRequestedPath(state => state.path);
   const container = useNavigationContainerRef<ParamListBase>();
-  const [linking] = useState(() => createLinking(() => ignoresLaunchUrl && !container.isReady()));
+  const [linking] = useState(() => ({
+    ...createLinking(() => ignoresLaunchUrl && !container.isReady()),
+    // React Navigation's default gives up after 150 ms, which drops the link on a slow phone.
+    getInitialURL: () => Linking.getInitialURL(),
+  }));
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
