@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFineOffences, useOffences, useRollCallRules } from '../../api/attendance';
 import { NoRulesCallout } from '../../components/attendance/NoRulesCallout';
 import { findRule, OffenceRuleSection } from '../../components/attendance/OffenceRuleSection';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { TickRow } from '../../components/ui/Choices';
@@ -48,7 +49,7 @@ function ProposalRow({ proposal, onToggle }: { proposal: Proposal; onToggle: () 
   );
 }
 
-export default function RollCallFinesScreen() {
+function RollCallFines() {
   const { t } = useTranslation();
   const formatMoney = useMoney();
   const navigator = useNavigator();
@@ -141,5 +142,14 @@ export default function RollCallFinesScreen() {
         }
       </Loaded>
     </Screen>
+  );
+}
+
+export default function RollCallFinesScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('attendance.fines.title')}>
+      <RollCallFines />
+    </AdminOnly>
   );
 }

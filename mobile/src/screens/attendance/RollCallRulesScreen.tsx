@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useRollCallRules } from '../../api/attendance';
 import { NoRulesCallout } from '../../components/attendance/NoRulesCallout';
 import { OffenceRuleSection } from '../../components/attendance/OffenceRuleSection';
+import { AdminOnly } from '../../components/team/AdminOnly';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 
-export default function RollCallRulesScreen() {
+function RollCallRules() {
   const { t } = useTranslation();
   const rulesRead = useRollCallRules();
   return (
@@ -24,5 +25,14 @@ export default function RollCallRulesScreen() {
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+export default function RollCallRulesScreen() {
+  const { t } = useTranslation();
+  return (
+    <AdminOnly title={t('calendar.links.RollCallRules.title')}>
+      <RollCallRules />
+    </AdminOnly>
   );
 }
