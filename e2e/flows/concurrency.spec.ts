@@ -1,8 +1,14 @@
+import { eventsContract } from '@benchpot/domain/contract/events';
 import type { Page, Route } from '@playwright/test';
-import { createTeamWithMatch, saveAnswer } from '../../backend/test/calendar/support';
+import {
+  createTeamWithMatch,
+  getEvent,
+  MATCH,
+  saveAnswer,
+} from '../../backend/test/calendar/support';
 import { giveFine } from '../../backend/test/fines/support';
 import { getRadio } from '../support/calendar';
-import { clickButton, expectText, getButton, getDialog } from '../support/locators';
+import { clickButton, expectText, fillField, getButton, getDialog } from '../support/locators';
 import { expect, test } from '../support/test';
 
 /** Leaves the first request for `url` pending. The returned function waits for its route. */
@@ -48,6 +54,22 @@ test('a change before the event stream connects reaches a loading screen', async
   await finesRoute.fulfill({ response: staleResponse });
 
   await expectText(page, /Wrong socks/);
+});
+
+test("an open edit form keeps someone else's change to another field", async ({
+  server,
+  openApp,
+}) => {
+  const { admin, eventId } = await createTeamWithMatch(server);
+  const page = await openApp(admin, `events/${eventId}/edit`);
+  await fillField(page, 'Title', 'Cup final');
+
+  await admin.call(eventsContract.update, { ...MATCH, eventId, location: 'Field 7' });
+  await expect(page.getByRole('textbox', { name: 'Location' })).toHaveValue('Field 7');
+  await clickButton(page, /^Save/);
+
+  await expectText(page, 'Saved');
+  expect(await getEvent(admin, eventId)).toMatchObject({ title: 'Cup final', location: 'Field 7' });
 });
 
 test('signing out without the server also signs out a second tab', async ({ server, openApp }) => {

@@ -31,6 +31,15 @@ test('dismissing an edited sheet asks first and keeps the text', async ({ server
   await expect(getDialog(page).getByRole('textbox')).toHaveValue('Jonas Kramer');
 });
 
+test('an edited form is left only after a confirmation', async ({ server, openApp }) => {
+  const [ada] = await server.createTeam(['Ada']);
+  const page = await openApp(ada, 'members/new');
+  await fillField(page, 'Names', 'Jonas');
+  await clickButton(page, 'Back');
+  await clickButton(getDialog(page), 'Leave');
+  await expect(page).toHaveTitle(/^Kitty/);
+});
+
 test('a promoted member gets the admin actions without a reload', async ({ server, openApp }) => {
   const [ada, ben] = await server.createTeam(['Ada', 'Ben']);
   const memberPage = await openApp(ben, 'members');

@@ -135,6 +135,13 @@ test('a share marked as paid straight to the payer leaves the pot unchanged', as
   expect(kitty).toMatchObject({ potCents: 0, outstandingCents: 500, creditCents: 500 });
 });
 
+test('a pay-back lowers what a receipt says that its payer gets back', async ({ openApp }) => {
+  const receiptId = await createReceipt();
+  await ada.call(bookkeepingContract.payBack, { memberId: ben.memberId, amountCents: 400 });
+  const page = await openApp(ada, `receipts/${receiptId}`);
+  await expect(getButton(page, 'Ben gets back €4.00 already settled €6.00')).toBeVisible();
+});
+
 test('a part-paid share is listed with its unpaid amount', async ({ openApp }) => {
   const receiptId = await createReceipt();
   await ada.call(bookkeepingContract.recordPayment, { memberId: cem.memberId, amountCents: 200 });

@@ -89,6 +89,7 @@ export function EditDutyTypeSheet({ dutyType, onClose }: EditProps) {
   const { id: dutyTypeId, name, icon, assigneeCount } = dutyType;
   const form = useWriteForm(update, {
     defaultValues: { dutyTypeId, name, icon, assigneeCount },
+    followsDefaults: true,
     onSaved() {
       onClose();
       showSuccess(t('common.saved'));

@@ -1,6 +1,6 @@
 import type { Endpoint, InputOf, OutputOf } from '@benchpot/domain/contract/endpoint';
 import { checkInput } from '@benchpot/domain/i18n/problems';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   set,
   useForm,
@@ -15,6 +15,7 @@ import { ApiError, isRefusal } from '../../api/client';
 import type { Write } from '../../api/writes';
 import { describeFailure } from '../../feedback/toasts';
 import { translateProblem, translator } from '../../i18n';
+import { replaceDefaultValues } from './replaceDefaultValues';
 
 // The web app's Content Security Policy forbids the parsers that zod would generate.
 configureZod({ jitless: true });
@@ -35,6 +36,11 @@ export interface WriteForm<Values extends FieldValues> extends UseFormReturn<Val
 
 interface Options<E extends Endpoint> {
   defaultValues: DefaultValues<ValuesOf<E>>;
+  /**
+   * For a form that edits a stored record. Its unedited fields follow `defaultValues`, so that saving
+   * does not undo a change that someone else made meanwhile.
+   */
+  followsDefaults?: boolean;
   /** Completes or tidies the values before they are checked and sent. */
   prepare?: (values: ValuesOf<E>) => ValuesOf<E>;
   onSaved: (output: OutputOf<E>, values: ValuesOf<E>) => unknown;
@@ -45,11 +51,12 @@ interface Options<E extends Endpoint> {
 /** A form for one endpoint, checked by the same schema as on the server. */
 export function useWriteForm<E extends Endpoint>(
   write: Write<E>,
-  { defaultValues, prepare = values => values, onSaved, onRefused }: Options<E>,
+  { defaultValues, followsDefaults, prepare = values => values, onSaved, onRefused }: Options<E>,
 ): WriteForm<ValuesOf<E>> {
   const [failure, setFailure] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
-  const saved = useRef({ values: JSON.stringify(defaultValues), at: 0 });
+  const defaultsJson = JSON.stringify(defaultValues);
+  const saved = useRef({ values: defaultsJson, at: 0 });
   // A ref, because a second tap can arrive before the render that disables the button.
   const isSubmitting = useRef(false);
   const duplicateWarningTime = useRef(0);
@@ -75,6 +82,13 @@ export function useWriteForm<E extends Endpoint>(
       return { values: {}, errors };
     },
   });
+
+  useEffect(() => {
+    if (!followsDefaults || defaultsJson === saved.current.values) return;
+    const parseValues = (json: string) => JSON.parse(json) as ValuesOf<E>;
+    replaceDefaultValues(form, parseValues(saved.current.values), parseValues(defaultsJson));
+    saved.current.values = defaultsJson;
+  }, [form, followsDefaults, defaultsJson]);
 
   const hasUnsavedChanges = () => JSON.stringify(form.getValues()) !== saved.current.values;
 

@@ -37,6 +37,7 @@ export function GoalForm({ goal, banner, onSaved }: Props) {
   const formatMoney = useMoney();
   const form = useWriteForm(useSaveGoal(!goal), {
     defaultValues: goal ? getStoredValues(goal) : { name: '', period: 'monthly', startsOn: today },
+    followsDefaults: goal !== undefined,
     onSaved: ({ id }) => onSaved(id),
     onRefused(error) {
       if (error.code !== 'goalNeedsPremium') return false;

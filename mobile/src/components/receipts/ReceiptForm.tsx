@@ -47,6 +47,7 @@ export function ReceiptForm({ receipt, defaultValues, eventOptions, onSaved }: P
   const form = useWriteForm(useSaveReceipt(!receipt), {
     defaultValues,
     prepare: prepareReceipt,
+    followsDefaults: receipt !== undefined,
     async onSaved({ id }) {
       if (photo) await uploadPhoto(id, photo);
       showSuccess(t('costs.form.saved'));

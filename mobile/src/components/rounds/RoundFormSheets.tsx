@@ -31,6 +31,7 @@ export function EditRoundSheet({ round, onClose }: RoundSheetProps) {
   const { t } = useTranslation();
   const form = useWriteForm(useUpdateRound(), {
     defaultValues: { roundId: round.id, title: round.title, dueOn: round.dueOn },
+    followsDefaults: true,
     onSaved() {
       onClose();
       showSuccess(t('common.saved'));

@@ -22,11 +22,12 @@ export function SportField<Values extends FieldValues>({ form, name }: Props<Val
   const field = useField(form, name);
   const sport = field.value as string;
   // Kept as state, so that the input stays open while "Rugby league" passes through "Rugby".
-  const [isOther, setIsOther] = useState(!findSport(sport));
+  const [isOtherSelected, setIsOtherSelected] = useState(!findSport(sport));
+  const isOther = isOtherSelected || !findSport(sport);
 
   function selectSport(choice: (typeof SPORT_CHOICES)[number]) {
     if (choice === 'other' && isOther) return;
-    setIsOther(choice === 'other');
+    setIsOtherSelected(choice === 'other');
     field.onChange(choice === 'other' ? '' : choice);
   }
 

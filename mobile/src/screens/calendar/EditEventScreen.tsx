@@ -17,6 +17,7 @@ function EditEventForm({ event }: { event: EventDetail }) {
   const navigator = useNavigator();
   const form = useWriteForm(useUpdateEvent(), {
     defaultValues: { ...toFormValues(event), eventId: event.id, appliesTo: 'one' },
+    followsDefaults: true,
     onSaved() {
       showSuccess(t('common.saved'));
       navigator.popTo('Event', { eventId: event.id });

@@ -19,6 +19,7 @@ function BankDetailsForm() {
   const { accountHolder, iban } = useTeam();
   const form = useWriteForm(useSetBankDetails(), {
     defaultValues: { accountHolder: accountHolder ?? '', iban: inGroupsOfFour(iban ?? '') },
+    followsDefaults: true,
     onSaved() {
       showSuccess(t('common.saved'));
       goBack();

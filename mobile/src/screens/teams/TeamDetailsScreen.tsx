@@ -21,6 +21,7 @@ function TeamDetailsForm() {
   const restrictions = useTeamRestrictions().data;
   const form = useWriteForm(useUpdateTeam(), {
     defaultValues: { name, sport, currency, timeZone, seasonStart },
+    followsDefaults: true,
     onSaved() {
       showSuccess(t('common.saved'));
       goBack();

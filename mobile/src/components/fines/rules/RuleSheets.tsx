@@ -49,6 +49,7 @@ export function EditRuleSheet({ rule, onClose }: { rule: FineRule; onClose: () =
 
   const form = useWriteForm(useUpdateFineRule(), {
     defaultValues: { ruleId, name, defaultAmountCents },
+    followsDefaults: true,
     onSaved: () => closeWithToast(t('common.saved')),
   });
   return (
