@@ -17,6 +17,7 @@ const environment = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+    DATABASE_TIMEOUT_MS: z.coerce.number().int().min(0).default(30_000),
     PUBLIC_URL: publicUrl,
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),

@@ -19,6 +19,13 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 
+export const buildClientConfig = (settings: Settings): pg.ClientConfig => ({
+  connectionString: settings.DATABASE_URL,
+  query_timeout: settings.DATABASE_TIMEOUT_MS,
+  // Only in pipeline mode does pg close the connection of a query that has timed out.
+  pipeline: true,
+});
+
 export function createPool(config: pg.PoolConfig, logger: Logger) {
   const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, ...config });
   // Without both listeners a dropped connection ends the process.
@@ -30,12 +37,13 @@ export function createPool(config: pg.PoolConfig, logger: Logger) {
 }
 
 export function connect(settings: Settings, logger: Logger) {
+  // PostgreSQL then frees the locks of a server that stopped responding during a transaction.
+  const idleTimeout = `idle_in_transaction_session_timeout=${settings.DATABASE_TIMEOUT_MS}`;
   const pool = createPool(
     {
-      connectionString: settings.DATABASE_URL,
+      ...buildClientConfig(settings),
       max: settings.DATABASE_POOL_SIZE,
-      options: '-c TimeZone=UTC -c jit=off',
-      pipeline: true,
+      options: `-c TimeZone=UTC -c jit=off -c ${idleTimeout}`,
       types,
     },
     logger,

@@ -2,6 +2,7 @@ import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Kysely } from 'kysely';
 import type { Runtime } from '../runtime';
 import { queueLogger } from '../support/queueLogger';
+import { connect } from './connect';
 import { migrations } from './migrations';
 
 const steps = Object.fromEntries(
@@ -15,7 +16,7 @@ const steps = Object.fromEntries(
   ]),
 );
 
-export async function migrate({ pool, ownerDb, settings, logger }: Runtime) {
+async function applyMigrations({ pool, ownerDb, settings, logger }: Runtime) {
   const gate = await pool.connect();
   try {
     // Servers that start together take turns; the lock ends with its connection.
@@ -28,5 +29,15 @@ export async function migrate({ pool, ownerDb, settings, logger }: Runtime) {
     if (error) throw new Error('A migration failed and was rolled back.', { cause: error });
   } finally {
     gate.release(true);
+  }
+}
+
+/** Uses connections without a timeout, because rewriting a table can take any length of time. */
+export async function migrate(runtime: Runtime) {
+  const database = connect({ ...runtime.settings, DATABASE_TIMEOUT_MS: 0 }, runtime.logger);
+  try {
+    await applyMigrations({ ...runtime, ...database });
+  } finally {
+    await database.pool.end();
   }
 }

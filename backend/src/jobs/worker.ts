@@ -2,7 +2,7 @@ import { parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'g
 import { setTimeout as delay } from 'node:timers/promises';
 import type pg from 'pg';
 import { jobs } from '.';
-import { createPool } from '../db/connect';
+import { buildClientConfig, createPool } from '../db/connect';
 import type { Runtime } from '../runtime';
 import { HIGH_PRIORITY } from '../services/queue';
 import { queueLogger } from '../support/queueLogger';
@@ -57,7 +57,7 @@ function waitUntilStopped(worker: Runner) {
 export async function runWorkerUntilAborted(runtime: Runtime, signal: AbortSignal) {
   const logError = (error: unknown) => runtime.logger.error({ err: error }, 'job worker failed');
   // A runner removes its own pool's error handlers as it stops, while connections can still fail.
-  const poolConfig = { connectionString: runtime.settings.DATABASE_URL, max: CONCURRENCY };
+  const poolConfig = { ...buildClientConfig(runtime.settings), max: CONCURRENCY };
   const pgPool = createPool(poolConfig, runtime.logger);
 
   async function runUntilStopped() {

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { buildClientConfig } from '../db/connect';
 import type { World } from '../runtime';
 
 const RECONNECT_MS = 1000;
@@ -19,7 +20,13 @@ export async function listenForChanges({ settings, logger }: World) {
     logger.warn({ reason: error.message }, 'live updates interrupted');
 
   async function listen() {
-    client = new pg.Client({ connectionString: settings.DATABASE_URL, keepAlive: true });
+    client = new pg.Client({
+      ...buildClientConfig(settings),
+      connectionTimeoutMillis: settings.DATABASE_TIMEOUT_MS,
+      keepAlive: true,
+      // The system's default is two hours.
+      keepAliveInitialDelayMillis: settings.DATABASE_TIMEOUT_MS,
+    });
     client.on('error', report);
     client.on('notification', ({ channel, payload }) =>
       changes.emit(`${channel} ${payload}`, payload),
