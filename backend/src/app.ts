@@ -22,6 +22,8 @@ export function createApp(runtime: Runtime, live: LiveUpdates) {
   const app = express();
   app.set('trust proxy', runtime.settings.TRUSTED_PROXIES);
   app.set('etag', false);
+  // Otherwise Express's own error page shows a stack trace unless NODE_ENV is set.
+  app.set('env', 'production');
   app.use(requestLog(runtime.logger), compression());
   app.use('/api', helmet(), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');

@@ -5,7 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { AfterCommit, type InTransaction } from '../controllers/handler';
 import { executePipelined } from '../db/pipelining';
 import type { Scope, VisitorScope } from '../db/scope';
-import { conflict, Refusal } from '../refusals';
+import { conflict, invalid, Refusal } from '../refusals';
 import { seal, unseal } from '../support/sealing';
 import { hashToken } from '../support/tokens';
 
@@ -27,11 +27,20 @@ interface IdempotencyKey {
   secret: Buffer;
 }
 
+function serialiseRequest(request: Request) {
+  try {
+    return JSON.stringify([request.method, request.originalUrl, request.body]);
+  } catch (error) {
+    // `JSON.parse` accepts a nesting depth at which `JSON.stringify` overflows the stack.
+    throw error instanceof RangeError ? invalid('unreadableRequest') : error;
+  }
+}
+
 export function readIdempotencyKey(request: Request): IdempotencyKey | undefined {
   const value = request.get('idempotency-key');
   if (!value) return undefined;
   const digest = createHmac('sha512', value)
-    .update(JSON.stringify([request.method, request.originalUrl, request.body]))
+    .update(serialiseRequest(request))
     .update(request.file?.buffer ?? '')
     .digest();
   return { value, fingerprint: digest.subarray(0, 32), secret: digest.subarray(32) };

@@ -5,7 +5,9 @@ import type { UploadedFile } from '../controllers/handler';
 import { invalid, invalidField, Refusal } from '../refusals';
 
 export async function receiveUpload(request: Request, response: Response, maxBytes: number) {
-  const receive = multer({ limits: { fileSize: maxBytes, files: 1, fields: 20 } }).single('file');
+  // Without `fieldNestingDepth`, a field named `a[100000000]` becomes an array of that length.
+  const limits = { fileSize: maxBytes, files: 1, fields: 20, fieldNestingDepth: 0 };
+  const receive = multer({ limits }).single('file');
   try {
     await promisify(receive)(request, response);
   } catch (error) {

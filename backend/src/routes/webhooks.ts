@@ -24,6 +24,8 @@ export const createWebhookRouter = (runtime: Runtime) =>
     let event: WebhookEvent | null;
     try {
       event = await enforceProviderTimeout(provider.verifyWebhook(toWebhookRequest(request)));
+      // An unsigned event can carry any text, and PostgreSQL accepts no NUL.
+      if (event?.providerRef.includes('\0')) throw new RangeError('providerRef contains NUL.');
     } catch (error) {
       runtime.logger.warn({ reason: String(error) }, 'verifyWebhook failed');
       throw invalid('unreadableRequest');

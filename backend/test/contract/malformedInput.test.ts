@@ -1,6 +1,8 @@
 import { prepareSampleRequest } from '@benchpot/dev/samples/index';
 import { endpoints } from '@benchpot/domain/contract';
+import { accountContract } from '@benchpot/domain/contract/account';
 import { beforeAll, expect, test } from 'vitest';
+import { createWebAppRouter } from '../../src/routes/webApp';
 import { useServer } from '../support/server';
 import { createSampleTeam, sendAs } from './support';
 
@@ -84,4 +86,27 @@ test.each([
     code: expectedCode,
     message: expect.any(String),
   });
+});
+
+test('deeply nested JSON with an idempotency key is refused', async () => {
+  const response = await fetch(`${server.url}/api/auth/sign-in`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'idempotency-key': 'key' },
+    body: '['.repeat(100_000) + ']'.repeat(100_000),
+  });
+  expect(response.status).toBe(400);
+});
+
+test('a multipart field name with an array index is refused', async () => {
+  const input = { 'list[4294967294]': '1' };
+  const file = { name: 'picture.png', bytes: 'x' };
+  const upload = fixture.admin.call(accountContract.setPicture, input, { file });
+  await expect(upload).rejects.toMatchObject({ code: 'unreadableRequest' });
+});
+
+test('an error reply of the web app has no stack trace', async () => {
+  server.app.use(createWebAppRouter(import.meta.dirname));
+  const response = await fetch(`${server.url}/support.ts`, { headers: { range: 'bytes=999999-' } });
+  expect(response.status).toBe(416);
+  expect(await response.text()).not.toContain('node_modules');
 });

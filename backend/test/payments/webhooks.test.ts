@@ -61,6 +61,11 @@ describe('verification', () => {
     spyOnProvider(server, 'verifyWebhook').mockResolvedValue({ providerRef: 'pay_unknown' });
     expect((await postUnsignedWebhook()).status).toBe(404);
   });
+
+  test('an event whose providerRef contains NUL is refused', async () => {
+    spyOnProvider(server, 'verifyWebhook').mockResolvedValue({ providerRef: 'pay_\0' });
+    expect((await postUnsignedWebhook()).status).toBe(400);
+  });
 });
 
 describe('duplicate webhooks', () => {
