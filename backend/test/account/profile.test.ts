@@ -77,6 +77,17 @@ describe('picture', () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
+  test('is converted after the one before it', async () => {
+    const ada = await server.signUp('Ada');
+    const create = { width: 2000, height: 2000, channels: 3, background: 'red' } as const;
+    const file = { name: 'me.png', bytes: await sharp({ create }).png().toBuffer() };
+    const conversionCounts: number[] = [];
+    const sampler = setInterval(() => conversionCounts.push(sharp.counters().process), 1);
+    await Promise.all([1, 2, 3].map(() => ada.call(accountContract.setPicture, {}, { file })));
+    clearInterval(sampler);
+    expect(Math.max(...conversionCounts)).toBeLessThanOrEqual(1);
+  });
+
   test('must be a JPEG, PNG or WebP', async () => {
     const ada = await server.signUp('Ada');
     const file = { name: 'me.jpg', bytes: '<svg/>' };

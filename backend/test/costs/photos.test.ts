@@ -54,6 +54,15 @@ test('a file that is not an image is rejected despite its name', async () => {
   await expect(uploadBytes('Drinks: 10.00')).rejects.toMatchObject({ code: 'notAPicture' });
 });
 
+test('a progressive JPEG above 25 megapixels is rejected', async () => {
+  const image = createImage(5100, 5000).jpeg({ progressive: true });
+  await expect(uploadImage(image)).rejects.toMatchObject({ code: 'notAPicture' });
+});
+
+test('an image wider than 20,000 pixels is rejected', async () => {
+  await expect(uploadImage(createImage(20_001, 20))).rejects.toMatchObject({ code: 'notAPicture' });
+});
+
 test('a file above the size limit is rejected', async () => {
   await expect(uploadBytes(new Uint8Array(MAX_PHOTO_BYTES + 1))).rejects.toMatchObject({
     code: 'fileTooLarge',

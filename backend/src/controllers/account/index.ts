@@ -8,7 +8,9 @@ import { getAccount, removePicture, setPicture, updateAccount } from './profile'
 export const accountHandlers = [
   handle(accountContract.get, getAccount),
   handle(accountContract.update, updateAccount),
-  handle(accountContract.setPicture, (scope, _input, getFile) => setPicture(scope, getFile())),
+  handle(accountContract.setPicture, (_scope, _input, getFile) =>
+    Promise.resolve(setPicture(getFile())),
+  ),
   handle(accountContract.removePicture, removePicture),
   ...credentialHandlers,
   handle(accountContract.exportData, exportData),

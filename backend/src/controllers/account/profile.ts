@@ -5,7 +5,7 @@ import { withSystemRights } from '../../db/asSystem';
 import type { AccountScope } from '../../db/scope';
 import { findPendingEmail } from '../../services/accounts/emailConfirmations';
 import { normalisePicture } from '../../services/pictures';
-import type { UploadedFile } from '../handler';
+import { AfterCommit, type InTransaction, type UploadedFile } from '../handler';
 import { lockMemberships } from './memberships';
 
 const AVATAR_SIDE_PIXELS = 320;
@@ -62,9 +62,11 @@ async function replaceAvatar(scope: AccountScope, avatar: { id: string; jpeg: Bu
   return {};
 }
 
-export async function setPicture(scope: AccountScope, file: UploadedFile) {
-  const jpeg = await normalisePicture(file.bytes, AVATAR_SIDE_PIXELS, 'cover');
-  return replaceAvatar(scope, { id: randomUUID(), jpeg });
-}
+/** Converts after the commit, so that no database connection is held meanwhile. */
+export const setPicture = (file: UploadedFile) =>
+  new AfterCommit(async (inTransaction: InTransaction<AccountScope>) => {
+    const jpeg = await normalisePicture(file.bytes, AVATAR_SIDE_PIXELS, 'cover');
+    return inTransaction(scope => replaceAvatar(scope, { id: randomUUID(), jpeg }));
+  });
 
 export const removePicture = (scope: AccountScope) => replaceAvatar(scope, null);
