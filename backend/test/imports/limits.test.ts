@@ -1,11 +1,31 @@
 import { MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
-import { zipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { unzipSync, zipSync } from 'fflate';
+import { expect, test, vi } from 'vitest';
+import { readCamt } from '../../src/services/bankStatements/readCamt';
 import { createCamt, createCamtEntry, createWorkbook, createXlsx } from './files';
 import { parseStatement } from './support';
 
 const CAMT = createCamt(createCamtEntry(), createCamtEntry());
 const ENTITIES = '<!DOCTYPE d [<!ENTITY a "aaaaaaaaaa"><!ENTITY b "&a;&a;&a;&a;&a;&a;&a;&a;">]>';
+
+const setPart = (workbook: Buffer, name: string, xml: string) =>
+  Buffer.from(zipSync({ ...unzipSync(workbook), [name]: Buffer.from(xml) }));
+
+function createWorkbookWithFormat(formatCode: string) {
+  const formats = `<numFmts><numFmt numFmtId="200" formatCode="${formatCode}"/></numFmts>`;
+  const styles = `<styleSheet>${formats}<cellXfs><xf numFmtId="200"/></cellXfs></styleSheet>`;
+  const workbook = createWorkbook('<row r="1"><c r="A1" s="0"><v>1</v></c></row>');
+  return setPart(workbook, 'xl/styles.xml', styles);
+}
+
+function createWorkbookWithSharedString(text: string, rowCount: number) {
+  const rows = Array.from(
+    { length: rowCount },
+    (_, index) => `<row><c r="A${index + 1}" t="s"><v>0</v></c></row>`,
+  );
+  const strings = `<sst><si><t>${text}</t></si></sst>`;
+  return setPart(createWorkbook(rows.join('')), 'xl/sharedStrings.xml', strings);
+}
 
 test.each<[string, string, () => Buffer | string]>([
   ['an empty file', 'tableEmpty', () => ''],
@@ -43,6 +63,14 @@ test.each<[string, string, () => Buffer | string]>([
     () =>
       createWorkbook(...Array<string>(50).fill('<row r="30000"><c r="CA30000"><v>1</v></c></row>')),
   ],
+  ['rows without addresses', 'tableTooManyRows', () => createWorkbook('<row/>'.repeat(50_000))],
+  ['a huge number format', 'tableDamaged', () => createWorkbookWithFormat('['.repeat(10_000))],
+  [
+    'a huge shared string in many cells',
+    'tableUnpacksTooLarge',
+    () => createWorkbookWithSharedString('a'.repeat(100_000), 300),
+  ],
+  ['XML with a huge tag', 'camtDamaged', () => createCamt(`<a ${'b="1" '.repeat(20_000)}/>`)],
   ['truncated XML', 'camtDamaged', () => CAMT.slice(0, CAMT.lastIndexOf('<Ntry>'))],
   ['XML with a missing start tag', 'camtDamaged', () => CAMT.replace('<Ntry>', '')],
   ['XML with entity definitions', 'camtDamaged', () => CAMT.replace('?>', `?>${ENTITIES}`)],
@@ -55,4 +83,16 @@ test.each<[string, string, () => Buffer | string]>([
   ],
 ])('refuses %s with %s', async (_name, code, createContent) => {
   await expect(parseStatement(createContent())).rejects.toMatchObject({ problem: { code } });
+});
+
+test('refuses a CAMT amount of 90,000 digits quickly', { timeout: 2000 }, async () => {
+  const xml = createCamt(createCamtEntry({ amount: `${'1'.repeat(90_000)}x` }));
+  await expect(readCamt(xml, 'EUR')).rejects.toThrow('camtEntryUnreadable');
+});
+
+test('other work runs while a long CAMT file is read', async () => {
+  const otherWork = vi.fn();
+  setImmediate(otherWork);
+  await readCamt(createCamt(createCamtEntry().repeat(3000)), 'EUR');
+  expect(otherWork).toHaveBeenCalled();
 });

@@ -10,7 +10,7 @@ const createList = <Item extends z.ZodType>(item: Item) =>
 
 const text = z.string().optional();
 const direction = z.enum(['CRDT', 'DBIT']);
-const amount = z.object({ '#text': z.string().regex(/^(\d+\.?\d*|\.\d+)$/), Ccy: z.string() });
+const amount = z.object({ '#text': z.string().regex(/^(\d+(\.\d*)?|\.\d+)$/), Ccy: z.string() });
 const dateTime = z
   .string()
   .transform(value => value.slice(0, 10))

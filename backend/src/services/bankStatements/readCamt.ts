@@ -1,6 +1,7 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
 import { XMLParser } from 'fast-xml-parser';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { invalid } from '../../refusals';
 import { parseAmountCell } from '../files/amountCells';
 import { cleanText, createRowLimitError } from '../files/tableRows';
@@ -9,6 +10,9 @@ import type { StatementLine } from './types';
 
 // Entries are parsed one at a time, so this bounds the memory that one tree takes.
 const MAX_ELEMENTS_PER_TREE = 100_000;
+// fast-xml-parser takes about 40 bytes of memory for each character of a tag or its text.
+const OVERSIZED_ELEMENT = /<[^<]{100000}/;
+const MAX_BLOCKING_MS = 20;
 
 function createXmlParser(stopNodes: string[] = []) {
   let elementCount = 0;
@@ -39,6 +43,7 @@ function createXmlParser(stopNodes: string[] = []) {
 function splitEntries(xml: string) {
   const isComplete = /<\/(?:\w+:)?Document>/.test(xml);
   if (!isComplete || xml.includes('<!DOCTYPE')) throw invalid('camtDamaged');
+  if (OVERSIZED_ELEMENT.test(xml)) throw invalid('camtDamaged');
   const entryCount = xml.split(/<\/(?:\w+:)?Ntry>/, MAX_IMPORT_ROWS + 2).length - 1;
   if (entryCount > MAX_IMPORT_ROWS) throw createRowLimitError();
   const entries = camtDocument.safeParse(createXmlParser(['..Ntry'])(xml)).data;
@@ -113,12 +118,21 @@ function readEntry(entry: CamtEntry, entryNumber: number, currency: string): Sta
     : [{ ...summary, date, amountCents }];
 }
 
-export function readCamt(xml: string, currency: string): StatementLine[] {
+export async function readCamt(xml: string, currency: string): Promise<StatementLine[]> {
   const parseXml = createXmlParser();
-  return splitEntries(xml).flatMap((entryXml, index) => {
+  const linesByEntry: StatementLine[][] = [];
+  let lastYieldMs = performance.now();
+  for (const [index, entryXml] of splitEntries(xml).entries()) {
     const entry = camtEntry.safeParse(parseXml(entryXml));
-    if (entry.success) return readEntry(entry.data, index + 1, currency);
-    const element = String(entry.error.issues[0]?.path[0] ?? 'Ntry');
-    throw invalid('camtEntryUnreadable', { entry: index + 1, element });
-  });
+    if (!entry.success) {
+      const element = String(entry.error.issues[0]?.path[0] ?? 'Ntry');
+      throw invalid('camtEntryUnreadable', { entry: index + 1, element });
+    }
+    linesByEntry.push(readEntry(entry.data, index + 1, currency));
+    if (performance.now() - lastYieldMs > MAX_BLOCKING_MS) {
+      await yieldToEventLoop();
+      lastYieldMs = performance.now();
+    }
+  }
+  return linesByEntry.flat();
 }

@@ -46,7 +46,7 @@ async function readXmlStatement(
   { currency }: StatementContext,
 ): Promise<ReadResult> {
   const { readCamt } = await import('./readCamt');
-  return { lines: readCamt(decodeText(bytes), currency), table: null, notes: [] };
+  return { lines: await readCamt(decodeText(bytes), currency), table: null, notes: [] };
 }
 
 async function readTableStatement(
