@@ -15,6 +15,7 @@ async function buildServer() {
       server: 'backend/server.ts',
       grantPremium: 'backend/grantPremium.ts',
       icsProcess: 'backend/src/services/calendar/icsProcess.js',
+      importProcess: 'backend/src/services/importProcess.ts',
     },
     outdir: 'dist',
     bundle: true,

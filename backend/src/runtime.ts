@@ -14,6 +14,8 @@ export interface World extends Adapters {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  /** Node options for the import parser's process. Unbundled, it needs a TypeScript loader. */
+  parserExecArgv?: string[];
 }
 
 export interface Runtime extends World {

@@ -1,7 +1,7 @@
 import { createApp } from '@benchpot/backend/app';
 import { readSettings } from '@benchpot/backend/config/settings';
 import { migrate } from '@benchpot/backend/db/migrate';
-import { createRuntime } from '@benchpot/backend/runtime';
+import { createRuntime, type Runtime } from '@benchpot/backend/runtime';
 import { listenForChanges } from '@benchpot/backend/services/liveUpdates';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
@@ -63,7 +63,10 @@ export async function startStack({
     purchaseVerifier: store.adapter,
     pushSender: push.adapter,
   };
-  const runtime = createRuntime(settings, clock, withoutAdapters ? {} : adapters);
+  const runtime: Runtime = {
+    ...createRuntime(settings, clock, withoutAdapters ? {} : adapters),
+    parserExecArgv: ['--import', 'tsx'],
+  };
   await migrate(runtime);
   if (runtime.paymentProvider) await runtime.pool.query(DEFAULT_PROVIDER_ACCOUNT_SQL);
   const live = await listenForChanges(runtime);

@@ -6,10 +6,12 @@ import { createReceipt } from '@benchpot/dev/samples/costs';
 import { createFixture, createPhotoFile } from '@benchpot/dev/samples/fixture';
 import { authContract } from '@benchpot/domain/contract/auth';
 import { fixturesContract } from '@benchpot/domain/contract/fixtures';
+import { importsContract } from '@benchpot/domain/contract/imports';
 import { kittyContract } from '@benchpot/domain/contract/kitty';
 import { membersContract } from '@benchpot/domain/contract/members';
 import { receiptsContract } from '@benchpot/domain/contract/receipts';
 import { teamsContract } from '@benchpot/domain/contract/teams';
+import { createStatementFile } from '@benchpot/dev/samples/imports';
 import { prepareSampleRequest } from '@benchpot/dev/samples/index';
 import { execFileSync, spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
@@ -134,16 +136,22 @@ test('the web app has a content policy, and its scripts are compressed and cache
   });
 });
 
-test('the bundled server finds its calendar parser and report fonts', async ({ deployment }) => {
+test('the bundled server finds its parser processes and report fonts', async ({ deployment }) => {
   await deployment.startServer();
   const fixture = await createSampleTeam(deployment);
   const { caller, input, file } = await prepareSampleRequest(fixturesContract.preview, fixture);
+  const statement = await caller.call(
+    importsContract.previewStatement,
+    {},
+    { file: createStatementFile(fixture, 3) },
+  );
   const report = await fetch(
     `${caller.url}/api/teams/${caller.teamId}/exports/season-report.pdf`,
     caller,
   );
 
   expect((await caller.call(fixturesContract.preview, input, { file })).events).toHaveLength(1);
+  expect(statement.transactions).toHaveLength(3);
   expect(await report.text()).toMatch(/^%PDF/);
 });
 

@@ -1,6 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import type { Metadata } from 'sharp';
 import { invalidField } from '../refusals';
+import { createSerialQueue } from '../support/serialQueue';
 
 const READABLE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PIXELS = 110_000_000;
@@ -28,7 +29,8 @@ async function convertPicture(bytes: Buffer, maxSide: number, fit: Fit) {
   // No picture is processed twice, so the operation cache would only hold memory.
   sharp.cache(false);
   const image = sharp(bytes, { limitInputPixels: MAX_PIXELS });
-  if (exceedsMemoryLimit(await image.metadata().catch(refusePicture))) refusePicture();
+  if (exceedsMemoryLimit(await image.metadata().catch(refusePicture)))
+    throw invalidField('file', 'pictureTooLarge');
   return image
     .autoOrient()
     .resize(maxSide, maxSide, { fit, withoutEnlargement: true })
@@ -38,16 +40,11 @@ async function convertPicture(bytes: Buffer, maxSide: number, fit: Fit) {
     .catch(refusePicture);
 }
 
-let previousConversion: Promise<unknown> = Promise.resolve();
+const enqueueTask = createSerialQueue();
 
 /**
  * An upright JPEG of at most `maxSide` pixels, without the original's location or other metadata.
  * Conversions are serialised, because Argon2 and compression need the same four libuv threads.
  */
-export function normalisePicture(bytes: Buffer, maxSide: number, fit: Fit) {
-  const conversion = Promise.allSettled([previousConversion]).then(() =>
-    convertPicture(bytes, maxSide, fit),
-  );
-  previousConversion = conversion;
-  return conversion;
-}
+export const normalisePicture = (bytes: Buffer, maxSide: number, fit: Fit) =>
+  enqueueTask(() => convertPicture(bytes, maxSide, fit));

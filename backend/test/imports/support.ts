@@ -21,7 +21,8 @@ export const parseStatement = (
   content: Buffer | string,
   currency = 'EUR',
   layout?: StatementLayout,
-) => readStatement(Buffer.from(content), { currency, today: '2025-01-01' }, async () => layout);
+) =>
+  readStatement(Buffer.from(content), { currency, today: '2025-01-01' }, { chosenLayout: layout });
 
 export const getPastDay = (daysAgo: number) => addDays(toDay(new Date()), -daysAgo);
 

@@ -45,7 +45,7 @@ export const accountContract = {
     upload: { maxBytes: MAX_PICTURE_BYTES },
     input: nothing,
     output: nothing,
-    errors: ['notAPicture'],
+    errors: ['notAPicture', 'pictureTooLarge'],
   }),
   removePicture: accountEndpoint({
     summary: 'Remove my picture',

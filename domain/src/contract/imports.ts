@@ -27,6 +27,7 @@ const TABLE_ERRORS = [
   'tableTooManyRows',
   'tableTooWide',
   'tableUnpacksTooLarge',
+  'tableTooComplex',
 ] as const;
 
 const hash = z.string().regex(/^[\w-]{22}$/);

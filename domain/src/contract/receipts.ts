@@ -153,7 +153,7 @@ export const receiptsContract = {
     upload: { maxBytes: MAX_PHOTO_BYTES },
     input: receiptParams,
     output: z.object({ photoId: id }),
-    errors: ['photoNeedsPremium', 'notAPicture', 'receiptVoided'],
+    errors: ['photoNeedsPremium', 'notAPicture', 'pictureTooLarge', 'receiptVoided'],
   }),
   deletePhoto: teamEndpoint({
     summary: 'Delete the photo of a receipt',

@@ -10,7 +10,7 @@ export const importsHandlers = [
   ),
   handle(importsContract.confirmStatement, confirmStatement),
   handle(importsContract.previewRoster, (scope, _input, getFile) =>
-    previewRoster(scope, getFile().bytes),
+    Promise.resolve(previewRoster(scope, getFile().bytes)),
   ),
   handle(importsContract.confirmRoster, confirmRoster),
 ];

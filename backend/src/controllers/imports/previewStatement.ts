@@ -8,19 +8,21 @@ import type { MemberScope, TeamScope } from '../../db/scope';
 import type { PaymentRow } from '../../db/tables/money';
 import { createProblemTranslator } from '../../i18n/translate';
 import { addFingerprints } from '../../services/bankStatements/fingerprints';
-import { readStatement } from '../../services/bankStatements/readStatement';
+import type { Statement } from '../../services/bankStatements/readStatement';
+import { parseStatementFile } from '../../services/importParser';
+import { AfterCommit, type InTransaction } from '../handler';
 import { assignClaims } from './assignClaims';
 import { markDuplicates } from './findDuplicates';
 import { getCashBookState, listClaims, listImportedLines, listPotEntries } from './history';
 import { createMemberMatcher } from './matchMembers';
 
-function findSavedLayout({ db, team }: TeamScope, signature: string) {
-  return db
+async function getSavedLayouts({ db, team }: TeamScope) {
+  const rows = await db
     .selectFrom('statementLayouts')
-    .select(['roles', 'dateOrder', 'decimalMark', 'amountUnit'])
+    .select(['signature', 'roles', 'dateOrder', 'decimalMark', 'amountUnit'])
     .where('teamId', '=', team.id)
-    .where('signature', '=', signature)
-    .executeTakeFirst();
+    .execute();
+  return new Map(rows.map(({ signature, ...layout }) => [signature, layout]));
 }
 
 /** Includes removed members, who can still pay what they owe. */
@@ -56,18 +58,10 @@ function addClaimedAmounts(
   }));
 }
 
-export async function previewStatement(
-  scope: MemberScope,
-  bytes: Buffer,
-  chosenLayout: StatementLayout | undefined,
-): Promise<StatementPreview> {
-  const { team, today, language } = scope;
+async function buildPreview(scope: MemberScope, statement: Statement): Promise<StatementPreview> {
+  const { team, language } = scope;
   const translateProblem = createProblemTranslator(language);
-  const { warning, notes, table, excludedLines, transactions } = await readStatement(
-    bytes,
-    { currency: team.currency, today },
-    async signature => chosenLayout ?? findSavedLayout(scope, signature),
-  );
+  const { warning, notes, table, excludedLines, transactions } = statement;
   const members = await listMembersWithCredit(scope);
   const importedLines = await listImportedLines(scope);
   const claims = await listClaims(scope);
@@ -96,4 +90,18 @@ export async function previewStatement(
     table,
     cashBookVersion: version,
   };
+}
+
+/** Parses after the commit, so that no database connection is held meanwhile. */
+export async function previewStatement(
+  scope: MemberScope,
+  bytes: Buffer,
+  chosenLayout: StatementLayout | undefined,
+) {
+  const context = { currency: scope.team.currency, today: scope.today };
+  const knownLayouts = { chosenLayout, savedLayouts: await getSavedLayouts(scope) };
+  return new AfterCommit(async (inTransaction: InTransaction<MemberScope>) => {
+    const statement = await parseStatementFile(scope.world, bytes, context, knownLayouts);
+    return inTransaction(nextScope => buildPreview(nextScope, statement));
+  });
 }

@@ -6,11 +6,13 @@ import { sql } from 'kysely';
 import type { MemberScope, TeamScope } from '../../db/scope';
 import { createProblemTranslator, getTranslator } from '../../i18n/translate';
 import { forbidden, found } from '../../refusals';
+import { parseRosterFile } from '../../services/importParser';
 import { sendPersonalInvites } from '../../services/invites';
 import { addMembers, requireCapacity } from '../../services/members';
-import { readRoster } from '../../services/rosters/readRoster';
+import type { Roster } from '../../services/rosters/readRoster';
 import { createRound, type RoundShare } from '../../services/rounds';
 import { groupBy } from '../../support/groupBy';
+import { AfterCommit, type InTransaction } from '../handler';
 
 /** Pairs each row with an active member of the same name. Namesakes pair in the order they joined. */
 async function matchExistingMembers<Row extends { name: string }>(
@@ -47,12 +49,9 @@ async function createBroughtForwardRound(scope: MemberScope, shares: readonly Ro
     .execute();
 }
 
-export async function previewRoster(scope: MemberScope, bytes: Buffer): Promise<RosterPreview> {
+async function buildPreview(scope: MemberScope, roster: Roster): Promise<RosterPreview> {
   const translateProblem = createProblemTranslator(scope.language);
-  const { validRows, invalidRows, notes, ...headings } = await readRoster(
-    bytes,
-    scope.team.currency,
-  );
+  const { validRows, invalidRows, notes, ...headings } = roster;
   const members = await matchExistingMembers(scope, validRows);
   await requireCapacity(scope, members.filter(member => !member.memberId).length);
   return {
@@ -66,6 +65,13 @@ export async function previewRoster(scope: MemberScope, bytes: Buffer): Promise<
     })),
   };
 }
+
+/** Parses after the commit, so that no database connection is held meanwhile. */
+export const previewRoster = ({ world, team }: MemberScope, bytes: Buffer) =>
+  new AfterCommit(async (inTransaction: InTransaction<MemberScope>) => {
+    const roster = await parseRosterFile(world, bytes, team.currency);
+    return inTransaction(scope => buildPreview(scope, roster));
+  });
 
 export async function confirmRoster(
   scope: MemberScope,

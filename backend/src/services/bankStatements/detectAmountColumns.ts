@@ -18,6 +18,9 @@ import {
   OTHER_NUMBER_HEADING,
 } from './vocabulary';
 
+// Each row is compared across every pair of columns.
+const BALANCE_SAMPLE_ROW_COUNT = 200;
+
 export interface AmountColumns {
   amount?: TableColumn;
   credit?: TableColumn;
@@ -80,7 +83,7 @@ function toNumericColumn(column: TableColumn, currency: string): NumericColumn {
 /** True when the column changes from row to row by an amount that another column holds. */
 function isRunningBalance(column: NumericColumn, columns: readonly NumericColumn[]) {
   const others = columns.filter(other => other !== column);
-  const steps = column.amounts.slice(1).map((balance, index) => {
+  const steps = column.amounts.slice(1, BALANCE_SAMPLE_ROW_COUNT).map((balance, index) => {
     const change = Math.abs(balance - (column.amounts[index] ?? 0));
     const neighbours = others.flatMap(other => other.amounts.slice(index, index + 2));
     return change > 0 && neighbours.some(amount => Math.abs(amount) === change);

@@ -1,7 +1,6 @@
 import { sumOf } from '@benchpot/domain/rules/amounts';
 import { MAX_IMPORT_ROWS } from '@benchpot/domain/rules/imports';
 import { XMLParser } from 'fast-xml-parser';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { invalid } from '../../refusals';
 import { parseAmountCell } from '../files/amountCells';
 import { cleanText, createRowLimitError } from '../files/tableRows';
@@ -12,7 +11,6 @@ import type { StatementLine } from './types';
 const MAX_ELEMENTS_PER_TREE = 100_000;
 // fast-xml-parser takes about 40 bytes of memory for each character of a tag or its text.
 const OVERSIZED_ELEMENT = /<[^<]{100000}/;
-const MAX_BLOCKING_MS = 20;
 
 function createXmlParser(stopNodes: string[] = []) {
   let elementCount = 0;
@@ -118,21 +116,12 @@ function readEntry(entry: CamtEntry, entryNumber: number, currency: string): Sta
     : [{ ...summary, date, amountCents }];
 }
 
-export async function readCamt(xml: string, currency: string): Promise<StatementLine[]> {
+export function readCamt(xml: string, currency: string): StatementLine[] {
   const parseXml = createXmlParser();
-  const linesByEntry: StatementLine[][] = [];
-  let lastYieldMs = performance.now();
-  for (const [index, entryXml] of splitEntries(xml).entries()) {
+  return splitEntries(xml).flatMap((entryXml, index) => {
     const entry = camtEntry.safeParse(parseXml(entryXml));
-    if (!entry.success) {
-      const element = String(entry.error.issues[0]?.path[0] ?? 'Ntry');
-      throw invalid('camtEntryUnreadable', { entry: index + 1, element });
-    }
-    linesByEntry.push(readEntry(entry.data, index + 1, currency));
-    if (performance.now() - lastYieldMs > MAX_BLOCKING_MS) {
-      await yieldToEventLoop();
-      lastYieldMs = performance.now();
-    }
-  }
-  return linesByEntry.flat();
+    if (entry.success) return readEntry(entry.data, index + 1, currency);
+    const element = String(entry.error.issues[0]?.path[0] ?? 'Ntry');
+    throw invalid('camtEntryUnreadable', { entry: index + 1, element });
+  });
 }

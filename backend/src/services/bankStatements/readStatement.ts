@@ -24,8 +24,12 @@ import {
 
 const XML_PROBE_BYTES = 512;
 
-/** Returns the layout that an admin chose for tables with this signature, if any. */
-type LayoutLookup = (signature: string) => Promise<StatementLayout | undefined>;
+interface KnownLayouts {
+  /** What the admin chose for this file. */
+  chosenLayout?: StatementLayout;
+  /** What admins chose for earlier files, by table signature. */
+  savedLayouts?: Map<string, StatementLayout>;
+}
 
 interface ReadResult {
   lines: StatementLine[];
@@ -46,18 +50,18 @@ async function readXmlStatement(
   { currency }: StatementContext,
 ): Promise<ReadResult> {
   const { readCamt } = await import('./readCamt');
-  return { lines: await readCamt(decodeText(bytes), currency), table: null, notes: [] };
+  return { lines: readCamt(decodeText(bytes), currency), table: null, notes: [] };
 }
 
 async function readTableStatement(
   bytes: Buffer,
   context: StatementContext,
-  findLayout: LayoutLookup,
+  { chosenLayout, savedLayouts }: KnownLayouts,
 ): Promise<ReadResult> {
   const { rows, notes } = await readTable(bytes, isHeaderRow);
   const located = locateTable(rows);
-  const chosenLayout = await findLayout(getTableSignature(located));
-  const { table, warning } = resolveLayout(located, chosenLayout, context);
+  const knownLayout = chosenLayout ?? savedLayouts?.get(getTableSignature(located));
+  const { table, warning } = resolveLayout(located, knownLayout, context);
   const { layout, directionQuestion } = table;
   if (directionQuestion && directionQuestion.columnIndex !== layout.directionAnswer?.columnIndex) {
     return { lines: [], table, warning: warning ?? { code: 'statementDirectionUncertain' }, notes };
@@ -82,11 +86,11 @@ async function readTableStatement(
 export async function readStatement(
   bytes: Buffer,
   context: StatementContext,
-  findLayout: LayoutLookup,
+  knownLayouts: KnownLayouts,
 ): Promise<Statement> {
   const { lines, ...result } = isXml(bytes)
     ? await readXmlStatement(bytes, context)
-    : await readTableStatement(bytes, context, findLayout);
+    : await readTableStatement(bytes, context, knownLayouts);
   if (lines.length > MAX_IMPORT_ROWS) throw createRowLimitError();
   return {
     ...result,

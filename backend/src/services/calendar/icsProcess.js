@@ -1,5 +1,5 @@
-// The entry point of the child process that `IcsParser.ts` starts. It is plain JavaScript so that
-// Node runs it without a loader. TZ is the team's time zone, in which node-ical then interprets
+// The entry point of the child process that `runIcsProcess.ts` starts. It is plain JavaScript so
+// that Node runs it without a loader. TZ is the team's time zone, in which node-ical then interprets
 // dates and floating times.
 import ical from 'node-ical';
 

@@ -1,6 +1,6 @@
 import type { DayRange } from '@benchpot/domain/rules/days';
 import * as z from 'zod';
-import { IcsParser } from './IcsParser';
+import { createParserQueue } from '../files/parserQueue';
 
 const occurrenceSchema = z.object({
   uid: z.string(),
@@ -28,26 +28,19 @@ interface IcsRequest extends DayRange {
   maxOccurrences: number;
 }
 
-let parser: IcsParser | undefined;
-let previousRun: Promise<unknown> = Promise.resolve();
+export const getIcsParserOptions = (teamId: string, timeZone: string) => ({
+  entryPoint: new URL('./icsProcess.js', import.meta.url),
+  timeoutMs: 5000,
+  heapLimitMegabytes: 96,
+  env: { TZ: timeZone },
+  // A file could corrupt the state of its process, so no process serves two teams.
+  teamId,
+});
 
-async function parseInProcess(request: IcsRequest) {
-  const { teamId, timeZone } = request;
-  if (!parser?.canServe(teamId, timeZone)) {
-    parser?.killProcess();
-    parser = new IcsParser(teamId, timeZone);
-  }
-  const result = resultSchema.parse(await parser.parseFile(request));
-  if ('failure' in result) parser.killProcess();
-  return result;
-}
+const parseFile = createParserQueue();
 
-/**
- * Expands an iCalendar text in a child process, because a recurrence rule can take unbounded time
- * and memory. Runs are serialised, so concurrent uploads cost one process.
- */
-export function runIcsProcess(request: IcsRequest) {
-  const run = Promise.allSettled([previousRun]).then(() => parseInProcess(request));
-  previousRun = run;
-  return run;
+/** Expands an iCalendar text in a child process: a recurrence rule can take any time and memory. */
+export async function runIcsProcess(request: IcsRequest) {
+  const options = getIcsParserOptions(request.teamId, request.timeZone);
+  return resultSchema.parse(await parseFile(options, request));
 }

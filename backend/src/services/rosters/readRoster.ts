@@ -139,3 +139,5 @@ export async function readRoster(bytes: Buffer, currency: string) {
     ignoredHeadings: headings.filter((heading, index) => heading && !usedIndexes.includes(index)),
   };
 }
+
+export type Roster = Awaited<ReturnType<typeof readRoster>>;

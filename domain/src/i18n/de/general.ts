@@ -9,6 +9,7 @@ export const errors = {
   fileMissing: 'Wähle zuerst eine Datei.',
   fileTooLarge: 'Diese Datei ist zu groß. Erlaubt sind {{megabytes}} MB.',
   notAPicture: 'Dieses Bild können wir nicht lesen. Nimm JPEG, PNG oder WebP.',
+  pictureTooLarge: 'Dieses Bild hat zu viele Pixel. Nimm ein kleineres.',
   keyReused: 'Dieser Idempotency-Key wurde schon für eine andere Anfrage benutzt.',
   stillWorking: 'Wir arbeiten noch daran. Versuch es gleich noch mal.',
   serverError: 'Bei uns ist etwas schiefgegangen. Bitte versuch es noch mal.',

@@ -9,6 +9,7 @@ export const errors = {
   tableTooManyRows: 'Die Datei hat mehr als {{max, number}} Zeilen. Teile sie in kleinere auf.',
   tableTooWide: 'Zeile {{row}} ist zu lang oder hat mehr als {{max}} Spalten.',
   tableUnpacksTooLarge: 'Die Tabelle ist entpackt größer als {{megabytes}} MB.',
+  tableTooComplex: 'Die Datei ist zu umfangreich für einen Durchgang. Teile sie in kleinere auf.',
   tableSheetsIgnored:
     'Nur das Blatt „{{sheet}}“ wurde gelesen. Nicht gelesen: {{otherSheets}}. Um ein anderes Blatt einzulesen, speichere es als eigene Datei.',
 

@@ -9,6 +9,7 @@ export const errors = {
   fileMissing: 'Choose a file first.',
   fileTooLarge: 'That file is too large. The limit is {{megabytes}} MB.',
   notAPicture: 'That is not a picture we can read. Use a JPEG, PNG or WebP.',
+  pictureTooLarge: 'That picture has too many pixels. Choose a smaller one.',
   keyReused: 'This idempotency key was already used for a different request.',
   stillWorking: 'We are still working on that. Try again in a moment.',
   serverError: 'Something went wrong on our side. Please try again.',

@@ -8,6 +8,7 @@ export const errors = {
   tableTooManyRows: 'That file has more than {{max, number}} rows. Split it into smaller ones.',
   tableTooWide: 'Row {{row}} is too long, or has more than {{max}} columns.',
   tableUnpacksTooLarge: 'That spreadsheet is more than {{megabytes}} MB once unpacked.',
+  tableTooComplex: 'That file is too much to read in one go. Split it into smaller ones.',
   tableSheetsIgnored:
     'Only the sheet “{{sheet}}” was read. Not read: {{otherSheets}}. To import another sheet, save it as a file of its own.',
 

@@ -9,6 +9,7 @@ export const errors = {
   fileMissing: 'Kies eerst een bestand.',
   fileTooLarge: 'Dat bestand is te groot. Het maximum is {{megabytes}} MB.',
   notAPicture: 'Die afbeelding kunnen we niet lezen. Gebruik JPEG, PNG of WebP.',
+  pictureTooLarge: 'Die afbeelding heeft te veel pixels. Kies een kleinere.',
   keyReused: 'Deze idempotency key is al voor een ander verzoek gebruikt.',
   stillWorking: 'We zijn er nog mee bezig. Probeer het zo opnieuw.',
   serverError: 'Er ging bij ons iets mis. Probeer het opnieuw.',

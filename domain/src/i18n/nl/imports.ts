@@ -10,6 +10,8 @@ export const errors = {
     'Dat bestand heeft meer dan {{max, number}} rijen. Splits het in kleinere bestanden.',
   tableTooWide: 'Rij {{row}} is te lang of heeft meer dan {{max}} kolommen.',
   tableUnpacksTooLarge: 'Die spreadsheet is uitgepakt groter dan {{megabytes}} MB.',
+  tableTooComplex:
+    'Dat bestand is te veel om in één keer te lezen. Splits het in kleinere bestanden.',
   tableSheetsIgnored:
     'Alleen het werkblad “{{sheet}}” is gelezen. Niet gelezen: {{otherSheets}}. Wil je een ander werkblad inlezen, sla het dan op als apart bestand.',
 

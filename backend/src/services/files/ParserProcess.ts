@@ -1,47 +1,54 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { isDeepStrictEqual } from 'node:util';
 
-const ENTRY_POINT = new URL('./icsProcess.js', import.meta.url);
-const PARSE_TIMEOUT_MS = 5000;
 const IDLE_TIMEOUT_MS = 30_000;
-const HEAP_LIMIT_MEGABYTES = 96;
+
+export interface ParserOptions {
+  /** A module that answers each message with one message. */
+  entryPoint: URL;
+  timeoutMs: number;
+  heapLimitMegabytes: number;
+  execArgv?: string[];
+  env?: Record<string, string>;
+  /** Keeps the process from serving any other team. */
+  teamId?: string;
+}
 
 /** A child process that parses one file at a time under time and heap limits, and ends when idle. */
-export class IcsParser {
+export class ParserProcess {
   private readonly child: ChildProcess;
   private killTimer: NodeJS.Timeout | undefined;
-  private pending?: { resolve: (result: unknown) => void; reject: (error: Error) => void };
+  private pending?: { resolve: (result: object) => void; reject: (error: Error) => void };
 
-  constructor(
-    private readonly teamId: string,
-    private readonly timeZone: string,
-  ) {
-    this.child = fork(ENTRY_POINT, {
-      env: { TZ: timeZone },
-      execArgv: [`--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`],
+  constructor(private readonly options: ParserOptions) {
+    const { entryPoint, heapLimitMegabytes, execArgv = [], env = {} } = options;
+    this.child = fork(entryPoint, {
+      env,
+      execArgv: [...execArgv, `--max-old-space-size=${heapLimitMegabytes}`],
+      serialization: 'advanced',
       stdio: 'ignore',
     });
-    this.child.on('message', result => this.pending?.resolve(result));
+    this.child.on('message', (result: object) => this.pending?.resolve(result));
     this.child.on('error', error => this.pending?.reject(error));
     this.child.on('close', (exitCode, signal) => {
       // The timeout and the heap limit both end the process with a signal.
       if (signal) this.pending?.resolve({ failure: 'killed' });
-      else this.pending?.reject(new Error(`icsProcess.js exited with code ${exitCode}.`));
+      else this.pending?.reject(new Error(`${entryPoint.href} exited with code ${exitCode}.`));
     });
     // An idle parser must not keep the server alive. It exits when its channel closes.
     this.child.unref();
     this.child.channel?.unref();
   }
 
-  /** A file could corrupt the state of its process, so no process serves two teams. */
-  canServe(teamId: string, timeZone: string) {
+  canServe(options: ParserOptions) {
     const isRunning = this.child.connected && !this.child.killed;
-    return isRunning && teamId === this.teamId && timeZone === this.timeZone;
+    return isRunning && isDeepStrictEqual(options, this.options);
   }
 
   async parseFile(request: object) {
-    this.scheduleKill(PARSE_TIMEOUT_MS);
+    this.scheduleKill(this.options.timeoutMs);
     try {
-      return await new Promise<unknown>((resolve, reject) => {
+      return await new Promise<object>((resolve, reject) => {
         this.pending = { resolve, reject };
         this.child.send(request);
       });

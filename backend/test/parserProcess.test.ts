@@ -1,11 +1,13 @@
 import { buildCalendarFile, buildMatchLines } from '@benchpot/dev/calendarFiles';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { IcsParser } from '../../src/services/calendar/IcsParser';
+import { getIcsParserOptions } from '../src/services/calendar/runIcsProcess';
+import { ParserProcess } from '../src/services/files/ParserProcess';
 
 const TEAM_ID = 'veterans';
 const TIME_ZONE = 'Europe/Amsterdam';
+const OPTIONS = getIcsParserOptions(TEAM_ID, TIME_ZONE);
 
-let parser: IcsParser;
+let parser: ParserProcess;
 
 const parseMatch = (title: string) =>
   parser.parseFile({
@@ -17,7 +19,7 @@ const parseMatch = (title: string) =>
 
 beforeEach(() => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  parser = new IcsParser(TEAM_ID, TIME_ZONE);
+  parser = new ParserProcess(OPTIONS);
 });
 
 afterEach(() => {
@@ -45,15 +47,15 @@ test('the timeout also applies to a second file', async () => {
 test('the process ends after 30 idle seconds', async () => {
   await parseMatch('First');
   vi.advanceTimersByTime(29_999);
-  expect(parser.canServe(TEAM_ID, TIME_ZONE)).toBe(true);
+  expect(parser.canServe(OPTIONS)).toBe(true);
   vi.advanceTimersByTime(1);
-  expect(parser.canServe(TEAM_ID, TIME_ZONE)).toBe(false);
+  expect(parser.canServe(OPTIONS)).toBe(false);
 });
 
 test('the process serves no other team', () => {
-  expect(parser.canServe('juniors', TIME_ZONE)).toBe(false);
+  expect(parser.canServe(getIcsParserOptions('juniors', TIME_ZONE))).toBe(false);
 });
 
 test('the process serves no other time zone', () => {
-  expect(parser.canServe(TEAM_ID, 'Asia/Tokyo')).toBe(false);
+  expect(parser.canServe(getIcsParserOptions(TEAM_ID, 'Asia/Tokyo'))).toBe(false);
 });
