@@ -3,11 +3,12 @@ import { eventsContract } from '@benchpot/domain/contract/events';
 import { invitesContract } from '@benchpot/domain/contract/invites';
 import { addDays, toDay } from '@benchpot/domain/rules/days';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { Linking, NativeModules } from 'react-native';
 import { listScreenPaths } from '../../e2e/support/screenPaths';
 import * as routeTables from '../src/navigation/routes';
 import { endSession } from '../src/stores/session';
-import { listChainedReads } from './support/networking';
+import { pauseRequests, readUrls } from './support/networking';
 import {
   hasStringOutsideText,
   pressControl,
@@ -119,18 +120,33 @@ test('every screen opens from a link while the app runs', async () => {
   expect(failedScreens).toEqual([]);
 });
 
+// A lazy import, a render and its effects each take one turn of the event loop.
+const MOUNT_TURN_COUNT = 20;
+
+/** Starts the app at `path`, and lists the URLs that it first reads after it has had a response. */
+async function listChainedReads(path) {
+  const startIndex = readUrls.length;
+  const resumeRequests = pauseRequests();
+  Linking.getInitialURL.mockResolvedValueOnce(`benchpot:/${path}`);
+  await renderApp(testServer.demoAdmin);
+  await screen.findAllByRole('button');
+  for (let turn = 0; turn < MOUNT_TURN_COUNT; turn++) await yieldToEventLoop();
+  const firstRoundUrls = readUrls.slice(startIndex);
+
+  resumeRequests();
+  await waitUntilLoaded();
+  screen.unmount();
+  await endSession();
+  return readUrls.slice(startIndex).filter(url => !firstRoundUrls.includes(url));
+}
+
 test('every screen that a link opens with an empty cache makes one round of requests', async () => {
+  // On a slow machine, the other tabs' prefetch would otherwise count as a second round.
+  jest.replaceProperty(require('../src/navigation/preloading'), 'PRELOAD_DELAY_MS', 600_000);
   const chainedReads = [];
   for (const { name, path } of listScreenPaths(routeTables, testServer.pathParams)) {
-    Linking.getInitialURL.mockResolvedValueOnce(`benchpot:/${path}`);
-    const urls = await listChainedReads(async () => {
-      await renderApp(testServer.demoAdmin);
-      await screen.findAllByRole('button');
-      await waitUntilLoaded();
-    });
+    const urls = await listChainedReads(path);
     chainedReads.push(...urls.map(url => `${name}: ${url}`));
-    screen.unmount();
-    await endSession();
   }
   expect(chainedReads).toEqual([]);
 });

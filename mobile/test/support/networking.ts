@@ -3,27 +3,16 @@ import { request as sendHttpRequest } from 'node:http';
 
 const events = new EventEmitter().setMaxListeners(0);
 const requests = [undefined];
+let sendGate = Promise.resolve();
 
-const isRead = (method, url) => method === 'GET' || url.endsWith('/preview');
+/** The URL of every read, in the order in which the app made them. */
+export const readUrls = [];
 
-/** Returns the URLs that the app reads for the first time only after it has had a response. */
-export async function listChainedReads(runApp) {
-  const requestedUrls = new Set();
-  const chainedUrls = [];
-  const firstRequestId = requests.length;
-  let hasResponse = false;
-
-  function recordRequest(method, url) {
-    if (hasResponse && isRead(method, url) && !requestedUrls.has(url)) chainedUrls.push(url);
-    requestedUrls.add(url);
-  }
-  function recordResponse([requestId]) {
-    if (requestId >= firstRequestId) hasResponse = true;
-  }
-  events.on('request', recordRequest).on('didReceiveNetworkResponse', recordResponse);
-  await runApp();
-  events.off('request', recordRequest).off('didReceiveNetworkResponse', recordResponse);
-  return chainedUrls;
+/** Holds back all requests until the returned function is called. */
+export function pauseRequests() {
+  let resumeRequests;
+  sendGate = new Promise(resolve => (resumeRequests = resolve));
+  return resumeRequests;
 }
 
 /** Replaces the native module under React Native's XMLHttpRequest with Node's HTTP client. */
@@ -38,7 +27,7 @@ export default {
     const requestId = requests.push(request) - 1;
     const emitEvent = (name, ...args) => events.emit(name, [requestId, ...args]);
     setId(requestId);
-    events.emit('request', method, url);
+    if (method === 'GET' || url.endsWith('/preview')) readUrls.push(url);
 
     request.on('error', error => emitEvent('didCompleteNetworkResponse', error.message, false));
     request.on('response', response => {
@@ -53,7 +42,7 @@ export default {
         emitEvent('didCompleteNetworkResponse', '', false);
       });
     });
-    request.end(body);
+    void sendGate.then(() => request.end(body));
   },
 
   abortRequest: requestId => requests[requestId].destroy(),
