@@ -1,7 +1,7 @@
+import { createSerialQueue } from '@benchpot/domain/serialQueue';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Metadata } from 'sharp';
 import { invalidField } from '../refusals';
-import { createSerialQueue } from '../support/serialQueue';
 
 const READABLE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PIXELS = 110_000_000;

@@ -1,4 +1,5 @@
 import type { EndpointReference, OutputOf } from '@benchpot/domain/contract/endpoint';
+import { createSerialQueue } from '@benchpot/domain/serialQueue';
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { create } from 'zustand';
@@ -37,14 +38,14 @@ export function usePatchSelector<E extends EndpointReference>(
   );
 }
 
-const lastRequestByPath = new Map<string, Promise<unknown>>();
+const queuesByPath = new Map<string, ReturnType<typeof createSerialQueue>>();
 
 /**
  * Calls `sendRequest` once the previous request to `path` has settled, so that the last tap wins.
  * A mutation's `scope` also does this, but pauses while the page is hidden.
  */
 export function sendInOrder<Output>(path: string, sendRequest: () => Promise<Output>) {
-  const request = Promise.allSettled([lastRequestByPath.get(path)]).then(sendRequest);
-  lastRequestByPath.set(path, request);
-  return request;
+  const enqueueTask = queuesByPath.get(path) ?? createSerialQueue();
+  queuesByPath.set(path, enqueueTask);
+  return enqueueTask(sendRequest);
 }

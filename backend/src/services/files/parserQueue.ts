@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../../support/serialQueue';
+import { createSerialQueue } from '@benchpot/domain/serialQueue';
 import { ParserProcess, type ParserOptions } from './ParserProcess';
 
 /** Returns a function that parses one file at a time, so that concurrent uploads cost one process. */
