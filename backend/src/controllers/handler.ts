@@ -22,11 +22,13 @@ export class AfterCommit<S, Output> {
   constructor(readonly finish: (inTransaction: InTransaction<S>) => Promise<Output>) {}
 }
 
+type UseCaseResult<S, Output> = Output | AfterCommit<S, Output>;
+
 type UseCase<S, Input, Output> = (
   scope: S,
   input: Input,
   file: () => UploadedFile,
-) => Promise<Output | AfterCommit<S, Output>>;
+) => UseCaseResult<S, Output> | Promise<UseCaseResult<S, Output>>;
 
 export interface Handler {
   endpoint: Endpoint;

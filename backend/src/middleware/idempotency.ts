@@ -79,7 +79,7 @@ const releaseKey = (scope: Scope, key: IdempotencyKey) =>
 interface Operation {
   key: IdempotencyKey | undefined;
   inTransaction: InTransaction<VisitorScope>;
-  runUseCase: (scope: VisitorScope) => Promise<unknown>;
+  runUseCase: (scope: VisitorScope) => unknown;
   toReply: (output: unknown) => string;
 }
 

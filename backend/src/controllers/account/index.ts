@@ -8,9 +8,7 @@ import { getAccount, removePicture, setPicture, updateAccount } from './profile'
 export const accountHandlers = [
   handle(accountContract.get, getAccount),
   handle(accountContract.update, updateAccount),
-  handle(accountContract.setPicture, (_scope, _input, getFile) =>
-    Promise.resolve(setPicture(getFile())),
-  ),
+  handle(accountContract.setPicture, (_scope, _input, getFile) => setPicture(getFile())),
   handle(accountContract.removePicture, removePicture),
   ...credentialHandlers,
   handle(accountContract.exportData, exportData),

@@ -10,7 +10,7 @@ export const importsHandlers = [
   ),
   handle(importsContract.confirmStatement, confirmStatement),
   handle(importsContract.previewRoster, (scope, _input, getFile) =>
-    Promise.resolve(previewRoster(scope, getFile().bytes)),
+    previewRoster(scope, getFile().bytes),
   ),
   handle(importsContract.confirmRoster, confirmRoster),
 ];

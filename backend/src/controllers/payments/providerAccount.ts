@@ -27,9 +27,10 @@ async function setProviderAccount(scope: TeamScope, account: string | null) {
 }
 
 export const providerAccountHandlers = [
-  handle(paymentsContract.getProviderAccount, ({ world, team }) =>
-    Promise.resolve({ hasProvider: !!world.paymentProvider, account: team.providerAccount }),
-  ),
+  handle(paymentsContract.getProviderAccount, ({ world, team }) => ({
+    hasProvider: !!world.paymentProvider,
+    account: team.providerAccount,
+  })),
 
   handle(paymentsContract.connectProviderAccount, async (scope, { account }) => {
     if (!scope.world.paymentProvider) throw conflict('noProvider');

@@ -18,18 +18,18 @@ async function verifyPurchase({ purchaseVerifier, logger, clock }: World, purcha
 }
 
 export const premiumHandlers = [
-  handle(premiumContract.getAvailability, ({ world }) =>
-    Promise.resolve({ canVerifyPurchases: world.purchaseVerifier !== undefined }),
-  ),
+  handle(premiumContract.getAvailability, ({ world }) => ({
+    canVerifyPurchases: world.purchaseVerifier !== undefined,
+  })),
 
-  handle(premiumContract.submitPurchase, ({ world }, { purchaseToken }) =>
-    Promise.resolve(
+  handle(
+    premiumContract.submitPurchase,
+    ({ world }, { purchaseToken }) =>
       new AfterCommit(async (inTransaction: InTransaction<MemberScope>) => {
         const purchase = await verifyPurchase(world, purchaseToken);
         return inTransaction(scope =>
           withSystemRights(scope, () => applyPurchase(scope, purchaseToken, purchase)),
         );
       }),
-    ),
   ),
 ];

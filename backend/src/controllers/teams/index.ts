@@ -11,7 +11,7 @@ export const teamsHandlers = [
   handle(teamsContract.get, getTeam),
   handle(teamsContract.listDeleted, listDeletedTeams),
   handle(teamsContract.restore, restoreTeam),
-  handle(teamSettingsContract.listOptions, scope => Promise.resolve(listOptions(scope.language))),
+  handle(teamSettingsContract.listOptions, scope => listOptions(scope.language)),
   handle(teamSettingsContract.create, createTeam),
   handle(teamSettingsContract.getRestrictions, getRestrictions),
   handle(teamSettingsContract.update, updateSettings),
