@@ -7,7 +7,8 @@ import { prefetchLinkedScreen, prefetchScreens } from './prefetching';
 import { PRELOAD_DELAY_MS } from './preloading';
 import { tabRoutes } from './routes';
 
-const TAB_ROUTES = Object.keys(tabRoutes).map(name => ({ name }));
+// The duty forms show a skeleton until they have the duty types.
+const PREFETCHED_ROUTES = [...Object.keys(tabRoutes), 'DutyTypes'].map(name => ({ name }));
 
 /**
  * Requests the first screen's data together with the team. After a delay it requests that of the
@@ -22,7 +23,10 @@ export function useTeamPrefetch(teamId: string) {
     prefetchTeam(client, teamId);
     const rootState = rootNavigation.getState();
     if (rootState) prefetchLinkedScreen(client, rootState);
-    const timer = setTimeout(() => prefetchScreens(client, teamId, TAB_ROUTES), PRELOAD_DELAY_MS);
+    const timer = setTimeout(
+      () => prefetchScreens(client, teamId, PREFETCHED_ROUTES),
+      PRELOAD_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [client, rootNavigation, teamId]);
 
